@@ -1,0 +1,21 @@
+import { isSlow } from '../kpis/productivity.js';
+
+export const KPI_OF_ALERT_KIND = {
+    budget: 'economic',
+    margin: 'economic',
+    deadline: 'time',
+    delay: 'time',
+    safety: 'safety',
+    cash: 'cash',
+};
+
+export const healthOf = (unresolved) => {
+    if (unresolved.some((alert) => alert.severity === 'critical')) return 'critical';
+    return unresolved.length > 0 ? 'at_risk' : 'on_track';
+};
+
+/** A tile's colour follows its alerts. Productivity has none, and goes by its index. */
+export const kpiHealthOf = (name, { kpis, alerts }) => {
+    if (name === 'productivity') return isSlow(kpis.productivity) ? 'at_risk' : 'on_track';
+    return healthOf(alerts.filter((alert) => KPI_OF_ALERT_KIND[alert.kind] === name));
+};

@@ -1,0 +1,63 @@
+import { I18n } from 'i18n-js';
+import { romeClockAt } from './dates.js';
+
+export const NO_VALUE = '—';
+
+const MONTH_NAMES =
+    'gennaio febbraio marzo aprile maggio giugno luglio agosto settembre ottobre novembre dicembre'.split(' ');
+
+// Intl would write "1234,56 €" in Italian, and differs between JavaScript engines.
+const numbers = new I18n();
+const ITALIAN_MARKS = { delimiter: '.', separator: ',' };
+
+export const showNumber = (value, decimals = 0) =>
+    value === null ? NO_VALUE : numbers.numberToDelimited(Number(value.toFixed(decimals)) || 0, ITALIAN_MARKS);
+
+/** Cents without the euro sign, as a field shows them: `1.234,56`. */
+export const showAmount = (cents) => `${showNumber(Math.trunc(cents / 100))},${String(cents % 100).padStart(2, '0')}`;
+
+export const showEuro = (cents) =>
+    cents === null ? NO_VALUE : `${cents < 0 ? '-' : ''}€ ${showAmount(Math.abs(cents))}`;
+
+export const withSign = (value, show) => `${value > 0 ? '+' : ''}${show(value)}`;
+
+/** For a chart's axis: `€ 950`, `€ 12,5 mila`, `€ 1,2 mln`. */
+export const showEuroBriefly = (cents) => {
+    const euros = Math.abs(cents) / 100;
+    const [size, unit] = [
+        [1e9, ' mld'],
+        [1e6, ' mln'],
+        [1e4, ' mila'],
+    ].find(([from]) => euros >= from) ?? [1, ''];
+    return `${cents < 0 ? '-' : ''}€ ${showNumber(euros / (size === 1e4 ? 1e3 : size), 2)}${unit}`;
+};
+
+/** One decimal, or two where one would round onto `limit`: 99.96% of a budget is not 100%. */
+export const showPercent = (value, limit = 100) => {
+    if (value === null) return NO_VALUE;
+    if (value === limit || Number(value.toFixed(1)) !== limit) return `${showNumber(value, 1)}%`;
+    const distance = Math.max(0.01, Math.abs(value - limit));
+    return `${showNumber(limit + Math.sign(value - limit) * distance, 2)}%`;
+};
+
+/** Hours as they can be typed back: `7,5`, or `7:20` where decimals would not be exact. */
+export const showHours = (hours) => {
+    if (Number(hours.toFixed(2)) === hours) return showNumber(hours, 2);
+    const minutes = Math.round(hours * 60);
+    return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
+};
+
+export const showDate = (date) => date.split('-').reverse().join('/');
+
+export const showInstant = (instant) => {
+    const { date, time } = romeClockAt(instant);
+    return `${showDate(date)} ${time}`;
+};
+
+const monthNameOf = (month) => MONTH_NAMES[Number(month.slice(5, 7)) - 1];
+
+export const showMonth = (month) => `${monthNameOf(month)} ${month.slice(0, 4)}`;
+
+export const showMonthBriefly = (month) => `${monthNameOf(month).slice(0, 3)} ${month.slice(2, 4)}`;
+
+export const showCount = (count, one, many) => `${showNumber(count)} ${count === 1 ? one : many}`;

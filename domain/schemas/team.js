@@ -1,0 +1,15 @@
+import { object } from 'yup';
+import { LIMITS } from '../limits.js';
+import { ASSIGNABLE_ROLES } from '../vocabulary.js';
+import { choice, email, isUuid, setOf, text, uuid } from './fields.js';
+
+export const teamSchema = object({ name: text(LIMITS.teamNameMin, LIMITS.teamName) });
+
+export const membershipSchema = object({
+    role: choice(ASSIGNABLE_ROLES),
+    projectIds: setOf(isUuid, LIMITS.grants, `Indica al massimo ${LIMITS.grants} progetti del team`).default(() => []),
+});
+
+export const inviteSchema = membershipSchema.shape({ email: email() });
+
+export const transferSchema = object({ userId: uuid() });

@@ -1,0 +1,32 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+
+export default defineConfig([
+    globalIgnores(['app/dist', 'app/.expo', 'app/android', 'app/ios', 'test-results']),
+    js.configs.recommended,
+    expo,
+    {
+        // Expo's settings parse only TypeScript imports, which lets a misspelled named import through.
+        settings: { 'import/parsers': { espree: ['.js', '.jsx'] }, 'import/ignore': ['node_modules'] },
+        rules: {
+            'import/named': 'error',
+            'import/no-named-as-default': 'off',
+            'import/no-named-as-default-member': 'off',
+            'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+            'prefer-const': 'error',
+        },
+    },
+    { ignores: ['app/src/**'], languageOptions: { globals: globals.node } },
+    // Playwright's fixtures call a function named `use`, which is not React's hook.
+    {
+        ignores: ['app/**'],
+        rules: {
+            'react-hooks/rules-of-hooks': 'off',
+            'expo/no-dynamic-env-var': 'off',
+            'expo/no-env-var-destructuring': 'off',
+        },
+    },
+    { files: ['app/test/**'], languageOptions: { globals: globals.jest } },
+]);
