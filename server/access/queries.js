@@ -1,0 +1,36 @@
+import { oneRow } from '../db/queries.js';
+
+export const callerOfSession = oneRow((db, { sessionId }) =>
+    db
+        .selectFrom('sessions')
+        .innerJoin('users', 'users.id', 'sessions.userId')
+        .selectAll('users')
+        .select(['sessions.id as sessionId', 'sessions.pushToken', 'sessions.codeVerifiedAt'])
+        .where('sessions.id', '=', sessionId),
+);
+
+const withStanding = (query, userId) =>
+    query
+        .innerJoin('memberships', 'memberships.teamId', 'teams.id')
+        .innerJoin('users as owners', 'owners.id', 'teams.ownerId')
+        .select(['teams.name as teamName', 'memberships.role', 'owners.renews', 'owners.entitledUntil'])
+        .where('memberships.userId', '=', userId);
+
+/** The caller's role and the Owner's entitlement, or nothing for someone who is not a member. */
+export const teamStanding = oneRow((db, { id, userId }) =>
+    withStanding(db.selectFrom('teams'), userId).select('teams.id as teamId').where('teams.id', '=', id),
+);
+
+/** The same, with the project's row and the caller's grant on it. */
+export const projectStanding = oneRow((db, { id, userId }) =>
+    withStanding(db.selectFrom('projects').innerJoin('teams', 'teams.id', 'projects.teamId'), userId)
+        .leftJoin('grants', (join) =>
+            join.onRef('grants.projectId', '=', 'projects.id').on('grants.userId', '=', userId),
+        )
+        .selectAll('projects')
+        .select('grants.projectId as grantedId')
+        .where('projects.id', '=', id),
+);
+
+/** For a `where`: the projects granted to a user. */
+export const grantedTo = (db, userId) => db.selectFrom('grants').select('projectId').where('userId', '=', userId);

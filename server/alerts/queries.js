@@ -1,0 +1,35 @@
+import { ALERT_KINDS } from '../../domain/vocabulary.js';
+import { withinPart } from '../access/feeds.js';
+import { credited, nameOf } from '../account/queries.js';
+import { keyset } from '../db/paging.js';
+import { countAs, insertInto, manyRows, oneRow, updateById } from '../db/queries.js';
+
+export const insertAlert = insertInto('alerts');
+export const updateAlert = updateById('alerts');
+
+const alerts = (db) =>
+    db
+        .selectFrom('alerts')
+        .innerJoin('projects', 'projects.id', 'alerts.projectId')
+        .selectAll('alerts')
+        .select(['projects.name as projectName', nameOf('alerts.acknowledgedBy', 'acknowledgedByName')]);
+
+export const findAlert = oneRow((db, { id }) => alerts(db).where('alerts.id', '=', id));
+
+export const alertPages = keyset(['alerts.createdAt', 'alerts.id']);
+
+const matching = (db, query, slots) =>
+    query.where(withinPart(db, 'alerts', slots)).where('resolved', '=', slots.resolved);
+
+export const listAlerts = manyRows((db, slots) => alertPages.apply(matching(db, alerts(db), slots), slots));
+
+export const countAlerts = oneRow((db, slots) => matching(db, db.selectFrom('alerts').select(countAs('count')), slots));
+
+/** A project has at most one of each kind. */
+export const unresolvedOf = (db, projectId) => listAlerts(db, { projectId, resolved: 0, rowLimit: ALERT_KINDS.length });
+
+export function presentAlert({ resolved, ...row }) {
+    const [acknowledgedBy, acknowledgedByName] = credited(row.acknowledgedBy, row.acknowledgedByName);
+    const unresolvedStatus = row.acknowledgedBy ? 'acknowledged' : 'open';
+    return { ...row, status: resolved ? 'resolved' : unresolvedStatus, acknowledgedBy, acknowledgedByName };
+}

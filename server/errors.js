@@ -1,0 +1,43 @@
+const REFUSALS = {
+    invalid: [400, 'Controlla i dati inseriti'],
+    unauthenticated: [401, 'Accedi per continuare'],
+    wrong_credentials: [401, 'E-mail o password non corretti'],
+    wrong_code: [401, 'Codice errato o scaduto'],
+    subscription_required: [402, 'Attiva l’abbonamento per continuare a modificare i dati'],
+    forbidden: [403, 'Operazione non consentita'],
+    email_unverified: [403, 'Conferma il tuo indirizzo e-mail con un codice per accettare l’invito'],
+    not_found: [404, 'Elemento non trovato'],
+    stale_version: [409, 'Modificato da un altro utente'],
+    archived: [409, 'Il progetto è archiviato: ripristinalo per modificarlo'],
+    email_taken: [409, 'Esiste già un account con questa e-mail'],
+    already_member: [409, 'Questa persona fa già parte del team'],
+    invite_expired: [409, 'L’invito è scaduto: chiedi di inviarlo di nuovo'],
+    owns_team: [409, 'Prima trasferisci o elimina i team di cui sei proprietario'],
+    conflict: [409, 'I dati sono cambiati nel frattempo: ricarica e riprova'],
+    too_large: [413, 'La richiesta è troppo grande'],
+    too_many_requests: [429, 'Troppi tentativi: riprova più tardi'],
+    internal: [500, 'Errore del server: riprova tra poco'],
+    mail_failed: [503, 'Non è stato possibile inviare l’e-mail: riprova'],
+    storage_full: [507, 'Lo spazio sul server è esaurito: i dati non sono stati salvati'],
+};
+
+/** An answer other than success, in the words the user will read. */
+export class Refusal extends Error {
+    constructor(code, { message, fields, retryAfterSeconds } = {}) {
+        const [statusCode, usualMessage] = REFUSALS[code];
+        super(message ?? usualMessage);
+        Object.assign(this, { code, statusCode, fields, retryAfterSeconds });
+    }
+}
+
+export const invalidFields = (fields) => new Refusal('invalid', { message: Object.values(fields)[0], fields });
+
+export const conflict = (message) => new Refusal('conflict', { message });
+
+export function found(row) {
+    if (!row) throw new Refusal('not_found');
+    return row;
+}
+
+/** A reason not to start that the operator can act on, shown without a stack trace. */
+export class StartupError extends Error {}

@@ -1,0 +1,20 @@
+import { object } from 'yup';
+import { LIMITS } from '../../domain/limits.js';
+import { choice, date, text } from '../../domain/schemas/fields.js';
+import { CASH_DIRECTIONS, COST_CATEGORIES, COST_LINES, ENTRY_KINDS } from '../../domain/vocabulary.js';
+
+const optionalChoice = (values) => choice(values).optional();
+const searchable = object({ q: text(0, LIMITS.search).optional() });
+
+export const projectFilters = searchable.shape({ archived: optionalChoice(['true', 'false']) });
+
+export const entryFilters = searchable.shape({
+    kind: optionalChoice(ENTRY_KINDS),
+    category: optionalChoice(COST_CATEGORIES),
+    line: optionalChoice([...COST_LINES, 'unforeseen']),
+    direction: optionalChoice(CASH_DIRECTIONS),
+    from: date().optional(),
+    to: date().optional(),
+});
+
+export const alertFilters = object({ status: optionalChoice(['unresolved', 'resolved']) });

@@ -1,0 +1,24 @@
+import helmet from '@fastify/helmet';
+
+export const securityHeaders = (app) =>
+    app.register(helmet, {
+        contentSecurityPolicy: {
+            // The defaults upgrade every request to HTTPS, which breaks a plain HTTP server on a LAN.
+            useDefaults: false,
+            directives: {
+                defaultSrc: ["'self'"],
+                // react-native-web writes its styles inline, and the printed report embeds its fonts.
+                styleSrc: ["'self'", "'unsafe-inline'"],
+                fontSrc: ["'self'", 'data:'],
+                imgSrc: ["'self'", 'data:', 'blob:'],
+                objectSrc: ["'none'"],
+                baseUri: ["'self'"],
+                formAction: ["'self'"],
+                frameAncestors: ["'self'"],
+            },
+        },
+        // Browsers ignore these two over plain HTTP, with an error in the console.
+        crossOriginOpenerPolicy: false,
+        originAgentCluster: false,
+        strictTransportSecurity: { includeSubDomains: false },
+    });

@@ -1,0 +1,47 @@
+import { credited, nameOf } from '../account/queries.js';
+import { keyset } from '../db/paging.js';
+import { command, insertInto, manyRows, oneRow, updateById } from '../db/queries.js';
+
+export const insertInvite = insertInto('invites');
+export const updateInvite = updateById('invites');
+
+export const revokePendingTo = command((db, { teamId, email, exceptId }) =>
+    db
+        .updateTable('invites')
+        .set({ status: 'revoked' })
+        .where((eb) => eb.and({ teamId, email, status: 'pending' }))
+        .where('id', '!=', exceptId),
+);
+
+const invites = (db) =>
+    db
+        .selectFrom('invites')
+        .innerJoin('teams', 'teams.id', 'invites.teamId')
+        .selectAll('invites')
+        .select(['teams.name as teamName', nameOf('invites.createdBy', 'invitedByName')]);
+
+export const findInvite = oneRow((db, { id }) => invites(db).where('invites.id', '=', id));
+
+export const invitePages = keyset(['invites.createdAt', 'invites.id']);
+
+export const listInvites = manyRows((db, { teamId, email, pendingAt, ...page }) =>
+    invites(db)
+        .where(teamId ? 'teamId' : 'email', '=', teamId ?? email)
+        .$if(Boolean(pendingAt), (query) => query.where('status', '=', 'pending').where('expiresAt', '>', pendingAt))
+        .$if(Boolean(page.rowLimit), (query) => invitePages.apply(query, page)),
+);
+
+export const statusOf = ({ status, expiresAt }, now) => (status === 'pending' && expiresAt <= now ? 'expired' : status);
+
+export function presentInvite(row, now) {
+    const [createdBy, invitedByName] = credited(row.createdBy, row.invitedByName);
+    const projectIds = JSON.parse(row.projectIds);
+    return {
+        ...row,
+        projectIds,
+        status: statusOf(row, now),
+        mailFailed: Boolean(row.mailFailed),
+        createdBy,
+        invitedByName,
+    };
+}

@@ -1,0 +1,18 @@
+import fastifyWebsocket from '@fastify/websocket';
+import { signedIn } from '../access/guardRoutes.js';
+
+export const acceptSockets = (app) =>
+    app.register(fastifyWebsocket, {
+        options: {
+            // Clients only listen.
+            maxPayload: 1024,
+            // A phone that has lost its signal must not hold up a shutdown.
+            closeTimeout: 2000,
+            // Never the second subprotocol, which is the token.
+            handleProtocols: (offered) => offered.has('bearer') && 'bearer',
+        },
+    });
+
+export function realtimeRoutes(app, { hub }) {
+    app.get('/ws', { websocket: true, ...signedIn() }, (socket, request) => hub.join(socket, request.token));
+}

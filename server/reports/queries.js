@@ -1,0 +1,24 @@
+import { credited, nameOf } from '../account/queries.js';
+import { keyset } from '../db/paging.js';
+import { insertInto, manyRows, oneRow, updateById } from '../db/queries.js';
+
+export const insertExport = insertInto('exports');
+export const updateExport = updateById('exports');
+
+const exportsOf = (db, projectId) =>
+    db
+        .selectFrom('exports')
+        .selectAll()
+        .select(nameOf('exports.createdBy', 'createdByName'))
+        .where('projectId', '=', projectId);
+
+export const findExport = oneRow((db, { id, projectId }) => exportsOf(db, projectId).where('id', '=', id));
+
+export const exportPages = keyset(['exports.createdAt', 'exports.id']);
+
+export const listExports = manyRows((db, { projectId, ...page }) => exportPages.apply(exportsOf(db, projectId), page));
+
+export function presentExport(row) {
+    const [createdBy, createdByName] = credited(row.createdBy, row.createdByName);
+    return { ...row, sections: JSON.parse(row.sections), createdBy, createdByName };
+}

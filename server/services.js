@@ -1,0 +1,76 @@
+import { romeDateAt } from '../domain/dates.js';
+import { createTokens } from './auth/tokens.js';
+import { openDatabase } from './db/index.js';
+import { createMailer } from './mail/mailer.js';
+import { createNightly } from './nightly/routine.js';
+import { createDaysCache } from './projects/days.js';
+import { createPush } from './push/alerts.js';
+import { createLocalBus } from './realtime/bus.js';
+import { createHub } from './realtime/hub.js';
+import { loadSecrets } from './secrets.js';
+import { MINUTE } from './time.js';
+
+/** The date in Rome is slow to work out, and changes only on a whole minute. */
+function romeCalendar() {
+    let known = {};
+    return (instant) => {
+        const minute = Math.floor(instant / MINUTE);
+        if (known.minute !== minute) known = { minute, date: romeDateAt(instant) };
+        return known.date;
+    };
+}
+
+export async function createServices(app, { settings, clock }) {
+    const secrets = loadSecrets(settings);
+    const database = await openDatabase(settings, secrets);
+    const dateAt = romeCalendar();
+
+    const services = {
+        settings,
+        clock,
+        secrets,
+        log: app.log,
+        db: database.db,
+        bus: createLocalBus(),
+        daysCache: createDaysCache(),
+
+        /** A context: the services, at one instant. */
+        read(extras) {
+            const instant = clock();
+            return services.with({ now: instant.toISOString(), today: dateAt(instant), ...extras });
+        },
+
+        /** This context, with more in it. */
+        with(extras) {
+            return Object.assign(Object.create(this), extras);
+        },
+
+        /** Runs `work(context)` in a transaction, and publishes `context.events` once it is committed. */
+        async write(work, extras) {
+            let events;
+            const result = await database.transact((db) => {
+                events = [];
+                return work(services.read({ ...extras, db, events }));
+            });
+            if (events.length > 0) {
+                services.bus.publish(events);
+                services.push.notify(events);
+            }
+            return result;
+        },
+
+        async close() {
+            await services.nightly.close();
+            await services.push.close();
+            await services.bus.close();
+            await services.hub.close();
+            await database.close();
+        },
+    };
+    services.tokens = await createTokens(app, services);
+    services.mailer = createMailer(services);
+    services.hub = createHub(services);
+    services.push = createPush(services);
+    services.nightly = createNightly(services);
+    return services;
+}

@@ -1,0 +1,70 @@
+import { v7 as newId } from 'uuid';
+import { mayBecomeOwner } from '../../domain/permissions.js';
+import { teamSchema, transferSchema } from '../../domain/schemas/team.js';
+import { needs, signedIn } from '../access/guardRoutes.js';
+import { lockedUser } from '../account/queries.js';
+import { recordActivity } from '../activity/record.js';
+import { changeEntitlement } from '../billing/changes.js';
+import { trialStarted } from '../billing/entitlement.js';
+import { invalidFields, Refusal } from '../errors.js';
+import { checkedBody, queryOf } from '../http/input.js';
+import { announce, announceAccess } from '../realtime/events.js';
+import { memberRoutes } from './memberRoutes.js';
+import { audienceOf, findMemberRow, insertMembership, setRole } from './members.js';
+import { insertTeam, presentTeam, removeTeam, teamPages, teamsOf, updateTeam } from './queries.js';
+
+async function listTeams({ db, caller, request, now }) {
+    const page = teamPages.read(queryOf(request));
+    return teamPages.page(await teamsOf(db, { userId: caller.id, ...page }), page, (row) => presentTeam(row, now));
+}
+
+async function showTeam({ db, caller, team, now }) {
+    const [row] = await teamsOf(db, { userId: caller.id, teamId: team.id });
+    return presentTeam(row, now);
+}
+
+async function createTeam(context) {
+    const { db, caller, request, reply, now } = context;
+    const team = { id: newId(), ...checkedBody(request, teamSchema), ownerId: caller.id, createdAt: now };
+    await changeEntitlement(context, caller, trialStarted);
+    await insertTeam(db, team);
+    await insertMembership(db, { teamId: team.id, userId: caller.id, role: 'owner', joinedAt: now });
+    const inTeam = context.with({ team });
+    await recordActivity(inTeam, 'team.created', team.id);
+    announceAccess(context, caller.id, team.id);
+    reply.code(201);
+    return showTeam(inTeam);
+}
+
+async function dissolveTeam(context) {
+    const { db, team } = context;
+    for (const userId of await audienceOf(db, team.id, null)) announceAccess(context, userId, team.id);
+    await removeTeam(db, team.id);
+}
+
+async function transferTeam(context) {
+    const { db, team, caller, request } = context;
+    const { userId } = checkedBody(request, transferSchema);
+    const member = await findMemberRow(db, { teamId: team.id, userId });
+    if (!mayBecomeOwner(member?.role)) throw invalidFields({ userId: 'Scegli un amministratore del team' });
+    // The lock keeps the account from being deleted as it becomes the Owner.
+    const heir = await lockedUser(db, userId);
+    if (!heir) throw new Refusal('conflict');
+
+    await changeEntitlement(context, heir, trialStarted);
+    await setRole(db, { teamId: team.id, userId: caller.id, role: 'admin' });
+    await setRole(db, { teamId: team.id, userId, role: 'owner' });
+    await updateTeam(db, { id: team.id, ownerId: userId });
+    await recordActivity(context, 'team.transferred', userId);
+    announce(context, 'access.changed', null);
+    return showTeam(context);
+}
+
+export function teamRoutes(app) {
+    app.get('/teams', signedIn(), listTeams);
+    app.post('/teams', signedIn({ isPaid: ({ caller }) => caller.trialUsed }), createTeam);
+    app.get('/teams/:teamId', needs('team', 'team.read'), showTeam);
+    app.delete('/teams/:teamId', needs('team', 'team.delete'), dissolveTeam);
+    app.post('/teams/:teamId/transfer', needs('team', 'team.transfer'), transferTeam);
+    memberRoutes(app);
+}

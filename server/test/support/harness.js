@@ -1,0 +1,91 @@
+import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { simpleParser } from 'mailparser';
+import { buildServer } from '../../app.js';
+import { outboxDir } from '../../mail/mailer.js';
+import { readSettings } from '../../settings.js';
+
+/** A Monday, at 09:00 in Rome. */
+export const START = '2027-03-01T08:00:00.000Z';
+
+export const temporaryDir = () => mkdtemp(join(tmpdir(), 'wpd-test-'));
+
+async function tablesOf(db) {
+    const names = (await db.introspection.getTables()).map(({ name }) => name).sort();
+    const rowsOf = async (name) => (await db.selectFrom(name).selectAll().execute()).map((row) => JSON.stringify(row));
+    return Object.fromEntries(await Promise.all(names.map(async (name) => [name, (await rowsOf(name)).sort()])));
+}
+
+/**
+ * The one place where tests get a server: the real one, on a database of its own and a clock that moves only when told.
+ * It is closed with the test `t`. `durable` keeps the data across `restart()`.
+ */
+export async function startServer(t, { env, settings: overrides, durable = false, at = START } = {}) {
+    const dataDir = await temporaryDir();
+    const settings = {
+        ...readSettings({ DATA_DIR: dataDir, RATE_LIMIT: 'off', LOG_LEVEL: 'silent', ...env }),
+        inMemory: !durable,
+        ...overrides,
+    };
+    let now = new Date(at);
+    const logged = [];
+    const routes = new Set();
+    const build = () =>
+        buildServer({
+            settings,
+            clock: () => now,
+            logStream: { write: (line) => logged.push(line) },
+            onRoute: ({ method, url }) => method !== 'HEAD' && routes.add(`${method} ${url}`),
+        });
+
+    const server = {
+        app: await build(),
+        settings,
+        logged,
+        routes,
+        now: () => now,
+        moveTo: (instant) => (now = new Date(instant)),
+        advance: (milliseconds) => (now = new Date(now.getTime() + milliseconds)),
+
+        async request(method, url, { token, body, headers, ...rest } = {}) {
+            const response = await server.app.inject({
+                method,
+                url,
+                payload: body,
+                headers: { ...(token && { authorization: `Bearer ${token}` }), ...headers },
+                ...rest,
+            });
+            const isJson = response.headers['content-type']?.includes('json') && response.body;
+            return {
+                status: response.statusCode,
+                headers: response.headers,
+                body: isJson ? response.json() : response.body,
+            };
+        },
+        post: (url, body) => server.request('POST', url, { body }),
+
+        address: async () =>
+            server.app.server.listening ? server.app.listeningOrigin : server.app.listen({ host: '127.0.0.1' }),
+
+        async restart() {
+            await server.app.close();
+            server.app = await build();
+        },
+
+        /** Every row of every table, to compare or to search. */
+        dump: () => tablesOf(server.app.services.db),
+
+        async mailTo(address) {
+            const names = (await readdir(outboxDir(dataDir))).sort();
+            const parse = async (name) => simpleParser(await readFile(join(outboxDir(dataDir), name)));
+            return (await Promise.all(names.map(parse))).filter((mail) => mail.to.text === address);
+        },
+    };
+
+    t.after(async () => {
+        await server.app.close();
+        await rm(dataDir, { recursive: true });
+    });
+    return server;
+}

@@ -1,0 +1,7 @@
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+/** Instants are ISO strings in UTC everywhere, so they compare and sort as text. */
+export const later = (instant, milliseconds) => new Date(Date.parse(instant) + milliseconds).toISOString();
