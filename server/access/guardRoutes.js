@@ -34,7 +34,7 @@ export function guardRoutes(app, services) {
         const isReading = ['GET', 'HEAD'].includes(route.method);
         if (!isPublic) route.onRequest = [route.onRequest ?? [], requireToken].flat();
 
-        if (route.websocket) {
+        if (route.wsHandler) {
             route.preHandler = async (request) => checkAccess(read({ request }), access);
             return;
         }

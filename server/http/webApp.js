@@ -26,9 +26,10 @@ export async function webAppRoutes(app, { settings }) {
         });
     }
 
-    app.get('/app/*', asStored, ({ params, reply }) => {
+    app.get('/app/*', asStored, ({ request, reply }) => {
         if (!isBuilt) throw new Refusal('not_found', { message: 'L’app web non è stata compilata su questo server' });
+        const path = request.params['*'];
         // A path with no extension is one of the app's screens.
-        return reply.sendFile(extname(params['*']) ? params['*'] : 'index.html');
+        return reply.sendFile(extname(path) ? path : 'index.html');
     });
 }

@@ -1,5 +1,6 @@
 import fastifyWebsocket from '@fastify/websocket';
 import { signedIn } from '../access/guardRoutes.js';
+import { Refusal } from '../errors.js';
 
 export const acceptSockets = (app) =>
     app.register(fastifyWebsocket, {
@@ -14,5 +15,8 @@ export const acceptSockets = (app) =>
     });
 
 export function realtimeRoutes(app, { hub }) {
-    app.get('/ws', { websocket: true, ...signedIn() }, (socket, request) => hub.join(socket, request.token));
+    const wsHandler = (socket, request) => hub.join(socket, request.token);
+    app.get('/ws', { wsHandler, ...signedIn() }, () => {
+        throw new Refusal('not_found');
+    });
 }

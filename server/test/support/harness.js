@@ -11,6 +11,19 @@ export const START = '2027-03-01T08:00:00.000Z';
 
 export const temporaryDir = () => mkdtemp(join(tmpdir(), 'wpd-test-'));
 
+const PARENTS_FIRST = ['users', 'teams', 'projects'];
+
+async function refill(db, tables) {
+    const names = [...new Set([...PARENTS_FIRST, ...Object.keys(tables)])];
+    for (const name of names.toReversed()) await db.deleteFrom(name).execute();
+    for (const name of names.filter((table) => tables[table].length > 0)) {
+        await db
+            .insertInto(name)
+            .values(tables[name].map((row) => JSON.parse(row)))
+            .execute();
+    }
+}
+
 async function tablesOf(db) {
     const names = (await db.introspection.getTables()).map(({ name }) => name).sort();
     const rowsOf = async (name) => (await db.selectFrom(name).selectAll().execute()).map((row) => JSON.stringify(row));
@@ -26,6 +39,7 @@ export async function startServer(t, { env, settings: overrides, durable = false
     const settings = {
         ...readSettings({ DATA_DIR: dataDir, RATE_LIMIT: 'off', LOG_LEVEL: 'silent', ...env }),
         inMemory: !durable,
+        webAppDir: join(dataDir, 'no web app'),
         ...overrides,
     };
     let now = new Date(at);
@@ -66,7 +80,9 @@ export async function startServer(t, { env, settings: overrides, durable = false
         post: (url, body) => server.request('POST', url, { body }),
 
         address: async () =>
-            server.app.server.listening ? server.app.listeningOrigin : server.app.listen({ host: '127.0.0.1' }),
+            server.app.server.listening
+                ? server.app.listeningOrigin
+                : server.app.listen({ host: '127.0.0.1', port: 0 }),
 
         async restart() {
             await server.app.close();
@@ -75,6 +91,8 @@ export async function startServer(t, { env, settings: overrides, durable = false
 
         /** Every row of every table, to compare or to search. */
         dump: () => tablesOf(server.app.services.db),
+
+        rewindTo: (dump) => server.app.services.write(({ db }) => refill(db, dump)),
 
         async mailTo(address) {
             const names = (await readdir(outboxDir(dataDir))).sort();

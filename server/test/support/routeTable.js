@@ -1,0 +1,153 @@
+import { randomUUID } from 'node:crypto';
+import { cost, openFirm, PASSWORD, PROJECT } from './people.js';
+
+export const CALLERS = ['owner', 'admin', 'editor', 'viewer', 'ungrantedEditor', 'ungrantedViewer', 'rival', 'nobody'];
+
+const OK = 'ok';
+// One answer for each of CALLERS, in that order.
+const ANYONE = [OK, OK, OK, OK, OK, OK, OK, OK];
+const SIGNED_IN = [OK, OK, OK, OK, OK, OK, OK, 401];
+const MEMBERS = [OK, OK, OK, OK, OK, OK, 404, 401];
+const READERS = [OK, OK, OK, OK, 404, 404, 404, 401];
+const WRITERS = [OK, OK, OK, 403, 403, 403, 404, 401];
+const ADMINS = [OK, OK, 403, 403, 403, 403, 404, 401];
+const OWNER = [OK, 403, 403, 403, 403, 403, 404, 401];
+const RIVAL_AS_ADDRESSEE = [404, 404, 404, 404, 404, 404, OK, 401];
+const REFUSED_CREDENTIALS = CALLERS.map(() => 401);
+
+const PAID = { paid: true };
+const credentials = { email: 'anna@example.com', password: PASSWORD };
+const period = { periodFrom: '2027-03-01', periodTo: '2027-03-31', sections: ['time', 'costTable'] };
+const invoice = () => ({
+    id: randomUUID(),
+    date: '2027-03-02',
+    actualCents: 100,
+    final: false,
+    description: 'Acconto',
+});
+
+/** Each route: who gets what, a valid body, and whether it needs the Owner's subscription. */
+export const ROUTE_TABLE = {
+    'GET /health': [ANYONE],
+    'GET /': [ANYONE],
+    'GET /app': [ANYONE],
+    'GET /app/*': [CALLERS.map(() => 404)],
+    // Without an upgrade there is nothing at this address.
+    'GET /ws': [[404, 404, 404, 404, 404, 404, 404, 401]],
+    'POST /auth/signup': [
+        ANYONE,
+        () => ({ email: `${randomUUID()}@example.com`, password: PASSWORD, displayName: 'N' }),
+    ],
+    'POST /auth/login': [ANYONE, () => credentials],
+    'POST /auth/code/request': [ANYONE, () => ({ email: 'altri@example.com' })],
+    'POST /auth/code/verify': [REFUSED_CREDENTIALS, () => ({ email: 'nessuno@example.com', code: '123456' })],
+    'POST /auth/refresh': [REFUSED_CREDENTIALS, () => ({ refreshToken: 'falso' })],
+    'POST /auth/logout': [ANYONE, () => ({ refreshToken: 'falso' })],
+    'GET /me': [SIGNED_IN],
+    'GET /me/data': [SIGNED_IN],
+    'PATCH /me': [
+        SIGNED_IN,
+        () => ({ displayName: 'N', theme: 'dark', pushToken: 't', notifications: { cash: false } }),
+    ],
+    'PUT /me/password': [SIGNED_IN, () => ({ password: PASSWORD, currentPassword: PASSWORD })],
+    'DELETE /me': [[409, OK, OK, OK, OK, OK, 409, 401]],
+    'GET /me/entitlement': [SIGNED_IN],
+    'POST /me/entitlement/trial': [[409, OK, OK, OK, OK, OK, 409, 401]],
+    'POST /me/entitlement/purchase': [SIGNED_IN],
+    'POST /me/entitlement/cancel': [SIGNED_IN],
+    'POST /me/entitlement/restore': [SIGNED_IN],
+    'GET /teams': [SIGNED_IN],
+    'POST /teams': [SIGNED_IN, () => ({ name: 'Cantiere Sud' }), PAID],
+    'GET /teams/:teamId': [MEMBERS],
+    'DELETE /teams/:teamId': [OWNER],
+    'POST /teams/:teamId/transfer': [OWNER, ({ admin }) => ({ userId: admin.id })],
+    'GET /teams/:teamId/members': [MEMBERS],
+    'PATCH /teams/:teamId/members/:userId': [
+        ADMINS,
+        ({ ids }) => ({ role: 'editor', projectIds: [ids.projectId] }),
+        PAID,
+    ],
+    'DELETE /teams/:teamId/members/:userId': [ADMINS],
+    'GET /teams/:teamId/invites': [ADMINS],
+    'POST /teams/:teamId/invites': [
+        ADMINS,
+        () => ({ email: 'nuovo@example.com', role: 'viewer', projectIds: [] }),
+        PAID,
+    ],
+    'GET /invites': [SIGNED_IN],
+    'POST /invites/:inviteId/accept': [RIVAL_AS_ADDRESSEE.with(6, 403)],
+    'POST /invites/:inviteId/decline': [RIVAL_AS_ADDRESSEE],
+    'POST /invites/:inviteId/resend': [ADMINS, undefined, PAID],
+    'POST /invites/:inviteId/revoke': [ADMINS],
+    'GET /teams/:teamId/projects': [MEMBERS],
+    'POST /teams/:teamId/projects': [
+        ADMINS,
+        () => ({ ...PROJECT, holidays: [], thresholds: {}, plannedHours: 1 }),
+        PAID,
+    ],
+    'GET /projects/:projectId': [READERS],
+    'PATCH /projects/:projectId': [ADMINS, () => ({ version: 1, budgetCents: 5, installStartDate: null }), PAID],
+    'DELETE /projects/:projectId': [ADMINS, undefined, PAID],
+    'POST /projects/:projectId/complete': [ADMINS, undefined, PAID],
+    'POST /projects/:projectId/reopen': [ADMINS, undefined, PAID],
+    'POST /projects/:projectId/archive': [ADMINS, undefined, PAID],
+    'POST /projects/:projectId/restore': [ADMINS, undefined, PAID],
+    'GET /projects/:projectId/dashboard': [READERS],
+    'GET /projects/:projectId/economics': [READERS],
+    'GET /projects/:projectId/entries': [READERS],
+    'POST /projects/:projectId/entries': [
+        WRITERS,
+        () => cost(100, { estimatedCents: 1, credit: false, description: '' }),
+        PAID,
+    ],
+    'GET /projects/:projectId/entries/:entryId': [READERS],
+    'PATCH /projects/:projectId/entries/:entryId': [
+        WRITERS,
+        () => ({ description: 'Vetri', date: '2027-03-02' }),
+        PAID,
+    ],
+    'DELETE /projects/:projectId/entries/:entryId': [WRITERS, undefined, PAID],
+    'POST /projects/:projectId/entries/:entryId/invoice': [WRITERS, invoice, PAID],
+    'GET /alerts': [READERS],
+    'POST /alerts/:alertId/acknowledge': [WRITERS],
+    'GET /activity': [READERS],
+    'POST /projects/:projectId/export': [READERS, () => period],
+    'GET /projects/:projectId/exports': [READERS],
+    'PATCH /projects/:projectId/exports/:exportId': [
+        [403, 403, 403, OK, 404, 404, 404, 401],
+        () => ({ fileUrl: 'file:///r.pdf' }),
+    ],
+};
+
+/** A team with one of each caller, and one of everything that a route can name. */
+export async function populate(server) {
+    const { owner, team, teamUrl, project, projectUrl, entriesUrl, hire } = await openFirm(server);
+    const { owner: rival } = await openFirm(server, { ownerName: 'Rita' });
+    const world = {
+        owner,
+        rival,
+        admin: await hire('Aldo', 'admin'),
+        editor: await hire('Elio', 'editor', [project.id]),
+        viewer: await hire('Vera', 'viewer', [project.id]),
+        ungrantedEditor: await hire('Ugo', 'editor'),
+        ungrantedViewer: await hire('Uma', 'viewer'),
+    };
+    await owner.post(entriesUrl, cost(950_000));
+    world.ids = {
+        teamId: team.id,
+        projectId: project.id,
+        userId: (await hire('Bice', 'viewer')).id,
+        inviteId: (await owner.post(`${teamUrl}/invites`, { email: rival.email, role: 'viewer' })).id,
+        entryId: (await world.editor.post(entriesUrl, cost(0, { estimatedCents: 5_000_000 }))).id,
+        alertId: (await owner.list('/alerts'))[0].id,
+        exportId: (await world.viewer.post(`${projectUrl}/export`, period)).id,
+    };
+    return world;
+}
+
+/** The method and the address of a row of the table. */
+export function addressOf(route, ids) {
+    const [method, pattern] = route.split(' ');
+    const query = ['/alerts', '/activity'].includes(pattern) ? `?projectId=${ids.projectId}` : '';
+    return [method, pattern.replace(/:(\w+)/g, (match, name) => ids[name]) + query];
+}
