@@ -13,6 +13,7 @@ import { Refusal } from './errors.js';
 import { logSerializers, replyWithError } from './http/errorReplies.js';
 import { keepBodiesAsText } from './http/input.js';
 import { securityHeaders } from './http/securityHeaders.js';
+import { releaseConnectionsOnClose } from './http/shutdown.js';
 import { webAppRoutes } from './http/webApp.js';
 import { inviteRoutes } from './invites/routes.js';
 import { projectRoutes } from './projects/routes.js';
@@ -56,6 +57,7 @@ export async function buildServer({ settings, clock = () => new Date(), logStrea
     app.decorate('runNightly', services.nightly.run);
     app.addHook('onClose', services.close);
 
+    releaseConnectionsOnClose(app);
     keepBodiesAsText(app);
     app.setErrorHandler(replyWithError);
     app.setNotFoundHandler((request, reply) => replyWithError(new Refusal('not_found'), request, reply));

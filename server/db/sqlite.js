@@ -19,6 +19,8 @@ function openEncrypted(file, key) {
     try {
         sqlite.pragma("cipher = 'chacha20'");
         sqlite.pragma(`key = 'raw:${key.toString('hex')}'`);
+        // A save touches a dozen pages, and each is encrypted whole.
+        sqlite.pragma('page_size = 2048');
         // One process owns the file: a second would miss the first one's events.
         sqlite.pragma('locking_mode = EXCLUSIVE');
         sqlite.pragma('journal_mode = WAL');

@@ -34,8 +34,8 @@ export async function up(db) {
     await indexOn(db, 'invites', ['teamId', 'createdAt', 'id']).execute();
     await indexOn(db, 'invites', ['email']).execute();
 
-    await createTable(db, 'activity', {
-        id: ID,
+    const activity = {
+        id: TEXT,
         teamId,
         projectId: OPTIONAL_TEXT,
         actorId: OPTIONAL_TEXT,
@@ -45,8 +45,9 @@ export async function up(db) {
         details: TEXT,
         changesPlan: FLAG,
         at: TEXT,
-    });
-    await indexOn(db, 'activity', ['teamId', 'at', 'id']).execute();
+    };
+    // The key is the feed's own order, which spares every write one index.
+    await createTable(db, 'activity', activity, ['teamId', 'at', 'id']);
     await indexOn(db, 'activity', ['projectId', 'at', 'id']).execute();
     await indexOn(db, 'activity', ['projectId', 'changesPlan', 'at', 'id']).where('changesPlan', '=', 1).execute();
 }
