@@ -21,15 +21,11 @@ export const showEuro = (cents) =>
 
 export const withSign = (value, show) => `${value > 0 ? '+' : ''}${show(value)}`;
 
-/** For a chart's axis: `€ 950`, `€ 12,5 mila`, `€ 1,2 mln`. */
+/** For a chart's axis: `€ 12.500`, `€ 1,2 mln`. */
 export const showEuroBriefly = (cents) => {
     const euros = Math.abs(cents) / 100;
-    const [size, unit] = [
-        [1e9, ' mld'],
-        [1e6, ' mln'],
-        [1e4, ' mila'],
-    ].find(([from]) => euros >= from) ?? [1, ''];
-    return `${cents < 0 ? '-' : ''}€ ${showNumber(euros / (size === 1e4 ? 1e3 : size), 2)}${unit}`;
+    const digits = euros >= 1e6 ? `${showNumber(euros / 1e6, 2)} mln` : showNumber(euros, 2);
+    return `${cents < 0 ? '-' : ''}€ ${digits}`;
 };
 
 /** One decimal, or two where one would round onto `limit`: 99.96% of a budget is not 100%. */
