@@ -1,0 +1,44 @@
+import { useEffect } from 'react';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import AccountCache from './src/components/AccountCache';
+import FeedbackProvider from './src/components/FeedbackProvider';
+import ThemeProvider from './src/components/ThemeProvider';
+import { useStartUp } from './src/hooks/useStartUp';
+import Navigation from './src/navigation/Navigation';
+import { store } from './src/store';
+
+SplashScreen.preventAutoHideAsync();
+
+const App = () => {
+    const isReady = useStartUp();
+    useEffect(() => {
+        if (isReady) SplashScreen.hideAsync();
+    }, [isReady]);
+    if (!isReady) return null;
+
+    return (
+        <GestureHandlerRootView style={styles.root}>
+            <SafeAreaProvider>
+                <StoreProvider store={store}>
+                    <ThemeProvider>
+                        <FeedbackProvider>
+                            <AccountCache>
+                                <StatusBar style="light" />
+                                <Navigation />
+                            </AccountCache>
+                        </FeedbackProvider>
+                    </ThemeProvider>
+                </StoreProvider>
+            </SafeAreaProvider>
+        </GestureHandlerRootView>
+    );
+};
+
+const styles = StyleSheet.create({ root: { flex: 1 } });
+
+export default App;

@@ -1,0 +1,12 @@
+/** `status` is 0 when the server did not answer. `message` is Italian and ready to show. */
+export class ApiError extends Error {
+    constructor({ status, code, message, fields }) {
+        super(message);
+        Object.assign(this, { status, code, fields });
+    }
+
+    /** Whether sending the same request later may succeed. */
+    get isPassing() {
+        return [0, 401, 408, 429].includes(this.status) || this.status >= 500;
+    }
+}

@@ -1,0 +1,83 @@
+import axios from 'axios';
+import { t } from '../locales';
+import { ApiError } from './ApiError';
+import { noteServerAnswered, noteServerSilent } from './connection';
+import { SERVER_URL } from './serverAddress';
+import { currentTokens, endSession, keepTokens, loadSession, signedInAccountId } from './session';
+
+const http = axios.create({ baseURL: SERVER_URL, timeout: 15_000, responseType: 'json' });
+
+const unreachable = () => {
+    noteServerSilent();
+    return new ApiError({ status: 0, code: 'unreachable', message: t('errors.unreachable') });
+};
+
+const signedOut = () => new ApiError({ status: 401, code: 'signed_out', message: t('errors.signedOut') });
+
+/** A call that needs no sign-in. An answer that is not our JSON came from a proxy or a Wi-Fi portal. */
+export const publicRequest = async (config) => {
+    const response = await http.request({ ...config, validateStatus: null }).catch(() => null);
+    const isOurs = response && (response.status === 204 || /json/.test(response.headers['content-type']));
+    if (!isOurs || (response.status >= 300 && !response.data?.code)) throw unreachable();
+    noteServerAnswered();
+    if (response.status >= 300) throw new ApiError({ ...response.data, status: response.status });
+    return response.data;
+};
+
+const renewTokens = async (stale) => {
+    // Another browser tab may have renewed them already.
+    await loadSession();
+    const isStillCurrent = () => currentTokens()?.refreshToken === stale.refreshToken;
+    if (!isStillCurrent()) return;
+    try {
+        const data = { refreshToken: stale.refreshToken };
+        const renewed = await publicRequest({ method: 'post', url: '/auth/refresh', data });
+        if (isStillCurrent()) await keepTokens(renewed);
+    } catch (error) {
+        if (error.status !== 401) throw error;
+        if (isStillCurrent()) await endSession();
+    }
+};
+
+let renewal = null;
+
+const renewOnce = (stale) => (renewal ??= renewTokens(stale).finally(() => (renewal = null)));
+
+const tokensOf = (accountId) => {
+    if (!accountId || accountId !== signedInAccountId()) throw signedOut();
+    return currentTokens();
+};
+
+/** Tokens that are not about to expire, and are not the `refused` ones. */
+export const usableTokens = async (accountId, refused) => {
+    const tokens = tokensOf(accountId);
+    if (tokens.accessToken === refused?.accessToken || Date.now() >= tokens.refreshAt) await renewOnce(tokens);
+    return tokensOf(accountId);
+};
+
+/** A signed-in call. It is never sent as another account than the one it was made for. */
+export const request = async ({ accountId = signedInAccountId(), ...config }) => {
+    const sendWith = ({ accessToken }) =>
+        publicRequest({ ...config, headers: { Authorization: `Bearer ${accessToken}` } });
+    const tokens = await usableTokens(accountId);
+    try {
+        return await sendWith(tokens);
+    } catch (error) {
+        if (error.code !== 'unauthenticated') throw error;
+        return sendWith(await usableTokens(accountId, tokens));
+    }
+};
+
+export const api = {
+    get: (url, params) => request({ url, params }),
+    post: (url, data = {}) => request({ method: 'post', url, data }),
+    put: (url, data) => request({ method: 'put', url, data }),
+    patch: (url, data) => request({ method: 'patch', url, data }),
+    delete: (url) => request({ method: 'delete', url }),
+};
+
+/** Every item of a list that is short by nature, such as a team's members. */
+export const allItemsOf = async (url, params, cursor) => {
+    const { items, nextCursor } = await api.get(url, { ...params, limit: 200, cursor });
+    return nextCursor ? [...items, ...(await allItemsOf(url, params, nextCursor))] : items;
+};

@@ -1,0 +1,2 @@
+export const openSocket = (url, accessToken) =>
+    new WebSocket(url, null, { headers: { Authorization: `Bearer ${accessToken}` } });

@@ -1,0 +1,16 @@
+import { api } from './client';
+
+export const listProjects = (teamId, params) => api.get(`/teams/${teamId}/projects`, params);
+
+export const addProject = (teamId, project) => api.post(`/teams/${teamId}/projects`, project);
+
+export const reviseProject = (projectId, changes) => api.patch(`/projects/${projectId}`, changes);
+
+export const removeProject = (projectId) => api.delete(`/projects/${projectId}`);
+
+/** `step` is `complete`, `reopen`, `archive` or `restore`. */
+export const moveProject = (projectId, step) => api.post(`/projects/${projectId}/${step}`);
+
+export const readDashboard = (projectId) => api.get(`/projects/${projectId}/dashboard`);
+
+export const readEconomics = (projectId) => api.get(`/projects/${projectId}/economics`);

@@ -1,0 +1,85 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { onAccountChange, signedInAccountId } from './session';
+
+// Android's AsyncStorage holds about 2 MB a key and 6 MB in all, and the queue must always fit.
+const MAX_STORED_CHARACTERS = 900_000;
+
+const storageKeyOf = (accountId) => `cache.${accountId}`;
+
+onAccountChange(
+    ({ previousAccountId }) => previousAccountId && AsyncStorage.removeItem(storageKeyOf(previousAccountId)),
+);
+
+export const firstPageOf = (data) =>
+    data?.pages ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data;
+
+// A failed refetch must not cost the data that is there, so every stored query counts as a success.
+const storable = (query) => ({
+    ...query,
+    state: {
+        ...query.state,
+        data: firstPageOf(query.state.data),
+        status: 'success',
+        error: null,
+        fetchFailureReason: null,
+    },
+});
+
+// Long lists are the first to go: what must open without signal is teams, projects and dashboards.
+const isExpendable = ({ queryKey }) => ['entries', 'entry', 'activity'].includes(queryKey[2]);
+
+export const serializeWithinLimit = (stored) => {
+    let room = MAX_STORED_CHARACTERS;
+    const queries = stored.clientState.queries
+        .map(storable)
+        .sort((a, b) => isExpendable(a) - isExpendable(b) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+        .filter((query) => (room -= JSON.stringify(query).length) >= 0);
+    return JSON.stringify({ ...stored, clientState: { queries, mutations: [] } });
+};
+
+const dropWhatIsRefused = (error, query) => {
+    if (error.status === 403 || error.status === 404) query.setState({ data: undefined });
+};
+
+/** Each account has its own cache, in memory and on the device. */
+export const createAccountCache = (accountId) => ({
+    client: new QueryClient({
+        queryCache: new QueryCache({ onError: dropWhatIsRefused }),
+        defaultOptions: {
+            // The socket says when data is stale; the minute only covers a socket that is down.
+            queries: {
+                staleTime: 60_000,
+                gcTime: Infinity,
+                retry: (failures, error) => error.isPassing && failures < 2,
+            },
+            mutations: { networkMode: 'always' },
+        },
+    }),
+    persistOptions: {
+        maxAge: Infinity,
+        buster: '1',
+        dehydrateOptions: {
+            shouldDehydrateQuery: (query) => query.state.data !== undefined,
+            shouldDehydrateMutation: () => false,
+        },
+        persister: createAsyncStoragePersister({
+            key: storageKeyOf(accountId),
+            serialize: serializeWithinLimit,
+            storage: {
+                getItem: (key) => AsyncStorage.getItem(key),
+                removeItem: (key) => AsyncStorage.removeItem(key),
+                // A throttled write can arrive after the sign-out that cleared the cache.
+                setItem: (key, value) =>
+                    accountId && accountId === signedInAccountId() && AsyncStorage.setItem(key, value),
+            },
+        }),
+    },
+});
+
+/** After a change of role or grant: what is on screen is asked for again, the rest is forgotten. */
+export const forgetUnseen = (queryClient) => {
+    queryClient.removeQueries({ type: 'inactive' });
+    return queryClient.invalidateQueries();
+};

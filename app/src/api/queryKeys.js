@@ -1,0 +1,34 @@
+// A key is also a prefix: invalidating `project(id)` reaches its dashboard, entries and exports.
+export const keys = {
+    me: ['me'],
+    entitlement: ['entitlement'],
+    teams: ['teams'],
+    myInvites: ['myInvites'],
+    projects: (teamId) => ['team', teamId, 'projects'],
+    members: (teamId) => ['team', teamId, 'members'],
+    invites: (teamId) => ['team', teamId, 'invites'],
+    alerts: (teamId) => ['team', teamId, 'alerts'],
+    activity: (teamId) => ['team', teamId, 'activity'],
+    project: (projectId) => ['project', projectId],
+    dashboard: (projectId) => ['project', projectId, 'dashboard'],
+    economics: (projectId) => ['project', projectId, 'economics'],
+    entries: (projectId) => ['project', projectId, 'entries'],
+    entry: (projectId, entryId) => ['project', projectId, 'entry', entryId],
+    exports: (projectId) => ['project', projectId, 'exports'],
+};
+
+const afterEntry = ({ teamId, projectId }) => [keys.project(projectId), keys.projects(teamId)];
+
+const STALE_AFTER = {
+    'entry.created': afterEntry,
+    'entry.updated': afterEntry,
+    'entry.deleted': afterEntry,
+    'alert.changed': ({ teamId, projectId }) => [keys.dashboard(projectId), keys.alerts(teamId), keys.projects(teamId)],
+    'project.updated': (event) => [...afterEntry(event), keys.alerts(event.teamId), keys.teams],
+    'activity.added': ({ teamId, projectId }) => [
+        keys.activity(teamId),
+        ...(projectId ? [keys.exports(projectId)] : [keys.members(teamId), keys.invites(teamId), keys.teams]),
+    ],
+};
+
+export const keysStaleAfter = (event) => STALE_AFTER[event.type]?.(event) ?? [];

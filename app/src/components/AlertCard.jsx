@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import { KPI_OF_ALERT_KIND } from '../../../domain/alerts/health';
+import { showInstant } from '../../../domain/display';
+import { COST_CATEGORY_NAMES } from '../../../domain/vocabulary';
+import { acknowledgeAlert } from '../api/alerts';
+import { keysStaleAfter } from '../api/queryKeys';
+import { HEALTH_LOOK, SEVERITY_LOOK } from '../constants/appearance';
+import { useAccess } from '../hooks/useAccess';
+import { useAction } from '../hooks/useAction';
+import { t } from '../locales';
+import { joinDetails } from '../utils/entryText';
+import AppText from './AppText';
+import Button from './Button';
+import Card from './Card';
+import Column from './Column';
+import IconBadge from './IconBadge';
+import Pill from './Pill';
+import Row from './Row';
+import Touchable from './Touchable';
+
+const detailRouteOf = ({ kind, projectId }) => {
+    const kpi = KPI_OF_ALERT_KIND[kind];
+    return kpi === 'economic' ? ['Economic', { projectId }] : ['Kpi', { projectId, kpi }];
+};
+
+/** Tapping opens the KPI behind the alert; in a list of several projects, `onOpenProject` replaces that. */
+const AlertCard = ({ alert, onOpenProject }) => {
+    const { teamId, projectId, category, status } = alert;
+    const navigation = useNavigation();
+    const { can, offlineReason } = useAccess(teamId);
+    const acknowledge = useAction(() => acknowledgeAlert(alert.id), {
+        teamId,
+        stale: keysStaleAfter({ type: 'alert.changed', teamId, projectId }),
+    });
+    const isResolved = status === 'resolved';
+    const look = isResolved ? HEALTH_LOOK.on_track : SEVERITY_LOOK[alert.severity];
+    const showsCategory = Boolean(category) && !isResolved;
+    const canAcknowledge = status === 'open' && can('alert.acknowledge');
+
+    return (
+        <Card gap="sm" role="article" aria-label={t(`alert.kinds.${alert.kind}`)}>
+            <Touchable onPress={onOpenProject ?? (() => navigation.navigate(...detailRouteOf(alert)))}>
+                <Row top gap="md">
+                    <IconBadge name={look.icon} tone={look.tone} />
+                    <Column fill gap="xs">
+                        <Row wrap spread>
+                            <AppText variant="strong">{t(`alert.kinds.${alert.kind}`)}</AppText>
+                            <Pill
+                                label={t(isResolved ? 'alert.resolved' : `alert.severities.${alert.severity}`)}
+                                tone={look.tone}
+                            />
+                        </Row>
+                        {onOpenProject && (
+                            <AppText variant="label" tone="primary">
+                                {alert.projectName}
+                            </AppText>
+                        )}
+                        <AppText>{alert.message}</AppText>
+                        <AppText variant="caption" tone="muted">
+                            {joinDetails([
+                                t('alert.since', { time: showInstant(alert.since) }),
+                                isResolved && t('alert.resolvedAt', { time: showInstant(alert.resolvedAt) }),
+                                alert.acknowledgedByName && t('alert.seenBy', { name: alert.acknowledgedByName }),
+                            ])}
+                        </AppText>
+                    </Column>
+                </Row>
+            </Touchable>
+            {(showsCategory || canAcknowledge) && (
+                <Row wrap>
+                    {showsCategory && (
+                        <Button
+                            small
+                            grow
+                            variant="secondary"
+                            label={t('alert.seeCategory', { category: COST_CATEGORY_NAMES[category] })}
+                            onPress={() => navigation.navigate('Costs', { projectId, category })}
+                        />
+                    )}
+                    {canAcknowledge && (
+                        <Button
+                            small
+                            grow
+                            variant="secondary"
+                            icon="check"
+                            label={t('alert.acknowledge')}
+                            busy={acknowledge.isPending}
+                            disabled={Boolean(offlineReason)}
+                            onPress={acknowledge.run}
+                        />
+                    )}
+                </Row>
+            )}
+        </Card>
+    );
+};
+
+export default AlertCard;

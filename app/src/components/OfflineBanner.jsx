@@ -1,0 +1,35 @@
+import { showInstant } from '../../../domain/display';
+import { RADIUS, SPACE } from '../constants/layout';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { themedStyles } from '../hooks/useTheme';
+import { t } from '../locales';
+import AppText from './AppText';
+import Icon from './Icon';
+import Row from './Row';
+
+/** `dataAt` is when the screen's data was last read from the server. */
+const OfflineBanner = ({ dataAt }) => {
+    const styles = useStyles();
+    if (useIsOnline()) return null;
+    return (
+        <Row role="status" style={styles.banner}>
+            <Icon name="wifi-off" tone="warn" size={15} />
+            <AppText variant="captionStrong" tone="warn" style={styles.text}>
+                {dataAt ? t('offline.bannerWithTime', { time: showInstant(dataAt) }) : t('offline.banner')}
+            </AppText>
+        </Row>
+    );
+};
+
+const useStyles = themedStyles((colors) => ({
+    banner: {
+        alignSelf: 'center',
+        paddingHorizontal: SPACE.md,
+        paddingVertical: SPACE.xs + 2,
+        borderRadius: RADIUS.md,
+        backgroundColor: colors.warnSoft,
+    },
+    text: { flexShrink: 1 },
+}));
+
+export default OfflineBanner;

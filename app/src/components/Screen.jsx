@@ -1,0 +1,80 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADIUS, SIZE, SPACE } from '../constants/layout';
+import { themedStyles } from '../hooks/useTheme';
+import AppText from './AppText';
+import BackButton from './BackButton';
+import Column from './Column';
+import HeaderBackdrop from './HeaderBackdrop';
+import OfflineBanner from './OfflineBanner';
+import Row from './Row';
+
+/**
+ * The gradient header and the body under it, whose first card overlaps the header's edge.
+ * `left` is the back button unless given (null for none); `below` holds a search box or segments.
+ */
+const Screen = ({ title, subtitle, left = <BackButton />, right, below, dataAt, squareHeader, children }) => {
+    const styles = useStyles();
+    const insets = useSafeAreaInsets();
+    const sides = { paddingLeft: insets.left, paddingRight: insets.right };
+    return (
+        <View style={styles.screen}>
+            <View style={[styles.header, sides, { paddingTop: insets.top + SPACE.lg }]}>
+                <HeaderBackdrop square={squareHeader} />
+                <Column gap="md" style={styles.headerContent}>
+                    <Row>
+                        <View style={styles.side}>{left}</View>
+                        <Column fill>
+                            <AppText
+                                variant="title"
+                                tone="onGradient"
+                                role="heading"
+                                aria-level={1}
+                                numberOfLines={2}
+                                maxFontSizeMultiplier={1.3}
+                                centered
+                            >
+                                {title}
+                            </AppText>
+                            {subtitle ? (
+                                <AppText
+                                    variant="label"
+                                    tone="onGradient"
+                                    numberOfLines={1}
+                                    maxFontSizeMultiplier={1.3}
+                                    centered
+                                >
+                                    {subtitle}
+                                </AppText>
+                            ) : null}
+                        </Column>
+                        <View style={styles.side}>{right}</View>
+                    </Row>
+                    <OfflineBanner dataAt={dataAt} />
+                    {below && (
+                        <Column gap="sm" style={styles.below}>
+                            {below}
+                        </Column>
+                    )}
+                </Column>
+            </View>
+            <View style={[styles.body, sides]}>{children}</View>
+        </View>
+    );
+};
+
+const useStyles = themedStyles((colors) => ({
+    screen: { flex: 1, backgroundColor: colors.page },
+    header: {
+        paddingBottom: SIZE.headerOverlap + SPACE.lg,
+        borderBottomLeftRadius: RADIUS.header,
+        borderBottomRightRadius: RADIUS.header,
+        backgroundColor: colors.headerGradient[1],
+    },
+    headerContent: { paddingHorizontal: SPACE.lg },
+    side: { minWidth: SIZE.touch, minHeight: SIZE.touch },
+    below: { width: '100%', maxWidth: SIZE.formWidth - 2 * SPACE.lg, alignSelf: 'center' },
+    body: { flex: 1, marginTop: -SIZE.headerOverlap },
+}));
+
+export default Screen;

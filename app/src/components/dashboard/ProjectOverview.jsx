@@ -1,0 +1,108 @@
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { showDate } from '../../../../domain/display';
+import { SPACE } from '../../constants/layout';
+import { useEntryLinks } from '../../hooks/useEntries';
+import { useProjectActions } from '../../hooks/useProjectActions';
+import { t } from '../../locales';
+import ActionSheet from '../ActionSheet';
+import AddButton from '../AddButton';
+import AlertCard from '../AlertCard';
+import Card from '../Card';
+import CashChart from '../charts/CashChart';
+import MarginChart from '../charts/MarginChart';
+import EconomicTile from '../economic/EconomicTile';
+import QueuedEntries from '../entries/QueuedEntries';
+import HealthPill from '../HealthPill';
+import MenuRow from '../MenuRow';
+import Notice from '../Notice';
+import Pill from '../Pill';
+import RoundButton from '../RoundButton';
+import Row from '../Row';
+import Screen from '../Screen';
+import ScrollBody from '../ScrollBody';
+import Touchable from '../Touchable';
+import KpiGrid from './KpiGrid';
+
+/** A project's dashboard, as a phone's screen or a tablet's right pane. */
+const ProjectOverview = ({ query, onDeleted, left }) => {
+    const dashboard = query.data;
+    const { project, alerts } = dashboard;
+    const [isMenuOpen, setIsMenuOpen] = useState(false);
+    const { reading, managing } = useProjectActions(dashboard, onDeleted);
+    const { add } = useEntryLinks(project);
+    const scroller = useRef(null);
+    const alertsBlock = useRef(null);
+    const showAlerts = () =>
+        alertsBlock.current.measureLayout(scroller.current.getInnerViewRef(), (_, y) =>
+            scroller.current.scrollTo({ y }),
+        );
+
+    const status = (
+        <Row wrap style={styles.status}>
+            {project.status !== 'archived' && <HealthPill health={project.health} />}
+            {alerts.length > 0 && (
+                <Touchable onPress={showAlerts} style={styles.alertCount}>
+                    <Pill icon="bell" tone="primary" label={t('projects.alertCount', { count: alerts.length })} />
+                </Touchable>
+            )}
+            {project.status === 'active' ? (
+                <Pill icon="flag" tone="primary" label={showDate(project.dueDate)} />
+            ) : (
+                <Pill tone="primary" label={t(`statuses.${project.status}`)} />
+            )}
+        </Row>
+    );
+    const menu = (
+        <RoundButton glass icon="more-vertical" label={t('dashboard.actions')} onPress={() => setIsMenuOpen(true)} />
+    );
+
+    return (
+        <Screen
+            title={project.name}
+            subtitle={project.client}
+            left={left}
+            right={menu}
+            below={status}
+            dataAt={query.dataUpdatedAt}
+        >
+            <ScrollBody ref={scroller} onRefresh={query.refetch} hasAddButton={Boolean(add)}>
+                {project.status === 'archived' && <Notice icon="archive" message={t('life.readOnly')} />}
+                <QueuedEntries projectId={project.id} />
+                <EconomicTile dashboard={dashboard} />
+                <KpiGrid dashboard={dashboard} />
+                {alerts.length > 0 && (
+                    <View ref={alertsBlock} style={styles.alerts}>
+                        {alerts.map((alert) => (
+                            <AlertCard key={alert.id} alert={alert} />
+                        ))}
+                    </View>
+                )}
+                <MarginChart dashboard={dashboard} />
+                <CashChart dashboard={dashboard} />
+                <Card gap="xs">
+                    {reading.map((action) => (
+                        <MenuRow key={action.title} {...action} />
+                    ))}
+                </Card>
+            </ScrollBody>
+            {add && <AddButton label={t('entryForm.add')} onPress={add} />}
+            {isMenuOpen && (
+                <ActionSheet
+                    title={t('dashboard.actions')}
+                    actions={[...reading, ...managing]}
+                    onClose={() => setIsMenuOpen(false)}
+                />
+            )}
+        </Screen>
+    );
+};
+
+const styles = StyleSheet.create({
+    status: { justifyContent: 'center' },
+    // A thumb's height without making the header taller.
+    alertCount: { justifyContent: 'center', marginVertical: -10 },
+    alerts: { gap: SPACE.sm },
+});
+
+export default ProjectOverview;

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { KPI_OF_ALERT_KIND, kpiHealthOf } from '../../../../domain/alerts/health';
+import { SPACE } from '../../constants/layout';
+import { t } from '../../locales';
+import { economicFiguresOf } from '../../utils/economicText';
+import AppText from '../AppText';
+import Card from '../Card';
+import Column from '../Column';
+import Trend from '../dashboard/Trend';
+import HealthPill from '../HealthPill';
+import Icon from '../Icon';
+import Row from '../Row';
+import Touchable from '../Touchable';
+import BudgetGauge from './BudgetGauge';
+import EarlyNotice from './EarlyNotice';
+import Margins from './Margins';
+
+const verdictOf = ({ alerts, kpis: { economic } }) => {
+    const kinds = alerts.map((alert) => alert.kind).filter((kind) => KPI_OF_ALERT_KIND[kind] === 'economic');
+    if (kinds.includes('budget')) return economic.budgetLeftCents < 0 ? 'over' : 'nearLimit';
+    return kinds.length > 0 ? 'thinMargin' : 'noAlerts';
+};
+
+const EconomicTile = ({ dashboard }) => {
+    const navigation = useNavigation();
+    const {
+        project,
+        kpis: { economic },
+    } = dashboard;
+    const openDetail = () => navigation.navigate('Economic', { projectId: project.id });
+    return (
+        <Card role="region" aria-label={t('kpi.names.economic')}>
+            <Touchable onPress={openDetail} style={styles.heading}>
+                <Row wrap spread style={styles.titles}>
+                    <AppText variant="heading">{t('kpi.names.economic')}</AppText>
+                    <HealthPill
+                        health={kpiHealthOf('economic', dashboard)}
+                        label={t(`economic.verdicts.${verdictOf(dashboard)}`)}
+                    />
+                </Row>
+                <Icon name="chevron-right" tone="muted" />
+            </Touchable>
+            <Column gap="xs">
+                <Margins dashboard={dashboard} figures={economicFiguresOf(dashboard)} onPress={openDetail} />
+                <Trend name="economic" trend={economic.trend} />
+            </Column>
+            <BudgetGauge
+                project={project}
+                economic={economic}
+                onOpenCosts={(filter) => navigation.navigate('Costs', { projectId: project.id, ...filter })}
+            />
+            <EarlyNotice project={project} economic={economic} />
+        </Card>
+    );
+};
+
+const styles = StyleSheet.create({
+    heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, marginVertical: -SPACE.sm },
+    titles: { flex: 1 },
+});
+
+export default EconomicTile;

@@ -1,0 +1,23 @@
+import { t } from '../../locales';
+import Card from '../Card';
+import Notice from '../Notice';
+import Screen from '../Screen';
+import ScrollBody from '../ScrollBody';
+import EntryLine from './EntryLine';
+
+/** An entry for those who may not change it, with the reason. */
+const EntryDetails = ({ dashboard: { project, today }, entry }) => (
+    <Screen title={t(`entryForm.readTitles.${entry.kind}`)} subtitle={project.name}>
+        <ScrollBody>
+            <Card>
+                <EntryLine entry={entry} today={today} isWhole />
+                <Notice
+                    icon="lock"
+                    message={t(project.status === 'archived' ? 'life.readOnly' : 'entryForm.notYours')}
+                />
+            </Card>
+        </ScrollBody>
+    </Screen>
+);
+
+export default EntryDetails;

@@ -1,0 +1,65 @@
+import { memo, useCallback, useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { lineOf } from '../../../../domain/costLines';
+import { SPACE } from '../../constants/layout';
+import { useEntryLinks } from '../../hooks/useEntries';
+import { t } from '../../locales';
+import AddButton from '../AddButton';
+import Button from '../Button';
+import Card from '../Card';
+import PagedList from '../PagedList';
+import Touchable from '../Touchable';
+import EntryLine from './EntryLine';
+
+const EntryCard = memo(function EntryCard({ entry, today, canInvoice, follow }) {
+    return (
+        <Card gap="sm" role="article" style={styles.card}>
+            <Touchable onPress={() => follow('open', entry)}>
+                <EntryLine entry={entry} today={today} />
+            </Touchable>
+            {canInvoice && (
+                <Button
+                    small
+                    variant="secondary"
+                    icon="check-square"
+                    label={t('invoice.title')}
+                    onPress={() => follow('invoice', entry)}
+                />
+            )}
+        </Card>
+    );
+});
+
+/** A list of entries with its floating button, which starts a new entry from `preset`. */
+const EntryList = ({ dashboard: { project, today }, preset, ...listProps }) => {
+    const links = useEntryLinks(project);
+    // One handler for the life of the list, so that a new page or a keystroke redraws no row.
+    const latestLinks = useRef(links);
+    useEffect(() => {
+        latestLinks.current = links;
+    });
+    const follow = useCallback((link, entry) => latestLinks.current[link](entry), []);
+    const isOrder = (entry) => entry.kind === 'cost' && lineOf(entry) === 'expected';
+
+    return (
+        <>
+            <PagedList
+                hasAddButton={Boolean(links.add)}
+                renderRow={(entry) => (
+                    <EntryCard
+                        entry={entry}
+                        today={today}
+                        canInvoice={isOrder(entry) && links.canChange(entry)}
+                        follow={follow}
+                    />
+                )}
+                {...listProps}
+            />
+            {links.add && <AddButton label={t('entryForm.add')} onPress={() => links.add(preset)} />}
+        </>
+    );
+};
+
+const styles = StyleSheet.create({ card: { padding: SPACE.md } });
+
+export default EntryList;

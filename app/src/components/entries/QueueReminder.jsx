@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQueue } from '../../hooks/useQueue';
+import { t } from '../../locales';
+import Card from '../Card';
+import MenuRow from '../MenuRow';
+
+/** The way to unsent entries whose project may no longer be listed. */
+const QueueReminder = () => {
+    const navigation = useNavigation();
+    const queue = useQueue();
+    const rejected = queue.filter((item) => item.rejection).length;
+    if (queue.length === 0) return null;
+    return (
+        <Card>
+            <MenuRow
+                icon="upload-cloud"
+                tone="warn"
+                title={t('queue.count', { count: queue.length })}
+                hint={rejected > 0 ? t('queue.rejectedCount', { count: rejected }) : t('queue.sentWhenOnline')}
+                onPress={() => navigation.navigate('Queue')}
+            />
+        </Card>
+    );
+};
+
+export default QueueReminder;

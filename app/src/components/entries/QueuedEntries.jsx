@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQueue } from '../../hooks/useQueue';
+import { t } from '../../locales';
+import AppText from '../AppText';
+import Button from '../Button';
+import Card from '../Card';
+import QueuedEntry from './QueuedEntry';
+
+const SHOWN_IN_PLACE = 3;
+
+/** A project's unsent entries, of one `kind` or all: apart from the saved ones, and in no total. */
+const QueuedEntries = ({ projectId, kind }) => {
+    const navigation = useNavigation();
+    const items = useQueue().filter((item) => item.projectId === projectId && (!kind || item.entry.kind === kind));
+    if (items.length === 0) return null;
+    return (
+        <Card title={t('queue.title')} role="region" aria-label={t('queue.title')}>
+            {items.slice(0, SHOWN_IN_PLACE).map((item) => (
+                <QueuedEntry key={item.entry.id} item={item} />
+            ))}
+            <AppText variant="caption" tone="muted">
+                {t('queue.notCounted')}
+            </AppText>
+            {items.length > SHOWN_IN_PLACE && (
+                <Button
+                    small
+                    variant="secondary"
+                    label={t('queue.seeAll', { count: items.length })}
+                    onPress={() => navigation.navigate('Queue')}
+                />
+            )}
+        </Card>
+    );
+};
+
+export default QueuedEntries;

@@ -1,0 +1,14 @@
+import { useController } from 'react-hook-form';
+import DateInput from './DateInput';
+
+const DateField = ({ name, ...inputProps }) => {
+    const {
+        field: { ref, value, onChange, onBlur },
+        fieldState: { error },
+    } = useController({ name });
+    return (
+        <DateInput ref={ref} value={value} onChange={onChange} onBlur={onBlur} error={error?.message} {...inputProps} />
+    );
+};
+
+export default DateField;

@@ -1,0 +1,96 @@
+import { FormProvider, useFormState } from 'react-hook-form';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { RADIUS, SIZE, SPACE } from '../../constants/layout';
+import { useBottomClearance } from '../../hooks/useBottomClearance';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { themedStyles } from '../../hooks/useTheme';
+import Button from '../Button';
+import Column from '../Column';
+import Notice from '../Notice';
+import Row from '../Row';
+import Screen from '../Screen';
+
+/**
+ * A white panel of fields over the gradient, with its buttons pinned above the keyboard.
+ * `submit` and `secondary` are Button props; `summary` sits just above them; `disabledReason` disables saving.
+ */
+const FormScreen = ({
+    form,
+    submit,
+    secondary,
+    summary,
+    disabledReason,
+    asksBeforeLeaving = true,
+    children,
+    ...screenProps
+}) => {
+    const styles = useStyles();
+    const { errors, isSubmitting } = useFormState({ control: form.control });
+    const paddingBottom = useBottomClearance();
+    useLeaveGuard(form.control, asksBeforeLeaving);
+    const disabled = Boolean(disabledReason) || isSubmitting;
+
+    return (
+        <FormProvider {...form}>
+            <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+                <Screen squareHeader {...screenProps}>
+                    <View style={styles.panel}>
+                        <ScrollView
+                            keyboardShouldPersistTaps="handled"
+                            contentContainerStyle={[styles.readable, styles.fields]}
+                        >
+                            {children}
+                        </ScrollView>
+                        {submit && (
+                            <View style={styles.footer}>
+                                <Column gap="sm" style={[styles.readable, { paddingBottom }]}>
+                                    {errors.root ? (
+                                        <Notice role="alert" tone="bad" message={errors.root.message} />
+                                    ) : (
+                                        summary
+                                    )}
+                                    {disabledReason && <Notice tone="warn" message={disabledReason} />}
+                                    <Row wrap>
+                                        {secondary && (
+                                            <Button
+                                                variant="secondary"
+                                                small
+                                                disabled={disabled}
+                                                style={styles.secondary}
+                                                {...secondary}
+                                            />
+                                        )}
+                                        <Button
+                                            busy={isSubmitting}
+                                            disabled={disabled}
+                                            style={styles.submit}
+                                            {...submit}
+                                        />
+                                    </Row>
+                                </Column>
+                            </View>
+                        )}
+                    </View>
+                </Screen>
+            </KeyboardAvoidingView>
+        </FormProvider>
+    );
+};
+
+const useStyles = themedStyles((colors) => ({
+    fill: { flex: 1, backgroundColor: colors.card },
+    panel: {
+        flex: 1,
+        overflow: 'hidden',
+        borderTopLeftRadius: RADIUS.panel,
+        borderTopRightRadius: RADIUS.panel,
+        backgroundColor: colors.card,
+    },
+    readable: { width: '100%', maxWidth: SIZE.formWidth, alignSelf: 'center', paddingHorizontal: SPACE.lg + 2 },
+    fields: { gap: SPACE.lg, paddingVertical: SPACE.xl },
+    footer: { paddingTop: SPACE.md, borderTopWidth: 1, borderTopColor: colors.border },
+    secondary: { flexGrow: 1, alignSelf: 'stretch' },
+    submit: { flexGrow: 2 },
+}));
+
+export default FormScreen;

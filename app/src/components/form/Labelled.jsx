@@ -1,0 +1,21 @@
+import AppText from '../AppText';
+import Column from '../Column';
+
+/** A control's bold label above, and its error, or else its hint, below. */
+const Labelled = ({ label, hint, error, style, children }) => (
+    <Column gap="xs" style={style}>
+        <AppText variant="strong">{label}</AppText>
+        {children}
+        {error ? (
+            <AppText variant="label" tone="bad" role="alert">
+                {error}
+            </AppText>
+        ) : hint ? (
+            <AppText variant="caption" tone="muted">
+                {hint}
+            </AppText>
+        ) : null}
+    </Column>
+);
+
+export default Labelled;

@@ -1,0 +1,81 @@
+import { useController, useFormContext } from 'react-hook-form';
+import { nationalHolidaysBetween, sortedUnique } from '../../../../domain/calendar';
+import { showDate } from '../../../../domain/display';
+import { readDate } from '../../../../domain/typed';
+import { useFeedback } from '../../hooks/useFeedback';
+import { t } from '../../locales';
+import { closureRules, runsOf } from '../../utils/projectForm';
+import { cleanTyped, readOrNull } from '../../utils/typedValues';
+import Button from '../Button';
+import Chip from '../Chip';
+import Fold from '../Fold';
+import DateField from '../form/DateField';
+import FieldPair from '../form/FieldPair';
+import Notice from '../Notice';
+import Row from '../Row';
+
+const runTextOf = ({ from, to }) => (from === to ? showDate(from) : `${showDate(from)} – ${showDate(to)}`);
+
+const HolidaysField = ({ hasErrors }) => {
+    const form = useFormContext();
+    const { toast } = useFeedback();
+    const {
+        field: { value: holidays, onChange },
+        fieldState,
+    } = useController({ name: 'holidays' });
+    const add = (dates) => onChange(sortedUnique([...holidays, ...dates]));
+
+    const addNational = async () => {
+        if (!(await form.trigger(['startDate', 'dueDate'], { shouldFocus: true }))) return;
+        const national = nationalHolidaysBetween(
+            ...form.getValues(['startDate', 'dueDate']).map((typed) => readOrNull(readDate, typed)),
+        );
+        if (national.length === 0) toast(t('holidays.noneInRange'));
+        add(national);
+    };
+
+    const addClosure = () => {
+        const { value: dates, fields = { closedFrom: t('holidays.firstDayMissing') } } = cleanTyped(
+            form.getValues(),
+            closureRules,
+        );
+        form.clearErrors(['closedFrom', 'closedTo']);
+        if (!dates?.length)
+            return Object.entries(fields).forEach(([name, message]) => form.setError(name, { message }));
+        add(dates);
+        form.resetField('closedFrom');
+        form.resetField('closedTo');
+    };
+
+    return (
+        <Fold
+            icon="sun"
+            title={t('holidays.title')}
+            hint={t('holidays.count', { count: holidays.length })}
+            forceOpen={hasErrors}
+        >
+            <Button small variant="secondary" icon="flag" label={t('holidays.addNational')} onPress={addNational} />
+            <FieldPair>
+                <DateField name="closedFrom" label={t('holidays.from')} />
+                <DateField name="closedTo" label={t('holidays.to')} hint={t('holidays.toHint')} />
+            </FieldPair>
+            <Button small variant="secondary" icon="plus" label={t('holidays.addClosure')} onPress={addClosure} />
+            {fieldState.error && <Notice role="alert" tone="bad" message={fieldState.error.message} />}
+            {holidays.length > 0 && (
+                <Row wrap>
+                    {runsOf(holidays).map((run) => (
+                        <Chip
+                            key={run.from}
+                            text={runTextOf(run)}
+                            label={t('holidays.remove', { days: runTextOf(run) })}
+                            trailingIcon="x"
+                            onPress={() => onChange(holidays.filter((date) => date < run.from || date > run.to))}
+                        />
+                    ))}
+                </Row>
+            )}
+        </Fold>
+    );
+};
+
+export default HolidaysField;

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { keys } from '../api/queryKeys';
+import { feelSuccess } from '../utils/haptics';
+import { useFeedback } from './useFeedback';
+
+/** Marks queries stale, and resolves when the ones on screen have been read again. */
+export const useRefetch = () => {
+    const queryClient = useQueryClient();
+    return (queryKeys) => Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+};
+
+/** What every refused write does besides showing its message. The screen under the Paywall keeps its state. */
+export const useRefusal = (teamId) => {
+    const navigation = useNavigation();
+    const refetch = useRefetch();
+    return ({ status }) => {
+        if (status === 402 || status === 403) refetch([keys.teams, keys.entitlement]);
+        if (status === 402) navigation.navigate('Paywall', { teamId });
+    };
+};
+
+/** A write started by a button. `stale` lists the query keys it outdates; `done` is the toast. Forms use useTypedForm. */
+export const useAction = (write, { teamId, stale = [], done, onDone } = {}) => {
+    const { toast } = useFeedback();
+    const refetch = useRefetch();
+    const onRefusal = useRefusal(teamId);
+    const { mutate, isPending } = useMutation({
+        mutationFn: (input) => write(input),
+        onSuccess: (result, input) => {
+            feelSuccess();
+            if (done) toast(typeof done === 'function' ? done(input) : done);
+            onDone?.(result, input);
+            return refetch(stale);
+        },
+        onError: (error) => {
+            if (error.status !== 402) toast(error.message);
+            onRefusal(error);
+        },
+    });
+    return { run: mutate, isPending };
+};

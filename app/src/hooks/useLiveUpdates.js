@@ -1,0 +1,62 @@
+import { useEffect, useRef } from 'react';
+import { onlineManager, useQueryClient } from '@tanstack/react-query';
+import { sendEntry } from '../api/entries';
+import { forgetUnseen } from '../api/queryCache';
+import { keysStaleAfter } from '../api/queryKeys';
+import { createRefetchBatcher } from '../api/refetchBatcher';
+import { keepSocketOpen, serverEvents } from '../api/socket';
+import { catchUpQueue, store } from '../store';
+import { startQueueSender } from '../store/queueSender';
+import { useTeams } from './useTeams';
+
+const useSocket = (accountId) => {
+    const queryClient = useQueryClient();
+    useEffect(() => {
+        const batcher = createRefetchBatcher((queryKey) => queryClient.invalidateQueries({ queryKey }));
+        const unsubscribe = serverEvents.subscribe((event) => {
+            if (event.type === 'socket.opened') queryClient.invalidateQueries();
+            else if (event.type === 'access.changed') forgetUnseen(queryClient);
+            else batcher.add(keysStaleAfter(event));
+        });
+        const closeSocket = keepSocketOpen(accountId);
+        return () => {
+            closeSocket();
+            unsubscribe();
+            batcher.stop();
+        };
+    }, [accountId, queryClient]);
+};
+
+const useQueueSender = (accountId) => {
+    useEffect(() => {
+        // The socket says the same, but it may be down while requests still work.
+        const onSent = ({ teamId, projectId }) => serverEvents.emit({ type: 'entry.created', teamId, projectId });
+        const sender = startQueueSender({ store, accountId, send: sendEntry, onSent });
+        // Reading the queue again also recovers from a read that failed at start-up.
+        const resume = () => catchUpQueue().then(sender.sendNow, sender.sendNow);
+        const unsubscribe = onlineManager.subscribe((isOnline) => isOnline && resume());
+        resume();
+        return () => {
+            unsubscribe();
+            sender.stop();
+        };
+    }, [accountId]);
+};
+
+// Access can change while the device is offline and hears no event.
+const useAccessWatch = () => {
+    const queryClient = useQueryClient();
+    const access = JSON.stringify(useTeams().data?.map(({ id, role, projectIds }) => [id, role, projectIds]));
+    const known = useRef(access);
+    useEffect(() => {
+        if (known.current && known.current !== access) forgetUnseen(queryClient);
+        known.current = access;
+    }, [access, queryClient]);
+};
+
+/** Everything that keeps a signed-in device and the server in step. */
+export const useLiveUpdates = (accountId) => {
+    useSocket(accountId);
+    useQueueSender(accountId);
+    useAccessWatch();
+};

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { moveProject, removeProject } from '../api/projects';
+import { keys, keysStaleAfter } from '../api/queryKeys';
+import { t } from '../locales';
+import { useAccess } from './useAccess';
+import { useAction } from './useAction';
+import { useFeedback } from './useFeedback';
+
+const contentsOf = (entryCounts) =>
+    Object.entries(entryCounts)
+        .filter(([, count]) => count > 0)
+        .map(([kind, count]) => t(`life.contents.${kind}`, { count }))
+        .join(', ');
+
+/** MenuRow props for what the user can do with a project: `reading` for everyone, `managing` by role and status. */
+export const useProjectActions = ({ project, entryCounts }, onDeleted) => {
+    const { id: projectId, teamId, name, status } = project;
+    const navigation = useNavigation();
+    const { confirm } = useFeedback();
+    const { can, paid, offlineReason } = useAccess(teamId);
+
+    const offerArchiving = async () => {
+        const asked = { title: t('life.completed'), message: t('life.archiveNow'), icon: 'archive' };
+        if (await confirm({ ...asked, confirmLabel: t('life.archive'), cancelLabel: t('life.notNow') }))
+            move.run('archive');
+    };
+    const move = useAction((step) => moveProject(projectId, step), {
+        teamId,
+        stale: keysStaleAfter({ type: 'project.updated', teamId, projectId }),
+        done: (step) => t(`life.done.${step}`),
+        onDone: (_, step) => step === 'complete' && offerArchiving(),
+    });
+    const remove = useAction(() => removeProject(projectId), {
+        teamId,
+        stale: [keys.projects(teamId), keys.alerts(teamId), keys.project(projectId)],
+        done: t('life.done.delete'),
+        onDone: onDeleted,
+    });
+    const askToDelete = async () => {
+        const contents = contentsOf(entryCounts);
+        const message = t(contents ? 'life.deleteWithContents' : 'life.deleteEmpty', { name, contents });
+        if (
+            await confirm({
+                title: t('life.deleteTitle'),
+                message,
+                confirmLabel: t('life.delete'),
+                icon: 'trash-2',
+                danger: true,
+            })
+        )
+            remove.run();
+    };
+
+    const managing = (icon, step, onPress = () => move.run(step)) => ({
+        icon,
+        title: t(`life.${step}`),
+        disabledReason: offlineReason,
+        onPress: paid('project.manage', onPress),
+    });
+    const managingActions = [
+        status !== 'archived' && managing('edit-2', 'edit', () => navigation.navigate('ProjectForm', { projectId })),
+        status === 'active' && managing('check-circle', 'complete'),
+        status === 'completed' && managing('rotate-ccw', 'reopen'),
+        status === 'archived' ? managing('rotate-ccw', 'restore') : managing('archive', 'archive'),
+        { ...managing('trash-2', 'delete', askToDelete), tone: 'bad' },
+    ];
+
+    const open = (route) => () => navigation.navigate(route, { projectId });
+    return {
+        reading: [
+            { icon: 'list', title: t('dashboard.allCosts'), onPress: open('Costs') },
+            { icon: 'activity', title: t('dashboard.activity'), onPress: open('ProjectActivity') },
+            { icon: 'share', title: t('dashboard.export'), disabledReason: offlineReason, onPress: open('Export') },
+        ],
+        managing: can('project.manage') ? managingActions.filter(Boolean) : [],
+    };
+};

@@ -1,0 +1,56 @@
+import { useRef } from 'react';
+import { useForm } from 'react-hook-form';
+import { t } from '../locales';
+import { feelSuccess } from '../utils/haptics';
+import { cleanTyped, formFieldOf } from '../utils/typedValues';
+import { useRefusal } from './useAction';
+
+const errorsOf = (fields) =>
+    Object.fromEntries(
+        Object.entries(fields).map(([path, message]) => [formFieldOf(path), { type: 'invalid', message }]),
+    );
+
+/**
+ * react-hook-form on the domain's readers and schemas: `rulesFor(typed)` gives `{ readers, validate }`.
+ * `submitWith(save)` makes a press handler; `save` gets the clean value. Whatever fails, the contents stay.
+ */
+export const useTypedForm = ({ defaultValues, rulesFor, teamId }) => {
+    const onRefusal = useRefusal(teamId);
+    const isSaving = useRef(false);
+    const form = useForm({
+        defaultValues,
+        resolver: (typed) => {
+            const { value, fields } = cleanTyped(typed, rulesFor(typed));
+            return fields ? { values: {}, errors: errorsOf(fields) } : { values: value, errors: {} };
+        },
+    });
+
+    const showErrors = (errors, fallbackMessage) => {
+        const typed = form.getValues();
+        const onFields = Object.entries(errors).filter(([name]) => name in typed);
+        onFields.forEach(([name, error], index) => form.setError(name, error, { shouldFocus: index === 0 }));
+        if (onFields.length === 0) form.setError('root', { message: fallbackMessage });
+    };
+
+    const submitWith = (save) => async () => {
+        // A second tap can land before the button has been redrawn as busy.
+        if (isSaving.current) return;
+        isSaving.current = true;
+        try {
+            await form.handleSubmit(async (value) => {
+                try {
+                    await save(value);
+                    feelSuccess();
+                } catch (error) {
+                    const isOurs = error.fields || error.status !== undefined;
+                    showErrors(errorsOf(error.fields ?? {}), isOurs ? error.message : t('errors.unexpected'));
+                    onRefusal(error);
+                }
+            })();
+        } finally {
+            isSaving.current = false;
+        }
+    };
+
+    return { form, submitWith };
+};

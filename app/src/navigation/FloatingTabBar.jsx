@@ -1,0 +1,97 @@
+import { View } from 'react-native';
+import AppText from '../components/AppText';
+import Icon from '../components/Icon';
+import Touchable from '../components/Touchable';
+import { RADIUS, SIZE, SPACE } from '../constants/layout';
+import { useTabBarOffset } from '../hooks/useBottomClearance';
+import { themedStyles } from '../hooks/useTheme';
+import { useHasTwoPanes } from '../hooks/useWidth';
+import { t } from '../locales';
+import { feelSelection } from '../utils/haptics';
+
+/** `counts` gives a tab's badge by its name. On a tablet the bar stays under the left pane. */
+const FloatingTabBar = ({ state, navigation, tabs, counts }) => {
+    const styles = useStyles();
+    const bottom = useTabBarOffset();
+    const hasTwoPanes = useHasTwoPanes();
+    return (
+        <View role="tablist" style={[styles.bar, hasTwoPanes ? styles.underPane : styles.fullWidth, { bottom }]}>
+            {tabs.map(({ name, icon }, index) => {
+                const isActive = state.index === index;
+                const tone = isActive ? 'primary' : 'muted';
+                const title = t(`tabs.${name}`);
+                const count = counts[name];
+                const open = () => {
+                    feelSelection();
+                    navigation.navigate(name, undefined, { merge: true });
+                };
+                return (
+                    <Touchable
+                        key={name}
+                        role="tab"
+                        aria-selected={isActive}
+                        label={count ? `${title}: ${count}` : title}
+                        onPress={open}
+                        style={styles.tab}
+                    >
+                        <View>
+                            <Icon name={icon} size={22} tone={tone} />
+                            {count > 0 && (
+                                <AppText
+                                    variant="captionStrong"
+                                    tone="onGradient"
+                                    maxFontSizeMultiplier={1}
+                                    centered
+                                    style={styles.badge}
+                                >
+                                    {count > 99 ? '99+' : count}
+                                </AppText>
+                            )}
+                        </View>
+                        <AppText
+                            variant={isActive ? 'captionStrong' : 'caption'}
+                            tone={tone}
+                            maxFontSizeMultiplier={1.1}
+                        >
+                            {title}
+                        </AppText>
+                        <View style={[styles.dot, isActive && styles.activeDot]} />
+                    </Touchable>
+                );
+            })}
+        </View>
+    );
+};
+
+const useStyles = themedStyles((colors) => ({
+    bar: {
+        position: 'absolute',
+        left: SPACE.lg,
+        height: SIZE.tabBar,
+        flexDirection: 'row',
+        paddingHorizontal: SPACE.xs,
+        borderRadius: RADIUS.tabBar,
+        borderWidth: 1,
+        borderColor: colors.border,
+        backgroundColor: colors.card,
+        boxShadow: colors.raisedShadow,
+    },
+    fullWidth: { right: SPACE.lg },
+    underPane: { width: SIZE.listPane - 2 * SPACE.lg },
+    tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 1, paddingTop: SPACE.xs },
+    badge: {
+        position: 'absolute',
+        top: -6,
+        left: 14,
+        minWidth: 18,
+        maxWidth: 40,
+        paddingHorizontal: SPACE.xs,
+        borderRadius: 9,
+        overflow: 'hidden',
+        backgroundColor: colors.badge,
+    },
+    dot: { width: 5, height: 5, borderRadius: RADIUS.round },
+    activeDot: { backgroundColor: colors.primary },
+}));
+
+export default FloatingTabBar;

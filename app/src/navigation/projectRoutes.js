@@ -1,0 +1,21 @@
+import CostsScreen from '../screens/CostsScreen';
+import DashboardScreen from '../screens/DashboardScreen';
+import EconomicScreen from '../screens/EconomicScreen';
+import EntryFormScreen from '../screens/EntryFormScreen';
+import InvoiceScreen from '../screens/InvoiceScreen';
+import KpiScreen from '../screens/KpiScreen';
+import ProjectFormScreen from '../screens/ProjectFormScreen';
+import QueueScreen from '../screens/QueueScreen';
+import Tabs, { TAB_PATHS } from './Tabs';
+
+export const PROJECT_ROUTES = [
+    { name: 'Tabs', component: Tabs, path: { screens: TAB_PATHS } },
+    { name: 'ProjectForm', component: ProjectFormScreen, path: 'scheda-progetto/:projectId?' },
+    { name: 'Dashboard', component: DashboardScreen, path: 'progetto/:projectId' },
+    { name: 'Economic', component: EconomicScreen, path: 'progetto/:projectId/economia' },
+    { name: 'Costs', component: CostsScreen, path: 'progetto/:projectId/costi' },
+    { name: 'Kpi', component: KpiScreen, path: 'progetto/:projectId/indicatore/:kpi' },
+    { name: 'EntryForm', component: EntryFormScreen, path: 'progetto/:projectId/registrazione/:entryId?' },
+    { name: 'Invoice', component: InvoiceScreen, path: 'progetto/:projectId/fattura/:entryId' },
+    { name: 'Queue', component: QueueScreen, path: 'da-inviare' },
+];

@@ -1,0 +1,110 @@
+import { useState } from 'react';
+import { showEuro, showMonth, showNumber } from '../../../domain/display';
+import { COST_LINES } from '../../../domain/vocabulary';
+import Card from '../components/Card';
+import { CATEGORY_OPTIONS } from '../components/entries/CostFields';
+import EntryList from '../components/entries/EntryList';
+import QueuedEntries from '../components/entries/QueuedEntries';
+import Figure from '../components/Figure';
+import FilterChip from '../components/FilterChip';
+import MessageCard from '../components/MessageCard';
+import Row from '../components/Row';
+import Screen from '../components/Screen';
+import SearchBox from '../components/SearchBox';
+import WithDashboard from '../components/WithDashboard';
+import { useDebounced } from '../hooks/useDebounced';
+import { useEntries } from '../hooks/useEntries';
+import { optionsFrom, t } from '../locales';
+import { monthPeriod, PERIODS } from '../utils/periods';
+
+const periodOptionsOf = ({ today, charts }) => [
+    { value: 'last30Days', label: t('periods.last30Days'), ...PERIODS.last30Days(today) },
+    ...charts.margin.map(({ month }) => ({ value: month, label: showMonth(month), ...monthPeriod(month) })).reverse(),
+];
+
+const CostList = ({ dashboard, initialFilter }) => {
+    const { project } = dashboard;
+    const [search, setSearch] = useState('');
+    const [{ category, line, period }, setFilter] = useState(initialFilter);
+    const filterBy = (name) => (value) => setFilter((filter) => ({ ...filter, [name]: value }));
+    const q = useDebounced(search.trim()) || undefined;
+    const periods = periodOptionsOf(dashboard);
+    const { from, to } = periods.find((option) => option.value === period) ?? {};
+    const list = useEntries(project.id, { kind: 'cost', category, line, from, to, q });
+    const totals = list.firstPage?.totals;
+    const emptyCase = category || line || period || q ? 'filtered' : 'none';
+
+    const header = (
+        <>
+            <Card>
+                <Row wrap>
+                    <FilterChip
+                        label={t('entryForm.category')}
+                        allLabel={t('costs.allCategories')}
+                        options={CATEGORY_OPTIONS}
+                        value={category}
+                        onChange={filterBy('category')}
+                    />
+                    <FilterChip
+                        label={t('costs.period')}
+                        allLabel={t('periods.wholeProject')}
+                        options={periods}
+                        value={period}
+                        onChange={filterBy('period')}
+                    />
+                    <FilterChip
+                        label={t('costs.line')}
+                        allLabel={t('costs.allLines')}
+                        options={optionsFrom([...COST_LINES, 'unforeseen'], 'costs.lines')}
+                        value={line}
+                        onChange={filterBy('line')}
+                    />
+                </Row>
+                <Row wrap role="status">
+                    <Figure
+                        label={t('costs.total')}
+                        value={showEuro(totals?.actualCents ?? null)}
+                        variant="value"
+                        tone="primary"
+                    />
+                    {totals?.expectedCents > 0 && (
+                        <Figure label={t('economic.expected')} value={showEuro(totals.expectedCents)} variant="value" />
+                    )}
+                    <Figure label={t('costs.count')} value={showNumber(totals?.count ?? null)} variant="value" />
+                </Row>
+            </Card>
+            <QueuedEntries projectId={project.id} kind="cost" />
+        </>
+    );
+
+    return (
+        <Screen
+            title={t('costs.title')}
+            subtitle={project.name}
+            dataAt={list.query.dataUpdatedAt}
+            below={<SearchBox label={t('costs.search')} value={search} onChange={setSearch} />}
+        >
+            <EntryList
+                dashboard={dashboard}
+                list={list}
+                preset={{ kind: 'cost', category }}
+                header={header}
+                empty={
+                    <MessageCard
+                        icon="file-text"
+                        title={t(`costs.empty.${emptyCase}`)}
+                        hint={t(`costs.emptyHints.${emptyCase}`)}
+                    />
+                }
+            />
+        </Screen>
+    );
+};
+
+const CostsScreen = ({ route: { params } }) => (
+    <WithDashboard projectId={params.projectId} title={t('costs.title')}>
+        {(query) => <CostList dashboard={query.data} initialFilter={params} />}
+    </WithDashboard>
+);
+
+export default CostsScreen;

@@ -1,0 +1,86 @@
+import { kpiHealthOf } from '../../../domain/alerts/health';
+import AppText from '../components/AppText';
+import Card from '../components/Card';
+import CashChart from '../components/charts/CashChart';
+import Column from '../components/Column';
+import Trend from '../components/dashboard/Trend';
+import EntryList from '../components/entries/EntryList';
+import QueuedEntries from '../components/entries/QueuedEntries';
+import FactRow from '../components/FactRow';
+import HealthPill from '../components/HealthPill';
+import MessageCard from '../components/MessageCard';
+import Row from '../components/Row';
+import Screen from '../components/Screen';
+import WithDashboard from '../components/WithDashboard';
+import { ENTRY_ICONS } from '../constants/appearance';
+import { useEntries } from '../hooks/useEntries';
+import { t } from '../locales';
+import { kpiTextOf } from '../utils/kpiText';
+
+const ENTRY_KIND_OF_KPI = { time: 'log', productivity: 'log', safety: 'safety', cash: 'cash' };
+
+const KpiDetail = ({ name, query }) => {
+    const dashboard = query.data;
+    const { project, kpis } = dashboard;
+    const kind = ENTRY_KIND_OF_KPI[name];
+    const list = useEntries(project.id, { kind });
+    const { value, caption, facts } = kpiTextOf(name, kpis[name]);
+
+    const header = (
+        <>
+            <Card>
+                <Column>
+                    <Row wrap spread>
+                        <AppText variant="figure" tone="primary" maxFontSizeMultiplier={1.5}>
+                            {value}
+                        </AppText>
+                        <HealthPill health={kpiHealthOf(name, dashboard)} />
+                    </Row>
+                    <AppText tone="muted">{caption}</AppText>
+                    <Trend name={name} trend={kpis[name].trend} />
+                </Column>
+                {facts.length > 0 && (
+                    <Column>
+                        {facts.map(([label, figure, whyMissing]) => (
+                            <FactRow key={label} label={label} value={figure} caption={whyMissing} />
+                        ))}
+                    </Column>
+                )}
+                <AppText variant="caption" tone="muted">
+                    {t(`kpi.how.${name}`)}
+                </AppText>
+            </Card>
+            {name === 'cash' && dashboard.charts.cash.length > 0 && <CashChart dashboard={dashboard} />}
+            <QueuedEntries projectId={project.id} kind={kind} />
+        </>
+    );
+
+    return (
+        <Screen title={t(`kpi.names.${name}`)} subtitle={project.name} dataAt={query.dataUpdatedAt}>
+            <EntryList
+                dashboard={dashboard}
+                list={list}
+                preset={{ kind }}
+                header={header}
+                empty={
+                    <MessageCard
+                        icon={ENTRY_ICONS[kind]}
+                        title={t(`entries.empty.${kind}`)}
+                        hint={t(`entries.emptyHints.${kind}`)}
+                    />
+                }
+            />
+        </Screen>
+    );
+};
+
+const KpiScreen = ({ route: { params } }) => {
+    const name = params.kpi in ENTRY_KIND_OF_KPI ? params.kpi : 'time';
+    return (
+        <WithDashboard projectId={params.projectId} title={t(`kpi.names.${name}`)}>
+            {(query) => <KpiDetail name={name} query={query} />}
+        </WithDashboard>
+    );
+};
+
+export default KpiScreen;

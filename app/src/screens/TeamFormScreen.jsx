@@ -1,0 +1,44 @@
+import { check } from '../../../domain/schemas/check';
+import { teamSchema } from '../../../domain/schemas/team';
+import { keys } from '../api/queryKeys';
+import { addTeam } from '../api/teams';
+import FormScreen from '../components/form/FormScreen';
+import TextField from '../components/form/TextField';
+import { useAccess } from '../hooks/useAccess';
+import { useRefetch } from '../hooks/useAction';
+import { useOpenTeam } from '../hooks/useOpenTeam';
+import { useTypedForm } from '../hooks/useTypedForm';
+import { t } from '../locales';
+
+const TeamFormScreen = () => {
+    const refetch = useRefetch();
+    const openTeam = useOpenTeam();
+    const { offlineReason } = useAccess();
+    const { form, submitWith } = useTypedForm({
+        defaultValues: { name: '' },
+        rulesFor: () => ({ validate: (typed) => check(teamSchema, typed) }),
+    });
+    const save = submitWith(async (team) => {
+        const { id } = await addTeam(team);
+        await refetch([keys.teams, keys.entitlement]);
+        openTeam(id);
+    });
+    return (
+        <FormScreen
+            form={form}
+            title={t('teams.newTitle')}
+            submit={{ label: t('teams.create'), onPress: save }}
+            disabledReason={offlineReason}
+        >
+            <TextField
+                name="name"
+                autoFocus
+                label={t('teams.name')}
+                hint={t('teams.nameHint')}
+                onSubmitEditing={save}
+            />
+        </FormScreen>
+    );
+};
+
+export default TeamFormScreen;

@@ -1,0 +1,3 @@
+import { romeDateAt } from '../../../domain/dates';
+
+export const todayInRome = () => romeDateAt(Date.now());

@@ -1,0 +1,40 @@
+import { InvalidInput } from '../../../domain/schemas/check';
+import { TypingError } from '../../../domain/typed';
+
+/**
+ * Turns what a form holds into a clean value: `readers` read the typed fields, then `validate` applies the schema
+ * that the server uses. Gives `{ value }`, or `{ fields }` with every problem at once.
+ */
+export const cleanTyped = (typed, { readers = {}, validate }) => {
+    const read = { ...typed };
+    const unreadable = {};
+    for (const [name, reader] of Object.entries(readers)) {
+        try {
+            read[name] = reader(typed[name]);
+        } catch (error) {
+            if (!(error instanceof TypingError)) throw error;
+            unreadable[name] = error.message;
+            read[name] = null;
+        }
+    }
+    try {
+        const value = validate(read);
+        return Object.keys(unreadable).length === 0 ? { value } : { fields: unreadable };
+    } catch (error) {
+        if (!(error instanceof InvalidInput)) throw error;
+        return { fields: { ...error.fields, ...unreadable } };
+    }
+};
+
+/** Forms are flat: the server's `thresholds.budgetPct` is the form's `budgetPct`. */
+export const formFieldOf = (path) => path.split('.').at(-1);
+
+/** Only what the user changed, so that saving does not undo someone else's edit of another field. */
+export const changesBetween = (before, after) =>
+    Object.fromEntries(
+        Object.entries(after).filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name])),
+    );
+
+/** For previews while typing, where half a value is no error yet. */
+export const readOrNull = (reader, text) =>
+    cleanTyped({ text }, { readers: { text: reader }, validate: (read) => read.text }).value ?? null;

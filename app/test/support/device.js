@@ -1,0 +1,25 @@
+// Stand-ins for the native modules that every test needs. jest-expo's own return undefined and keep nothing.
+jest.mock('@react-native-async-storage/async-storage', () =>
+    require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
+
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-GB' }] }));
+
+jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes) }));
+
+jest.mock('expo-secure-store', () => {
+    const keychain = new Map();
+    const checked = (key) => {
+        if (!/^[\w.-]+$/.test(key)) throw new Error(`Invalid key: ${key}`);
+        return key;
+    };
+    return {
+        getItemAsync: async (key) => keychain.get(checked(key)) ?? null,
+        setItemAsync: async (key, value) => void keychain.set(checked(key), value),
+        deleteItemAsync: async (key) => void keychain.delete(checked(key)),
+    };
+});
