@@ -19,9 +19,16 @@ const projectFor = (platform) => ({
     preset: `jest-expo/${platform}`,
     displayName: platform,
     testMatch: ['<rootDir>/test/**/*.test.js?(x)'],
+    // The phone's build of axios needs XMLHttpRequest, which Node lacks.
+    moduleNameMapper: { '^axios$': require.resolve('axios') },
     resolver: 'react-native-worklets/jest/resolver.js',
     transformIgnorePatterns: [`/node_modules/(?!(${NEEDS_BABEL.join('|')}))`],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/device.js'],
 });
 
-module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 60_000 };
+module.exports = {
+    projects: ['ios', 'android'].map(projectFor),
+    globalSetup: '<rootDir>/test/support/startServer.js',
+    globalTeardown: '<rootDir>/test/support/stopServer.js',
+    testTimeout: 60_000,
+};
