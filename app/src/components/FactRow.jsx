@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         alignContent: 'center',
         columnGap: SPACE.sm,
-        paddingVertical: SPACE.xs,
+        paddingVertical: SPACE.xs + 2,
     },
     words: { flexGrow: 1, flexBasis: 130 },
 });

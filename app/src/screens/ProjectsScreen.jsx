@@ -36,9 +36,15 @@ const ProjectsScreen = ({ team, route, navigation }) => {
     const hasTwoPanes = useHasTwoPanes();
     const isFocused = useIsFocused();
     const chosenId = route.params?.projectId;
-    const firstId = useProjects(team.id, {}).items[0]?.id;
-    const selectedId = hasTwoPanes ? (chosenId ?? firstId) : undefined;
+    const { items, query } = useProjects(team.id, {});
+    const firstId = query.isFetching ? undefined : items[0]?.id;
+    const selectedId = hasTwoPanes ? chosenId : undefined;
     const clearChoice = () => navigation.setParams({ projectId: undefined });
+
+    // The right pane starts on the first project, and stays on it when the list changes.
+    useEffect(() => {
+        if (hasTwoPanes && isFocused && !chosenId && firstId) navigation.setParams({ projectId: firstId });
+    }, [hasTwoPanes, isFocused, chosenId, firstId, navigation]);
 
     // When the window narrows, the chosen project carries on as its own screen.
     useEffect(() => {

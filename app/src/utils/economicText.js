@@ -92,7 +92,10 @@ export const economicFiguresOf = ({ project, kpis: { economic, time } }) => {
             caption: isOver ? t('economic.overBudget') : undefined,
             costFilter: {},
         }),
-        figure('variance', withSign(economic.varianceCents, showEuro), { costFilter: { line: 'billed' } }),
+        figure('variance', withSign(economic.varianceCents, showEuro), {
+            caption: t('economic.againstEstimates'),
+            costFilter: { line: 'billed' },
+        }),
         figure('forecastCost', numbers.forecastCost, {
             explanation: explain('forecastCost', ...forecastWhy),
             costFilter: {},

@@ -7,7 +7,6 @@ import { RADIUS, SPACE } from '../../constants/layout';
 import { themedStyles } from '../../hooks/useTheme';
 import { t } from '../../locales';
 import { coverageText, varianceText } from '../../utils/economicText';
-import { joinDetails } from '../../utils/entryText';
 import AppText from '../AppText';
 import Card from '../Card';
 import Column from '../Column';
@@ -35,16 +34,23 @@ const CategoryRow = ({
                     <AppText variant="strong">{showEuro(actualCents)}</AppText>
                 </Row>
                 <View style={styles.bars}>
-                    <View style={[styles.bar, varianceCents > 0 ? styles.over : styles.actual, widthOf(actualCents)]} />
-                    <View style={[styles.bar, styles.estimate, widthOf(estimatedCents)]} />
+                    <View style={styles.actual}>
+                        <View style={[styles.within, widthOf(Math.min(actualCents, estimatedCents))]} />
+                        <View style={[styles.over, widthOf(varianceCents)]} />
+                    </View>
+                    <View style={[styles.estimate, widthOf(estimatedCents)]} />
                 </View>
                 <Column>
-                    <AppText variant="caption" tone="muted">
-                        {joinDetails([
-                            t('economic.estimateOf', { amount: showEuro(estimatedCents) }),
-                            expectedCents > 0 && t('economic.orderedOf', { amount: showEuro(expectedCents) }),
-                        ])}
-                    </AppText>
+                    <Row wrap spread>
+                        <AppText variant="caption" tone="muted">
+                            {t('economic.estimateOf', { amount: showEuro(estimatedCents) })}
+                        </AppText>
+                        {expectedCents > 0 && (
+                            <AppText variant="caption" tone="muted">
+                                {t('economic.orderedOf', { amount: showEuro(expectedCents) })}
+                            </AppText>
+                        )}
+                    </Row>
                     <AppText variant="captionStrong" tone={VARIANCE_TONES[Math.sign(varianceCents)]}>
                         {varianceText(varianceCents)}
                     </AppText>
@@ -78,10 +84,16 @@ const CategoryBreakdown = ({ economic, onOpenCosts }) => {
 const useStyles = themedStyles((colors) => ({
     row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm + 2, paddingVertical: SPACE.xs },
     bars: { gap: 2 },
-    bar: { height: 8, borderRadius: RADIUS.sm },
-    actual: { backgroundColor: colors.primaryFill },
+    actual: {
+        height: 8,
+        flexDirection: 'row',
+        overflow: 'hidden',
+        borderRadius: RADIUS.sm,
+        backgroundColor: colors.sunken,
+    },
+    within: { backgroundColor: colors.primaryFill },
     over: { backgroundColor: colors.badFill },
-    estimate: { height: 4, backgroundColor: colors.outline },
+    estimate: { height: 3, borderRadius: RADIUS.sm, backgroundColor: colors.outline },
 }));
 
 export default CategoryBreakdown;

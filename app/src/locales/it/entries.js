@@ -109,7 +109,7 @@ export default {
         notCounted:
             'Le registrazioni da inviare sono al sicuro su questo dispositivo, ma non contano ancora nei totali.',
         savedOnDevice: 'Salvato sul dispositivo: parte appena c’è connessione',
-        deviceFull: 'Non riesco a salvare sul dispositivo. Libera un po’ di spazio e riprova.',
+        deviceFull: 'Impossibile salvare sul dispositivo. Libera un po’ di spazio e riprova.',
         count: { one: '1 registrazione da inviare', other: '%{count} registrazioni da inviare' },
         rejectedCount: {
             one: '1 rifiutata: decidi che cosa farne',

@@ -58,11 +58,11 @@ export default {
         namePlaceholder: 'Es. Condominio Aurora',
         netOfVat: 'IVA esclusa',
         target: 'Margine obiettivo: %{amount} (%{share})',
-        unitsHint: 'Per avanzamento e ritardo',
+        unitsHint: 'Per l’avanzamento',
         hoursHint: 'Per la produttività',
         installStartHint: 'Facoltativo. Se la posa parte dopo l’arrivo dei serramenti, il ritardo si conta da qui.',
         thresholdsHint: 'Già impostate sui valori più comuni',
-        reloaded: '%{reason}. Ho ricaricato il progetto e tenuto le tue modifiche: controlla e salva di nuovo.',
+        reloaded: '%{reason}. Il progetto è stato ricaricato, con le tue modifiche: controlla e salva di nuovo.',
     },
     thresholds: {
         budgetPct: 'Soglia del budget (%)',
@@ -98,7 +98,7 @@ export default {
         allCosts: 'Tutti i costi',
         activity: 'Attività del progetto',
         export: 'Esporta PDF',
-        noSelection: 'Nessun progetto da mostrare',
+        noSelection: 'Scegli un progetto',
         noSelectionHint: 'Qui compare il cruscotto del progetto scelto nell’elenco.',
     },
     life: {
