@@ -1,0 +1,128 @@
+import { cost } from '../server/test/support/people.js';
+import { expect, test } from './support/fixtures.js';
+import { openJob } from './support/jobs.js';
+import {
+    addEntry,
+    button,
+    choose,
+    COST_AMOUNT,
+    dialog,
+    field,
+    fill,
+    goBack,
+    heading,
+    projectAction,
+    saveForm,
+    startEntry,
+    tab,
+    text,
+} from './support/steps.js';
+
+test('bad typing gets its reason under the field, and loses nothing', async ({ server, openDevice }) => {
+    const job = await openJob(server);
+    const page = await openDevice(job.dashboard);
+    await startEntry(page);
+    await fill(page, { [COST_AMOUNT]: '-200', Descrizione: 'Vetri resi', Data: '31/04/2027' });
+    await button(page, 'Salva').click();
+    await expect(page.getByRole('alert')).toHaveText([/Nota di credito/, /Questa data non esiste/]);
+    await fill(page, { [COST_AMOUNT]: '1,234', Data: '1/1/27' });
+    await expect(page.getByRole('alert')).toHaveText([
+        /per esempio 1\.234,56/,
+        /tra il 30\/01\/2027 e il 30\/10\/2027/,
+    ]);
+
+    await tab(page, 'Sicurezza').click();
+    await tab(page, 'Costo').click();
+    await goBack(page);
+    await button(dialog(page), 'Continua a scrivere').click();
+    await expect(field(page, 'Descrizione')).toHaveValue('Vetri resi');
+    await page.goBack();
+    await button(dialog(page), 'Esci senza salvare').click();
+    await expect(heading(page, 'Villa Bianchi')).toBeVisible();
+    expect(await job.owner.list(job.entriesUrl)).toEqual([]);
+});
+
+test('an amount survives opening and saving again, and a cost can move month and category', async ({
+    server,
+    openDevice,
+}) => {
+    const job = await openJob(server);
+    const page = await openDevice({ ...job.dashboard, path: `${job.dashboard.path}/costi` });
+    await addEntry(page, { [COST_AMOUNT]: '3.8' });
+    await button(page, /€.3,80/).click();
+    await expect(field(page, COST_AMOUNT)).toHaveValue('3,80');
+    await choose(page, 'Trasporti');
+    await fill(page, { Data: '2.4.27' });
+    await saveForm(page);
+    await expect(page.getByRole('article')).toContainText('Trasporti€ 3,8002/04/2027');
+    expect(await job.owner.list(job.entriesUrl)).toMatchObject([
+        { actualCents: 380, estimatedCents: null, category: 'transport', date: '2027-04-02' },
+    ]);
+});
+
+test('a double tap on Salva, or a lost reply, makes one entry', async ({ server, openDevice }) => {
+    const job = await openJob(server);
+    const page = await openDevice(job.dashboard);
+    await startEntry(page);
+    await fill(page, { [COST_AMOUNT]: '10' });
+    await button(page, 'Salva').dblclick();
+    await expect(button(page, /^Speso/)).toContainText('€ 10,00');
+
+    await page.route('**/entries', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+    await addEntry(page, { [COST_AMOUNT]: '5' });
+    await expect(page.getByRole('region', { name: 'Da inviare' })).toBeHidden();
+    await expect(button(page, /^Speso/)).toContainText('€ 15,00');
+    expect(await job.owner.list(job.entriesUrl)).toHaveLength(2);
+});
+
+test('holidays are added singly, as a range, or even left typed', async ({ server, openDevice }) => {
+    const job = await openJob(server);
+    const page = await openDevice(job.dashboard);
+    await projectAction(page, 'Modifica progetto');
+    await button(page, /^Festività e chiusure/).click();
+    for (const [from, to] of [
+        ['9/8/27', '11/8/27'],
+        ['24/6/27', ''],
+        ['7/7/27', ''],
+    ]) {
+        await fill(page, { 'Chiuso dal': from, 'Fino al': to });
+        await button(page, 'Aggiungi chiusura').click();
+    }
+    await expect(button(page, 'Togli 09/08/2027 – 11/08/2027')).toBeVisible();
+    await button(page, 'Togli 07/07/2027').click();
+    await fill(page, { 'Chiuso dal': '1/9/27' });
+    await saveForm(page);
+    expect((await job.owner.get(job.projectUrl)).holidays).toEqual([
+        '2027-06-24',
+        '2027-08-09',
+        '2027-08-10',
+        '2027-08-11',
+        '2027-09-01',
+    ]);
+});
+
+test('a stale edit says so and reloads, keeping both people’s changes', async ({ server, openDevice }) => {
+    const job = await openJob(server);
+    const page = await openDevice(job.dashboard);
+    await projectAction(page, 'Modifica progetto');
+    await fill(page, { Cliente: 'Famiglia Verdi' });
+    await job.owner.patch(job.projectUrl, { version: job.project.version, budgetCents: 1_100_000 });
+    await button(page, 'Salva').click();
+    await expect(text(page, 'Modificato da un altro utente')).toBeVisible();
+    await expect(field(page, 'Budget dei costi')).toHaveValue('11.000,00');
+    await saveForm(page);
+    expect(await job.owner.get(job.projectUrl)).toMatchObject({ client: 'Famiglia Verdi', budgetCents: 1_100_000 });
+});
+
+test('an Editor changes their own entries, and only reads the others', async ({ server, openDevice }) => {
+    const job = await openJob(server);
+    const editor = await job.hire('Elio', 'editor', [job.project.id]);
+    await job.owner.post(job.entriesUrl, cost(100, { description: 'Di Anna' }));
+    await editor.post(job.entriesUrl, cost(200, { description: 'Di Elio' }));
+    const page = await openDevice({ as: editor, team: job.team, path: `${job.dashboard.path}/costi` });
+    await button(page, /^Di Anna/).click();
+    await expect(text(page, 'Possono modificarla chi l’ha inserita')).toBeVisible();
+    await goBack(page);
+    await button(page, /^Di Elio/).click();
+    await expect(button(page, 'Elimina registrazione')).toBeEnabled();
+});
