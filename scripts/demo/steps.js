@@ -1,0 +1,64 @@
+// Turns a job of jobs.js into the requests that its people would have made, each with its date.
+import { randomUUID } from 'node:crypto';
+import { countWorkingDays, nationalHolidaysBetween } from '../../domain/calendar.js';
+import { addDays, datesFromTo } from '../../domain/dates.js';
+
+const CREW_HOURS_A_DAY = 16;
+
+const fittingDatesOf = (project) =>
+    datesFromTo(project.installStartDate, project.dueDate).filter(
+        (date) => countWorkingDays(project, date, date) === 1,
+    );
+
+function projectOf({ project, days }, today) {
+    const [startDate, installStartDate, dueDate] = [days.start, days.fitting, days.due].map((day) =>
+        addDays(today, day),
+    );
+    const holidays = nationalHolidaysBetween(startDate, dueDate);
+    const dated = { ...project, startDate, installStartDate, dueDate, holidays, workDays: [1, 2, 3, 4, 5] };
+    return { ...dated, plannedHours: fittingDatesOf(dated).length * CREW_HOURS_A_DAY };
+}
+
+// Counted in working days, so that a pace of 1 or more is never late whatever holidays fall in the job.
+function logsOf(project, pace, today) {
+    const { plannedUnits } = project;
+    const dates = fittingDatesOf(project);
+    const fittedAfter = (days) => Math.min(plannedUnits, Math.ceil((pace * plannedUnits * days) / dates.length));
+    return dates
+        .map((date, index) => ({ kind: 'log', date, units: fittedAfter(index + 1) - fittedAfter(index) }))
+        .filter(({ date }, index) => date < today && fittedAfter(index) < plannedUnits)
+        .map((log) => ({ ...log, hours: CREW_HOURS_A_DAY }));
+}
+
+export function stepsOf(job, today) {
+    const fields = projectOf(job, today);
+    let url;
+
+    async function create(firm) {
+        const { id } = await firm.owner.call('POST', `/teams/${firm.team.id}/projects`, fields);
+        url = `/projects/${id}`;
+        for (const member of job.sharedWith.map((role) => firm[role])) {
+            member.projectIds.push(id);
+            await firm.owner.call('PATCH', `/teams/${firm.team.id}/members/${member.id}`, {
+                projectIds: member.projectIds,
+            });
+        }
+    }
+
+    // The office keeps the money, and the site manager everything else.
+    const record = (entry) => (firm) =>
+        firm[entry.kind === 'cash' ? 'owner' : 'editor'].call('POST', `${url}/entries`, { id: randomUUID(), ...entry });
+
+    function takerOf({ changes, move, ...entry }) {
+        if (move) return ({ owner }) => owner.call('POST', `${url}/${move}`);
+        if (!changes) return record(entry);
+        return async ({ owner }) =>
+            owner.call('PATCH', url, { ...changes, version: (await owner.call('GET', url)).version });
+    }
+
+    const events = job.events.map(([day, event]) => ({ date: addDays(today, day), ...event }));
+    return [
+        { date: fields.startDate, take: create },
+        ...[...logsOf(fields, job.pace, today), ...events].map((event) => ({ date: event.date, take: takerOf(event) })),
+    ];
+}
