@@ -2,6 +2,7 @@ import CostsScreen from '../screens/CostsScreen';
 import DashboardScreen from '../screens/DashboardScreen';
 import EconomicScreen from '../screens/EconomicScreen';
 import EntryFormScreen from '../screens/EntryFormScreen';
+import ExportScreen from '../screens/ExportScreen';
 import InvoiceScreen from '../screens/InvoiceScreen';
 import KpiScreen from '../screens/KpiScreen';
 import ProjectFormScreen from '../screens/ProjectFormScreen';
@@ -17,5 +18,6 @@ export const PROJECT_ROUTES = [
     { name: 'Kpi', component: KpiScreen, path: 'progetto/:projectId/indicatore/:kpi' },
     { name: 'EntryForm', component: EntryFormScreen, path: 'progetto/:projectId/registrazione/:entryId?' },
     { name: 'Invoice', component: InvoiceScreen, path: 'progetto/:projectId/fattura/:entryId' },
+    { name: 'Export', component: ExportScreen, path: 'progetto/:projectId/esporta' },
     { name: 'Queue', component: QueueScreen, path: 'da-inviare' },
 ];

@@ -1,0 +1,135 @@
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { sumOfCosts } from '../../domain/kpis/economic';
+import { AUDIENCE_SECTIONS, reportOf } from '../../domain/report';
+import { checkProject } from '../../domain/schemas/project';
+import condominium from '../../domain/test/condominium.json';
+import { daysOf } from '../../domain/totals';
+import { REPORT_SECTIONS } from '../../domain/vocabulary';
+import { addExport, recordExportFile } from '../src/api/exports';
+import { endSession, keepTokens } from '../src/api/session';
+import { blankChoiceOf, choiceRulesOf } from '../src/utils/report/choice';
+import { documentOf } from '../src/utils/report/document';
+import { exportReport, shareAgain } from '../src/utils/report/exporting';
+import { html } from '../src/utils/report/html';
+import { cleanTyped } from '../src/utils/typedValues';
+import { disk } from './support/fileSystem';
+
+jest.mock('expo-file-system', () => require('./support/fileSystem'));
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('../src/api/exports');
+jest.mock('../src/api/projects', () => ({ readEconomics: async () => ({ changes: [] }) }));
+
+const today = '2027-05-19';
+const project = { id: 'p1', completedOn: null, ...checkProject(condominium.project) };
+const entries = condominium.entries.map((entry, seq) => ({ description: '', ...entry, seq }));
+const APRIL = { periodFrom: '2027-04-01', periodTo: '2027-04-30' };
+const STORED = 'file:///cache/reports/e1/Report_Condominio-Aurora_2027-04-01_2027-04-30_Uso-interno.pdf';
+
+const answerTo = ({ periodFrom, periodTo, sections }, changes) => {
+    const costs = entries.filter(({ kind, date }) => kind === 'cost' && date >= periodFrom && date <= periodTo);
+    return {
+        ...{ id: 'e1', projectId: 'p1', createdBy: 'anna', createdByName: 'Anna', createdAt: `${today}T08:00:00Z` },
+        ...{ teamName: 'Cantiere Nord', periodFrom, periodTo, sections },
+        ...reportOf({ project: { ...project, ...changes }, days: daysOf(entries), today, periodTo, sections }),
+        ...(sections.includes('costTable') && { costs, costTotals: { count: costs.length, ...sumOfCosts(costs) } }),
+    };
+};
+
+const chosen = (fields, dashboard = { project, today }) => {
+    const typed = { ...blankChoiceOf(dashboard), audience: 'internal', sections: REPORT_SECTIONS, ...fields };
+    return cleanTyped(typed, choiceRulesOf(dashboard)(typed)).value;
+};
+
+const exportApril = () => exportReport('p1', chosen({ period: 'previousMonth' }));
+
+const print = async (options) => {
+    disk.set('file:///cache/Print/1.pdf', options.html);
+    return { uri: 'file:///cache/Print/1.pdf' };
+};
+
+beforeEach(async () => {
+    disk.clear();
+    printToFileAsync.mockReset().mockImplementation(print);
+    shareAsync.mockReset().mockResolvedValue();
+    addExport.mockReset().mockImplementation(async (_, request) => answerTo(request));
+    recordExportFile.mockReset().mockResolvedValue();
+    await keepTokens({ accessToken: `.${btoa('{"sub":"anna","iat":0,"exp":900}')}.`, refreshToken: 'refresh' });
+});
+
+test('check 10: last month’s report is printed on A4, stored under its name and shared', async () => {
+    await exportApril();
+
+    expect(addExport).toHaveBeenCalledWith('p1', { ...APRIL, sections: expect.arrayContaining(REPORT_SECTIONS) });
+    expect(printToFileAsync.mock.calls).toEqual([[expect.objectContaining({ width: 595, height: 842 })]]);
+    expect(shareAsync.mock.calls).toEqual([[STORED, expect.objectContaining({ mimeType: 'application/pdf' })]]);
+    expect(recordExportFile).toHaveBeenCalledWith(expect.objectContaining({ id: 'e1' }), STORED);
+    for (const title of ['Economia', 'Tempo', 'Produttività', 'Sicurezza', 'Cassa', 'Margine mese per mese']) {
+        expect(disk.get(STORED)).toContain(`<h2>${title}</h2>`);
+    }
+});
+
+test('the last export is shared from its file, and rebuilt once the file is gone', async () => {
+    const past = { id: 'e1', projectId: 'p1', ...APRIL, sections: REPORT_SECTIONS };
+    await exportApril();
+    await shareAgain(past);
+    expect(printToFileAsync).toHaveBeenCalledTimes(1);
+
+    disk.clear();
+    await shareAgain(past);
+    expect(printToFileAsync).toHaveBeenCalledTimes(2);
+    expect(shareAsync.mock.calls.map(([uri]) => uri)).toEqual([STORED, STORED, STORED]);
+});
+
+test('signing out removes the stored reports', async () => {
+    await exportApril();
+    await endSession();
+    expect([...disk.keys()]).toEqual([]);
+});
+
+test('a report that is printed after the sign-out is neither kept nor shared', async () => {
+    printToFileAsync.mockImplementation((options) => endSession().then(() => print(options)));
+    await exportApril();
+    expect([...disk.keys()]).toEqual([]);
+    expect(shareAsync).not.toHaveBeenCalled();
+});
+
+test('a failure of the device is told in Italian', async () => {
+    printToFileAsync.mockRejectedValue(new Error('No space left on device'));
+    await expect(exportApril()).rejects.toThrow('Non riesco a creare o condividere il PDF');
+});
+
+test('the report is shared even if the server does not hear of its file', async () => {
+    recordExportFile.mockRejectedValue(new Error('Unreachable'));
+    await exportApril();
+    expect(shareAsync).toHaveBeenCalledTimes(1);
+});
+
+test('the whole of an overdue project runs to today', () => {
+    expect(chosen({}, { project, today: '2027-07-02' })).toMatchObject({
+        periodFrom: '2027-03-01',
+        periodTo: '2027-07-02',
+    });
+});
+
+test.each(REPORT_SECTIONS)('the section %s is drawn alone, with no hole in its text', (name) => {
+    const { html: page } = documentOf({ ...answerTo({ ...APRIL, sections: [name] }), changes: [] }, 'internal');
+    expect(page).toContain('<h2>');
+    expect(page).not.toMatch(/undefined|NaN|\[missing|\[object/);
+});
+
+test.each([
+    ['../Città: D’Amico/<b>', 'Report_Citta-D-Amico-b_2027-04-01_2027-04-30'],
+    ['窓', 'Report_2027-04-01_2027-04-30'],
+])('the project %s gives a safe file name', (name, expected) => {
+    expect(documentOf(answerTo({ ...APRIL, sections: AUDIENCE_SECTIONS.client }, { name }), 'client').name).toBe(
+        expected,
+    );
+});
+
+test('the html tag escapes every value but its own markup', () => {
+    // prettier-ignore
+    const markup = html`<p title="${'"'}">${['<b>&', html`<br>`, 0, null, false, { source: '<i>', toString: () => 'x' }]}</p>`;
+    expect(markup.source).toBe('<p title="&quot;">&lt;b&gt;&amp;<br>0x</p>');
+});
