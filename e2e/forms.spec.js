@@ -126,3 +126,20 @@ test('an Editor changes their own entries, and only reads the others', async ({ 
     await button(page, /^Di Elio/).click();
     await expect(button(page, 'Elimina registrazione')).toBeEnabled();
 });
+
+test('in the room that a keyboard leaves, amount, categories, effect and Salva are all in view', async ({
+    server,
+    openDevice,
+}) => {
+    const page = await openDevice({ ...(await openJob(server)).dashboard, viewport: { width: 360, height: 440 } });
+    await startEntry(page);
+    await fill(page, { [COST_AMOUNT]: '10.100' });
+    for (const part of [
+        field(page, COST_AMOUNT),
+        page.getByRole('radio', { name: 'Altro' }),
+        text(page, 'superi il budget'),
+        button(page, 'Salva'),
+    ]) {
+        await expect(part).toBeInViewport({ ratio: 1 });
+    }
+});

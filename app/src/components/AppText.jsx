@@ -32,7 +32,7 @@ const variants = StyleSheet.create(TEXT_STYLES);
 const styles = StyleSheet.create({
     text: { maxWidth: '100%' },
     centered: { textAlign: 'center' },
-    fill: { flex: 1 },
+    fill: { flex: 1, minWidth: 0 },
 });
 
 export default AppText;

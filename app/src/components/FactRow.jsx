@@ -35,6 +35,7 @@ const styles = StyleSheet.create({
         flexWrap: 'wrap',
         alignItems: 'center',
         alignContent: 'center',
+        justifyContent: 'flex-end',
         columnGap: SPACE.sm,
         paddingVertical: SPACE.xs + 2,
     },

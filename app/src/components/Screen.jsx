@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SIZE, SPACE } from '../constants/layout';
+import { useIsCramped } from '../hooks/useIsCramped';
 import { themedStyles } from '../hooks/useTheme';
 import AppText from './AppText';
 import BackButton from './BackButton';
@@ -9,6 +10,8 @@ import HeaderBackdrop from './HeaderBackdrop';
 import OfflineBanner from './OfflineBanner';
 import Row from './Row';
 
+const LONG_TITLE = 22;
+
 /**
  * The gradient header and the body under it, whose first card overlaps the header's edge.
  * `left` is the back button unless given (null for none); `below` holds a search box or segments.
@@ -16,17 +19,25 @@ import Row from './Row';
 const Screen = ({ title, subtitle, left = <BackButton />, right, below, dataAt, squareHeader, children }) => {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
+    const gap = useIsCramped() ? 'xs' : 'md';
+    const padding = SPACE[gap] + SPACE.xs;
     const sides = { paddingLeft: insets.left, paddingRight: insets.right };
     return (
         <View style={styles.screen}>
-            <View style={[styles.header, sides, { paddingTop: insets.top + SPACE.lg }]}>
+            <View
+                style={[
+                    styles.header,
+                    sides,
+                    { paddingTop: insets.top + padding, paddingBottom: SIZE.headerOverlap + padding },
+                ]}
+            >
                 <HeaderBackdrop square={squareHeader} />
-                <Column gap="md" style={styles.headerContent}>
+                <Column gap={gap} style={styles.headerContent}>
                     <Row>
                         <View style={styles.side}>{left}</View>
                         <Column fill>
                             <AppText
-                                variant="title"
+                                variant={title.length > LONG_TITLE ? 'heading' : 'title'}
                                 tone="onGradient"
                                 role="heading"
                                 aria-level={1}
@@ -66,7 +77,6 @@ const Screen = ({ title, subtitle, left = <BackButton />, right, below, dataAt, 
 const useStyles = themedStyles((colors) => ({
     screen: { flex: 1, backgroundColor: colors.page },
     header: {
-        paddingBottom: SIZE.headerOverlap + SPACE.lg,
         borderBottomLeftRadius: RADIUS.header,
         borderBottomRightRadius: RADIUS.header,
         backgroundColor: colors.headerGradient[1],

@@ -46,6 +46,7 @@ const Sheet = ({ title, onClose, children }) => {
                 <BottomSheet
                     ref={sheet}
                     enablePanDownToClose
+                    overDragResistanceFactor={0}
                     onClose={onClose}
                     topInset={insets.top + SPACE.xxl}
                     animationConfigs={{ duration: 200 }}

@@ -1,17 +1,19 @@
 import { Snackbar } from 'react-native-paper';
-import { RADIUS, SIZE, SPACE } from '../constants/layout';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADIUS } from '../constants/layout';
 import { themedStyles } from '../hooks/useTheme';
 import AppText from './AppText';
 
-// Above the tab bar and the floating button, and transparent to taps: it never stands in the way.
+// Over the header, where no keyboard hides it, and transparent to taps.
 const Toast = ({ message, onGone }) => {
     const styles = useStyles();
+    const { top } = useSafeAreaInsets();
     return (
         <Snackbar
             visible
             duration={3500}
             onDismiss={onGone}
-            wrapperStyle={styles.place}
+            wrapperStyle={[styles.place, { top }]}
             style={styles.toast}
             pointerEvents="none"
         >
@@ -23,7 +25,7 @@ const Toast = ({ message, onGone }) => {
 };
 
 const useStyles = themedStyles((colors) => ({
-    place: { bottom: SIZE.tabBar + SIZE.floatingButton + SPACE.xxl, alignItems: 'center', pointerEvents: 'none' },
+    place: { bottom: 'auto', alignItems: 'center', pointerEvents: 'none' },
     toast: { width: '90%', maxWidth: 480, borderRadius: RADIUS.md, backgroundColor: colors.text },
 }));
 

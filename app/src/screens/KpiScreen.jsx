@@ -31,12 +31,12 @@ const KpiDetail = ({ name, query }) => {
             <Card>
                 <Column>
                     <Row wrap spread>
-                        <AppText variant="figure" tone="primary" maxFontSizeMultiplier={1.5}>
-                            {value}
-                        </AppText>
+                        <AppText tone="muted">{caption}</AppText>
                         <HealthPill health={kpiHealthOf(name, dashboard)} />
                     </Row>
-                    <AppText tone="muted">{caption}</AppText>
+                    <AppText variant="figure" tone="primary" maxFontSizeMultiplier={1.5}>
+                        {value}
+                    </AppText>
                     <Trend name={name} trend={kpis[name].trend} />
                 </Column>
                 {facts.length > 0 && (

@@ -1,13 +1,24 @@
 import { useWatch } from 'react-hook-form';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { costEffectOf } from '../../utils/costEffect';
 import { cleanTyped } from '../../utils/typedValues';
+import AppText from '../AppText';
 import Notice from '../Notice';
 
 /** What the surrounding form would do to the budget, as soon as it holds a valid value. */
 const CostEffect = ({ dashboard, rulesFor, changeOf, subject }) => {
     const typed = useWatch();
+    const isCramped = useIsCramped();
     const { value } = cleanTyped(typed, rulesFor(typed));
-    return value ? <Notice role="status" {...costEffectOf(dashboard, changeOf(value), subject)} /> : null;
+    const effect = value && costEffectOf(dashboard, changeOf(value), subject);
+    if (!effect) return null;
+    return isCramped ? (
+        <AppText role="status" variant="captionStrong" tone={effect.tone}>
+            {effect.title}
+        </AppText>
+    ) : (
+        <Notice role="status" {...effect} />
+    );
 };
 
 export default CostEffect;

@@ -1,7 +1,8 @@
 import { FormProvider, useFormState } from 'react-hook-form';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '../../constants/layout';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { themedStyles } from '../../hooks/useTheme';
 import Button from '../Button';
@@ -9,6 +10,9 @@ import Column from '../Column';
 import Notice from '../Notice';
 import Row from '../Row';
 import Screen from '../Screen';
+
+// An iPhone's number pad has no key that closes it.
+const DISMISS_MODE = Platform.OS === 'ios' ? 'interactive' : 'none';
 
 /**
  * A white panel of fields over the gradient, with its buttons pinned above the keyboard.
@@ -26,7 +30,8 @@ const FormScreen = ({
 }) => {
     const styles = useStyles();
     const { errors, isSubmitting } = useFormState({ control: form.control });
-    const paddingBottom = useBottomClearance();
+    const isCramped = useIsCramped();
+    const clearance = useBottomClearance();
     useLeaveGuard(form.control, asksBeforeLeaving);
     const disabled = Boolean(disabledReason) || isSubmitting;
 
@@ -37,13 +42,16 @@ const FormScreen = ({
                     <View style={styles.panel}>
                         <ScrollView
                             keyboardShouldPersistTaps="handled"
-                            contentContainerStyle={[styles.readable, styles.fields]}
+                            keyboardDismissMode={DISMISS_MODE}
+                            contentContainerStyle={[styles.readable, styles.fields, isCramped && styles.crampedFields]}
                         >
                             {children}
                         </ScrollView>
                         {submit && (
-                            <View style={styles.footer}>
-                                <Column gap="sm" style={[styles.readable, { paddingBottom }]}>
+                            <View
+                                style={[styles.footer, isCramped ? styles.crampedFooter : { paddingBottom: clearance }]}
+                            >
+                                <Column gap="sm" style={styles.readable}>
                                     {errors.root ? (
                                         <Notice role="alert" tone="bad" message={errors.root.message} />
                                     ) : (
@@ -61,6 +69,7 @@ const FormScreen = ({
                                             />
                                         )}
                                         <Button
+                                            small={isCramped}
                                             busy={isSubmitting}
                                             disabled={disabled}
                                             style={styles.submit}
@@ -89,6 +98,8 @@ const useStyles = themedStyles((colors) => ({
     readable: { width: '100%', maxWidth: SIZE.formWidth, alignSelf: 'center', paddingHorizontal: SPACE.lg + 2 },
     fields: { gap: SPACE.lg, paddingVertical: SPACE.xl },
     footer: { paddingTop: SPACE.md, borderTopWidth: 1, borderTopColor: colors.border },
+    crampedFields: { gap: SPACE.md, paddingTop: SPACE.md },
+    crampedFooter: { paddingTop: SPACE.xs + 2, paddingBottom: SPACE.sm },
     secondary: { flexGrow: 1, alignSelf: 'stretch' },
     submit: { flexGrow: 2 },
 }));

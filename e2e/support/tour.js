@@ -1,0 +1,85 @@
+// Every screen and sheet of the app, on a firm with long names and the largest amounts.
+import { LIMITS } from '../../domain/limits.js';
+import { cost, entry } from '../../server/test/support/people.js';
+import { openCondominium } from './jobs.js';
+import { button, choose, COST_AMOUNT, fill, projectAction, saveForm, tab } from './steps.js';
+
+const LONG_NAME = 'Riqualificazione energetica del complesso residenziale “Le Terrazze sull’Adda”, lotti A, B e C';
+
+export const openTourFirm = async (server) => {
+    const job = await openCondominium(server, '2027-05-19');
+    const extreme = await job.addProject({
+        name: LONG_NAME,
+        client: 'Amministrazioni Immobiliari Sant’Ambrogio di Brambilla, Colombo & Associati S.r.l.',
+        startDate: '2024-06-03',
+        dueDate: '2027-05-21',
+        budgetCents: LIMITS.cents,
+        revenueCents: LIMITS.cents,
+        plannedUnits: LIMITS.units,
+        plannedHours: 100,
+    });
+    const extremeEntries = [
+        cost(LIMITS.cents, { date: '2025-02-03', estimatedCents: 1, description: LONG_NAME }),
+        cost(LIMITS.cents, { category: 'labour', estimatedCents: 0 }),
+        cost(0, { estimatedCents: LIMITS.cents }),
+        entry('cash', { date: '2027-05-18', direction: 'out', amountCents: LIMITS.cents, description: LONG_NAME }),
+        entry('safety', { type: 'lost_time', notes: LONG_NAME }),
+        entry('log', { units: 1, hours: 24 }),
+    ];
+    for (const body of extremeEntries) await job.owner.post(`/projects/${extreme.id}/entries`, body);
+    return { ...job, extreme };
+};
+
+const queueOffline = async (page) => {
+    await button(page, 'Aggiungi registrazione').click();
+    await page.context().setOffline(true);
+    await fill(page, { [COST_AMOUNT]: '1.250', Descrizione: 'Silicone e schiuma' });
+    await saveForm(page);
+};
+
+/** `[name, path, what to do there]`. */
+export const stopsOf = ({ project, extreme, entries }) => {
+    const at = (path = '', { id } = project) => `progetto/${id}${path}`;
+    const order = entries.find(({ kind, actualCents }) => kind === 'cost' && actualCents === 0);
+    const segment = (name) => (page) => tab(page, name).click();
+    const press =
+        (...names) =>
+        async (page) => {
+            for (const name of names) await button(page, name).click();
+        };
+    return [
+        ['teams', 'team'],
+        ['team-form', 'team/nuovo', press('Crea team')],
+        ['projects', 'progetti'],
+        ['projects-archived', 'progetti', segment('Archiviati')],
+        ['project-form', 'scheda-progetto', press('Crea progetto')],
+        ['project-form-open', `scheda-progetto/${project.id}`, press(/^Festività/, /^Soglie/)],
+        ['dashboard', at()],
+        ['dashboard-extreme', at('', extreme)],
+        ['dashboard-menu', at(), press('Azioni sul progetto')],
+        ['dashboard-delete', at(), (page) => projectAction(page, 'Elimina progetto')],
+        ['economic', at('/economia')],
+        ['economic-extreme', at('/economia', extreme)],
+        ['economic-explained', at('/economia'), press(/^Margine a finire/)],
+        ['costs', at('/costi')],
+        ['costs-extreme', at('/costi', extreme)],
+        ['costs-filter', at('/costi'), press(/^Categoria:/)],
+        ...['time', 'productivity', 'safety', 'cash'].map((kpi) => [kpi, at(`/indicatore/${kpi}`, extreme)]),
+        ['cost-form', at('/registrazione'), (page) => fill(page, { [COST_AMOUNT]: '7.012' })],
+        ...Object.entries({ log: 'Posa', cash: 'Cassa', safety: 'Sicurezza' }).map(([kind, name]) => [
+            `${kind}-form`,
+            at('/registrazione'),
+            segment(name),
+        ]),
+        ['cost-edit', at(`/registrazione/${order.id}`)],
+        ['invoice', at(`/fattura/${order.id}`), (page) => choose(page, 'Acconto')],
+        ['gone', at('', { id: order.id })],
+        ['queue', 'da-inviare'],
+        ['offline', at(), queueOffline],
+    ];
+};
+
+export const SIGNED_OUT_STOPS = [
+    ['sign-in', 'accedi'],
+    ['sign-up', 'accedi', (page) => tab(page, 'Registrati').click()],
+];
