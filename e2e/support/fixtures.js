@@ -2,17 +2,9 @@ import { test as base, expect } from '@playwright/test';
 import { startServer } from '../../server/test/support/harness.js';
 import { PASSWORD, succeeded } from '../../server/test/support/people.js';
 import { readSettings } from '../../server/settings.js';
+import { PHONE, seedDevice } from './device.js';
 
-export const PHONE = { width: 360, height: 740 };
-export const TABLET = { width: 1180, height: 820 };
-
-// Runs in the page. Only once: a reload must find what the app itself has stored since.
-const seedDevice = ({ tokens, teamId }) => {
-    if (!location.host || localStorage.getItem('seeded')) return;
-    localStorage.setItem('seeded', 'yes');
-    localStorage.setItem('session.tokens', JSON.stringify(tokens));
-    localStorage.setItem('persist:settings', JSON.stringify({ teamId: JSON.stringify(teamId) }));
-};
+export { PHONE, TABLET } from './device.js';
 
 export const test = base.extend({
     /** The real server, serving the real web build, on a clock that stands at Monday 1 March 2027 until moved. */
@@ -42,11 +34,8 @@ export const test = base.extend({
             context.on('weberror', (event) => crashes.push(event.error().stack));
             await context.clock.setSystemTime(server.now());
             if (person) {
-                const { accessToken, refreshToken } = succeeded(
-                    await server.post('/auth/login', { email: person.email, password: PASSWORD }),
-                );
-                const tokens = { accessToken, refreshToken, accountId: person.id, refreshAt: Number.MAX_SAFE_INTEGER };
-                await context.addInitScript(seedDevice, { tokens, teamId: team?.id ?? null });
+                const signedIn = await server.post('/auth/login', { email: person.email, password: PASSWORD });
+                await seedDevice(context, succeeded(signedIn), team?.id);
             }
             const page = await context.newPage();
             await page.goto(path);
