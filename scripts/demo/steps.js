@@ -4,18 +4,21 @@ import { countWorkingDays, nationalHolidaysBetween } from '../../domain/calendar
 import { addDays, datesFromTo } from '../../domain/dates.js';
 
 const CREW_HOURS_A_DAY = 16;
+const WORK_DAYS = [1, 2, 3, 4, 5];
 
-const fittingDatesOf = (project) =>
-    datesFromTo(project.installStartDate, project.dueDate).filter(
-        (date) => countWorkingDays(project, date, date) === 1,
-    );
+const isWorkingDay = (date) =>
+    countWorkingDays({ workDays: WORK_DAYS, holidays: nationalHolidaysBetween(date, date) }, date, date) === 1;
+
+const workingDayBy = (date) => (isWorkingDay(date) ? date : workingDayBy(addDays(date, -1)));
+
+const fittingDatesOf = (project) => datesFromTo(project.installStartDate, project.dueDate).filter(isWorkingDay);
 
 function projectOf({ project, days }, today) {
     const [startDate, installStartDate, dueDate] = [days.start, days.fitting, days.due].map((day) =>
-        addDays(today, day),
+        workingDayBy(addDays(today, day)),
     );
     const holidays = nationalHolidaysBetween(startDate, dueDate);
-    const dated = { ...project, startDate, installStartDate, dueDate, holidays, workDays: [1, 2, 3, 4, 5] };
+    const dated = { ...project, startDate, installStartDate, dueDate, holidays, workDays: WORK_DAYS };
     return { ...dated, plannedHours: fittingDatesOf(dated).length * CREW_HOURS_A_DAY };
 }
 
@@ -56,7 +59,7 @@ export function stepsOf(job, today) {
             owner.call('PATCH', url, { ...changes, version: (await owner.call('GET', url)).version });
     }
 
-    const events = job.events.map(([day, event]) => ({ date: addDays(today, day), ...event }));
+    const events = job.events.map(([day, event]) => ({ date: workingDayBy(addDays(today, day)), ...event }));
     return [
         { date: fields.startDate, take: create },
         ...[...logsOf(fields, job.pace, today), ...events].map((event) => ({ date: event.date, take: takerOf(event) })),

@@ -85,6 +85,7 @@ export default {
             estimated: 'Preventivo',
             actual: 'Effettivo',
             variance: 'Scostamento',
+            costVariance: 'Scostamento dei costi',
             expected: 'Ordinato',
         },
     },

@@ -64,7 +64,7 @@ const monthTable = (series) =>
         columns: [
             column('month'),
             ...['planned', 'actual'].map((name) => ({ label: t(`charts.${name}`), look: 'figure' })),
-            { label: t('economic.variance'), look: 'figure' },
+            column('costVariance', 'figure'),
         ],
         rows: series.map(({ month, plannedCents, actualCents }) => ({
             cells: [

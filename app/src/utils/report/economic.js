@@ -65,12 +65,14 @@ export const categoryTable = ({ kpis: { economic } }) => {
     );
     if (rows.length === 0) return null;
     const largestCents = Math.max(1, ...rows.flatMap((row) => [row.actualCents, row.estimatedCents]));
-    const share = (cents, color, height) =>
-        bar([{ pct: (Math.max(0, cents) / largestCents) * 100, color }], { height, track: null });
-    const barsOf = ({ actualCents, estimatedCents, varianceCents }) =>
-        html`<div style="padding-top: 2px">
-            ${share(actualCents, varianceCents > 0 ? 'badFill' : 'primaryFill', 7)}${share(estimatedCents, 'outline', 3)}
-        </div>`;
+    const share = (cents, color) => ({ pct: (Math.max(0, cents) / largestCents) * 100, color });
+    const barsOf = ({ actualCents, estimatedCents, varianceCents }) => [
+        bar([share(Math.min(actualCents, estimatedCents), 'primaryFill'), share(varianceCents, 'badFill')], {
+            height: 7,
+            track: null,
+        }),
+        bar([share(estimatedCents, 'outline')], { height: 3, track: null }),
+    ];
     return table({
         title: t('economic.byCategory'),
         columns: [column('category'), { look: 'wide' }, ...amountColumns()],
