@@ -1,15 +1,40 @@
-import { publicRequest } from './client';
+import { onlineManager } from '@tanstack/react-query';
+import { api, publicRequest } from './client';
 import { currentTokens, endSession, keepTokens } from './session';
 
 const post = (url, data) => publicRequest({ method: 'post', url, data });
 
-export const signUp = async (account) => keepTokens(await post('/auth/signup', account));
+const enter = async (url, data) => {
+    const answer = await post(url, data);
+    await keepTokens(answer);
+    return answer;
+};
 
-export const signIn = async (credentials) => keepTokens(await post('/auth/login', credentials));
+export const signUp = (account) => enter('/auth/signup', account);
 
+export const signIn = (credentials) => enter('/auth/login', credentials);
+
+export const mailCodeTo = (email) => post('/auth/code/request', { email });
+
+export const signInByCode = (emailAndCode) => enter('/auth/code/verify', emailAndCode);
+
+/** Sent as the signed-in account, so that the server keeps its password. */
+export const proveMailbox = (emailAndCode) => api.post('/auth/code/verify', emailAndCode);
+
+const backOnline = () =>
+    new Promise((resolve) => {
+        const unsubscribe = onlineManager.subscribe((isOnline) => isOnline && resolve(unsubscribe()));
+    });
+
+// The device's push token belongs to the sign-in, so the server must hear of its end, however late.
+const endOnServer = (refreshToken) =>
+    post('/auth/logout', { refreshToken }).catch(
+        ({ status }) => status === 0 && backOnline().then(() => endOnServer(refreshToken)),
+    );
+
+/** The device is signed out at once, even without signal. */
 export const signOut = async () => {
     const { refreshToken } = currentTokens();
     await endSession();
-    // The device is signed out even without signal; the server then lets the sign-in expire.
-    post('/auth/logout', { refreshToken }).catch(() => {});
+    endOnServer(refreshToken);
 };

@@ -1,14 +1,29 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useAlerts } from '../hooks/useAlerts';
+import { useMyInvites } from '../hooks/useInvites';
 import { useCurrentTeam } from '../hooks/useTeams';
+import ActivityScreen from '../screens/ActivityScreen';
+import AlertsScreen from '../screens/AlertsScreen';
 import ProjectsScreen from '../screens/ProjectsScreen';
+import SettingsScreen from '../screens/SettingsScreen';
 import TeamsScreen from '../screens/TeamsScreen';
 import FloatingTabBar from './FloatingTabBar';
 
 const Tab = createBottomTabNavigator();
 
-const TABS = [{ name: 'Projects', icon: 'briefcase', path: 'progetti', component: ProjectsScreen }];
+const TABS = [
+    { name: 'Projects', icon: 'briefcase', path: 'progetti', component: ProjectsScreen },
+    { name: 'Alerts', icon: 'bell', path: 'avvisi', component: AlertsScreen },
+    { name: 'Activity', icon: 'activity', path: 'attivita', component: ActivityScreen },
+    { name: 'Settings', icon: 'settings', path: 'impostazioni', component: SettingsScreen },
+];
 
 export const TAB_PATHS = Object.fromEntries(TABS.map(({ name, path }) => [name, path]));
+
+const CountingTabBar = ({ teamId, ...barProps }) => {
+    const counts = { Alerts: useAlerts(teamId, 'unresolved').firstPage?.total, Settings: useMyInvites().data?.length };
+    return <FloatingTabBar {...barProps} tabs={TABS} counts={counts} />;
+};
 
 /** The root of the signed-in app: the chosen team's tabs, or the list of teams until there is one. */
 const Tabs = () => {
@@ -17,7 +32,7 @@ const Tabs = () => {
     return (
         <Tab.Navigator
             screenOptions={{ headerShown: false }}
-            tabBar={(props) => <FloatingTabBar {...props} tabs={TABS} counts={{}} />}
+            tabBar={(props) => <CountingTabBar {...props} teamId={team.id} />}
         >
             {TABS.map(({ name, component: TabScreen }) => (
                 <Tab.Screen key={name} name={name}>

@@ -1,45 +1,53 @@
 import { useState } from 'react';
+import { useDispatch } from 'react-redux';
 import { signInSchema, signUpSchema } from '../../../domain/schemas/account';
-import { check } from '../../../domain/schemas/check';
 import { signIn, signUp } from '../api/auth';
+import Welcome from '../components/account/Welcome';
+import Button from '../components/Button';
+import Column from '../components/Column';
 import FormScreen from '../components/form/FormScreen';
 import PasswordInput from '../components/form/PasswordInput';
 import TextField from '../components/form/TextField';
 import Segmented from '../components/Segmented';
-import { useTypedForm } from '../hooks/useTypedForm';
+import { useSchemaForm } from '../hooks/useSchemaForm';
 import { optionsFrom, t } from '../locales';
+import { greetingSet } from '../store/settingsSlice';
 
-const MODES = { signIn: { schema: signInSchema, send: signIn }, signUp: { schema: signUpSchema, send: signUp } };
+const SCHEMAS = { signIn: signInSchema, signUp: signUpSchema };
 
-const SignInScreen = () => {
+const SignInScreen = ({ navigation }) => {
+    const dispatch = useDispatch();
     const [mode, setMode] = useState('signIn');
-    const { schema, send } = MODES[mode];
-    const { form, submitWith } = useTypedForm({
-        defaultValues: { displayName: '', email: '', password: '' },
-        rulesFor: () => ({ validate: (typed) => check(schema, typed) }),
+    const isNew = mode === 'signUp';
+    const { form, submitWith } = useSchemaForm(SCHEMAS[mode], { displayName: '', email: '', password: '' });
+    const submit = submitWith(async (account) => {
+        await (isNew ? signUp : signIn)(account);
+        if (isNew) dispatch(greetingSet(['Paywall']));
     });
-    const submit = submitWith(send);
     const changeMode = (next) => {
         form.clearErrors();
         setMode(next);
     };
-    const isNew = mode === 'signUp';
+    const askForCode = (reason) => navigation.navigate('CodeSignIn', { email: form.getValues('email'), reason });
 
     return (
         <FormScreen
             form={form}
             title={t('common.appName')}
-            subtitle={t('auth.tagline')}
             left={null}
             below={
-                <Segmented
-                    label={t('auth.modeLabel')}
-                    options={optionsFrom(Object.keys(MODES), 'auth.modes')}
-                    value={mode}
-                    onChange={changeMode}
-                />
+                <>
+                    <Welcome />
+                    <Segmented
+                        label={t('auth.modeLabel')}
+                        options={optionsFrom(Object.keys(SCHEMAS), 'auth.modes')}
+                        value={mode}
+                        onChange={changeMode}
+                    />
+                </>
             }
             submit={{ label: t(`auth.submit.${mode}`), onPress: submit }}
+            secondary={{ label: t('auth.useCode'), icon: 'mail', onPress: askForCode }}
             asksBeforeLeaving={false}
         >
             {isNew && (
@@ -51,13 +59,18 @@ const SignInScreen = () => {
                 />
             )}
             <TextField name="email" type="email" label={t('auth.email')} placeholder={t('auth.emailPlaceholder')} />
-            <PasswordInput
-                name="password"
-                label={t('auth.password')}
-                isNew={isNew}
-                hint={isNew && t('auth.passwordHint')}
-                onSubmitEditing={submit}
-            />
+            <Column gap="xs">
+                <PasswordInput
+                    name="password"
+                    label={t('auth.password')}
+                    isNew={isNew}
+                    hint={isNew && t('auth.passwordHint')}
+                    onSubmitEditing={submit}
+                />
+                {!isNew && (
+                    <Button small variant="plain" label={t('auth.forgotten')} onPress={() => askForCode('forgotten')} />
+                )}
+            </Column>
         </FormScreen>
     );
 };

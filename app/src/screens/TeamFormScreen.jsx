@@ -1,4 +1,3 @@
-import { check } from '../../../domain/schemas/check';
 import { teamSchema } from '../../../domain/schemas/team';
 import { keys } from '../api/queryKeys';
 import { addTeam } from '../api/teams';
@@ -7,17 +6,14 @@ import TextField from '../components/form/TextField';
 import { useAccess } from '../hooks/useAccess';
 import { useRefetch } from '../hooks/useAction';
 import { useOpenTeam } from '../hooks/useOpenTeam';
-import { useTypedForm } from '../hooks/useTypedForm';
+import { useSchemaForm } from '../hooks/useSchemaForm';
 import { t } from '../locales';
 
 const TeamFormScreen = () => {
     const refetch = useRefetch();
     const openTeam = useOpenTeam();
     const { offlineReason } = useAccess();
-    const { form, submitWith } = useTypedForm({
-        defaultValues: { name: '' },
-        rulesFor: () => ({ validate: (typed) => check(teamSchema, typed) }),
-    });
+    const { form, submitWith } = useSchemaForm(teamSchema, { name: '' });
     const save = submitWith(async (team) => {
         const { id } = await addTeam(team);
         await refetch([keys.teams, keys.entitlement]);

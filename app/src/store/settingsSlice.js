@@ -2,13 +2,28 @@ import { createSlice } from '@reduxjs/toolkit';
 
 const settingsSlice = createSlice({
     name: 'settings',
-    initialState: { theme: 'system', teamId: null },
+    initialState: {
+        theme: 'system',
+        // The account that has yet to be told of the theme chosen on this device.
+        themeOwedTo: null,
+        teamId: null,
+        // The `[route, params]` to open over the first screen after signing in.
+        greeting: null,
+        hasAskedToNotify: false,
+    },
     reducers: {
-        themeChosen: (settings, { payload }) => ({ ...settings, theme: payload }),
+        themeChosen: {
+            prepare: (theme, accountId = null) => ({ payload: { theme, themeOwedTo: accountId } }),
+            reducer: (settings, { payload }) => ({ ...settings, ...payload }),
+        },
+        themeSaved: (settings, { payload }) =>
+            settings.theme === payload ? { ...settings, themeOwedTo: null } : settings,
         teamChosen: (settings, { payload }) => ({ ...settings, teamId: payload }),
+        greetingSet: (settings, { payload }) => ({ ...settings, greeting: payload }),
+        askedToNotify: (settings) => ({ ...settings, hasAskedToNotify: true }),
     },
 });
 
-export const { themeChosen, teamChosen } = settingsSlice.actions;
+export const { themeChosen, themeSaved, teamChosen, greetingSet, askedToNotify } = settingsSlice.actions;
 
 export default settingsSlice.reducer;

@@ -2,8 +2,22 @@ import account from './account';
 import common from './common';
 import economic from './economic';
 import entries from './entries';
+import feeds from './feeds';
 import kpis from './kpis';
 import projects from './projects';
+import questions from './questions';
 import report from './report';
+import teams from './teams';
 
-export default { ...common, ...account, ...projects, ...kpis, ...economic, ...entries, ...report };
+export default {
+    ...common,
+    ...account,
+    ...teams,
+    ...questions,
+    ...projects,
+    ...kpis,
+    ...economic,
+    ...entries,
+    ...feeds,
+    ...report,
+};

@@ -1,0 +1,3 @@
+import { api } from './client';
+
+export const listActivity = (params) => api.get('/activity', params);

@@ -1,0 +1,47 @@
+import { Linking } from 'react-native';
+import { ALERT_KINDS } from '../../../../domain/vocabulary';
+import { useAccess } from '../../hooks/useAccess';
+import { useAction } from '../../hooks/useAction';
+import { useNotifyPermission } from '../../hooks/useAlertNotices';
+import { useReviseMe } from '../../hooks/useMe';
+import { t } from '../../locales';
+import Button from '../Button';
+import Card from '../Card';
+import Column from '../Column';
+import Notice from '../Notice';
+import SwitchRow from '../SwitchRow';
+
+const NotificationsCard = ({ toggles }) => {
+    const { status, ask } = useNotifyPermission();
+    const { offlineReason } = useAccess();
+    const revision = useAction(useReviseMe());
+    const remedy = { askable: ask, denied: () => Linking.openSettings() }[status];
+    return (
+        <Card title={t('notifications.title')} gap="sm">
+            {status && status !== 'granted' && (
+                <Notice
+                    tone={remedy ? 'warn' : 'primary'}
+                    icon="bell-off"
+                    message={t(`notifications.explanations.${status}`)}
+                />
+            )}
+            {remedy && (
+                <Button small variant="secondary" label={t(`notifications.remedies.${status}`)} onPress={remedy} />
+            )}
+            <Column>
+                {ALERT_KINDS.map((kind) => (
+                    <SwitchRow
+                        key={kind}
+                        title={t(`alert.kinds.${kind}`)}
+                        hint={t(`notifications.hints.${kind}`)}
+                        disabledReason={offlineReason}
+                        value={toggles[kind]}
+                        onChange={(isOn) => revision.run({ notifications: { [kind]: isOn } })}
+                    />
+                ))}
+            </Column>
+        </Card>
+    );
+};
+
+export default NotificationsCard;

@@ -1,0 +1,82 @@
+import { showEuro } from '../../../../domain/display';
+import { billingService } from '../../api/billing';
+import { keys } from '../../api/queryKeys';
+import { useAccess } from '../../hooks/useAccess';
+import { useAction, useRefetch } from '../../hooks/useAction';
+import { t } from '../../locales';
+import { entitlementTextOf } from '../../utils/billingText';
+import AppText from '../AppText';
+import Button from '../Button';
+import Card from '../Card';
+import Column from '../Column';
+import MenuRow from '../MenuRow';
+import Notice from '../Notice';
+
+const BENEFIT_ICONS = { kpis: 'trending-up', alerts: 'bell', team: 'users' };
+
+/** The trial while it is unused, else the subscription. `onClose` also follows a success. */
+const Offer = ({ entitlement, onClose }) => {
+    const { trialAvailable, trialDays, priceCents, renews } = entitlement;
+    const { offlineReason } = useAccess();
+    const refetch = useRefetch();
+    // The screen underneath must know that it may write before it shows again.
+    const activate = async (call) => {
+        const { active } = await billingService[call]();
+        await refetch([keys.teams, keys.entitlement]);
+        if (!active) throw new Error(t('billing.nothingActive'));
+    };
+    const options = { done: (call) => t(`billing.done.${call}`), onDone: onClose };
+    const purchase = useAction(activate, options);
+    const restoring = useAction(activate, options);
+    const call = trialAvailable ? 'startTrial' : 'startPurchase';
+    const price = showEuro(priceCents);
+    const status = entitlementTextOf(entitlement);
+
+    return (
+        <Card>
+            <Column>
+                <AppText variant="figure" tone="primary" role="heading" aria-level={2} centered>
+                    {trialAvailable ? t('billing.freeDays', { count: trialDays }) : t('billing.weekly', { price })}
+                </AppText>
+                <AppText tone="muted" centered>
+                    {trialAvailable ? t('billing.afterTrial', { price }) : `${status.title}. ${status.hint}`}
+                </AppText>
+            </Column>
+            <Column>
+                {Object.entries(BENEFIT_ICONS).map(([name, icon]) => (
+                    <MenuRow key={name} icon={icon} title={t(`billing.benefits.${name}`)} />
+                ))}
+            </Column>
+            <Notice tone="good" message={t('billing.nothingCharged')} />
+            {offlineReason && <Notice tone="warn" message={offlineReason} />}
+            <Column gap="xs">
+                {!renews && (
+                    <Button
+                        label={t(`billing.${call}`)}
+                        busy={purchase.isPending}
+                        disabled={Boolean(offlineReason)}
+                        onPress={() => purchase.run(call)}
+                    />
+                )}
+                <Button small variant="plain" label={t('life.notNow')} onPress={onClose} />
+                {!trialAvailable && (
+                    <Button
+                        small
+                        variant="plain"
+                        label={t('billing.restore')}
+                        busy={restoring.isPending}
+                        disabled={Boolean(offlineReason)}
+                        onPress={() => restoring.run('restore')}
+                    />
+                )}
+            </Column>
+            {trialAvailable && (
+                <AppText variant="caption" tone="muted" centered>
+                    {t('billing.onlyOwners')}
+                </AppText>
+            )}
+        </Card>
+    );
+};
+
+export default Offer;

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { billingService } from '../../api/billing';
+import { keys } from '../../api/queryKeys';
+import { useAccess } from '../../hooks/useAccess';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction';
+import { t } from '../../locales';
+import { entitlementTextOf } from '../../utils/billingText';
+import { questionFrom } from '../../utils/questions';
+import Button from '../Button';
+import Card from '../Card';
+import MenuRow from '../MenuRow';
+
+const SubscriptionCard = ({ entitlement }) => {
+    const navigation = useNavigation();
+    const { offlineReason } = useAccess();
+    const cancelling = useConfirmedAction(billingService.cancel, {
+        stale: [keys.entitlement],
+        done: t('billing.cancelled'),
+    });
+    const tone = entitlement.active ? 'good' : entitlement.trialAvailable ? 'primary' : 'warn';
+    return (
+        <Card title={t('billing.title')} gap="sm">
+            <MenuRow icon="star" tone={tone} {...entitlementTextOf(entitlement)} />
+            {entitlement.renews ? (
+                <MenuRow
+                    icon="x-circle"
+                    title={t('billing.cancel')}
+                    disabledReason={offlineReason}
+                    onPress={() => cancelling.ask(questionFrom('cancelSubscription'))}
+                />
+            ) : (
+                <Button
+                    small
+                    variant="secondary"
+                    label={t('billing.seeOffer')}
+                    onPress={() => navigation.navigate('Paywall')}
+                />
+            )}
+        </Card>
+    );
+};
+
+export default SubscriptionCard;

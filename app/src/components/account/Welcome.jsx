@@ -1,0 +1,31 @@
+import { Image, useWindowDimensions } from 'react-native';
+import { RADIUS, SPACE } from '../../constants/layout';
+import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
+import { themedStyles } from '../../hooks/useTheme';
+import { t } from '../../locales';
+import AppText from '../AppText';
+import Column from '../Column';
+
+const SHOWN_FROM_HEIGHT = 700;
+
+/** The first screen's picture and promise. It gives way to the fields wherever room is short. */
+const Welcome = () => {
+    const styles = useStyles();
+    const { height, fontScale } = useWindowDimensions();
+    if (useIsKeyboardOpen() || height / fontScale < SHOWN_FROM_HEIGHT) return null;
+    return (
+        <Column gap="sm" style={styles.welcome}>
+            <Image aria-hidden source={require('../../../assets/icon.png')} style={styles.icon} />
+            <AppText variant="label" tone="onGradient" centered>
+                {t('auth.promise')}
+            </AppText>
+        </Column>
+    );
+};
+
+const useStyles = themedStyles((colors) => ({
+    welcome: { alignItems: 'center', marginTop: -SPACE.sm, marginBottom: SPACE.xs },
+    icon: { width: 72, height: 72, borderRadius: RADIUS.lg, borderWidth: 2, borderColor: colors.gradientGlass },
+}));
+
+export default Welcome;

@@ -1,0 +1,31 @@
+import { listActivity } from '../../api/activity';
+import { keys } from '../../api/queryKeys';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { t } from '../../locales';
+import MessageCard from '../MessageCard';
+import PagedList from '../PagedList';
+import Screen from '../Screen';
+import ActivityLine from './ActivityLine';
+
+/** The screen of a team's activity, or of one project's. With `onOpenProject`, a line leads to its project. */
+const ActivityFeed = ({ teamId, projectId, onOpenProject, ...screenProps }) => {
+    const list = usePagedQuery(keys.activity(teamId), { teamId, projectId }, listActivity);
+    return (
+        <Screen title={t('tabs.Activity')} dataAt={list.query.dataUpdatedAt} {...screenProps}>
+            <PagedList
+                key={projectId}
+                list={list}
+                empty={<MessageCard icon="activity" title={t('activity.empty')} hint={t('activity.emptyHint')} />}
+                renderRow={(activity) => (
+                    <ActivityLine
+                        activity={activity}
+                        namesProject={!projectId}
+                        onPress={onOpenProject && activity.projectId ? () => onOpenProject(activity) : undefined}
+                    />
+                )}
+            />
+        </Screen>
+    );
+};
+
+export default ActivityFeed;

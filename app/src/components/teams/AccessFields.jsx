@@ -1,0 +1,85 @@
+import { useController } from 'react-hook-form';
+import { seesEveryProject } from '../../../../domain/permissions';
+import { ASSIGNABLE_ROLES } from '../../../../domain/vocabulary';
+import { useProjectNames } from '../../hooks/useMembers';
+import { t } from '../../locales';
+import { joinDetails } from '../../utils/entryText';
+import AppText from '../AppText';
+import Button from '../Button';
+import Column from '../Column';
+import Labelled from '../form/Labelled';
+import Icon from '../Icon';
+import MenuRow from '../MenuRow';
+import NoDataYet from '../NoDataYet';
+import Notice from '../Notice';
+import SwitchRow from '../SwitchRow';
+
+const BULK_CHOICE_FROM = 3;
+
+const GrantsField = ({ teamId }) => {
+    const { field, fieldState } = useController({ name: 'projectIds' });
+    const query = useProjectNames(teamId);
+    const projects = query.data;
+    const granted = field.value;
+    const hasAll = projects?.every(({ id }) => granted.includes(id));
+    const grant = (id, isOn) => field.onChange(isOn ? [...granted, id] : granted.filter((other) => other !== id));
+    return (
+        <Labelled label={t('access.projects')} error={fieldState.error?.message}>
+            <AppText variant="caption" tone="muted">
+                {t(projects?.length === 0 ? 'access.noProjects' : 'access.projectsHint')}
+            </AppText>
+            {!projects && <NoDataYet query={query} count={1} />}
+            {projects?.length >= BULK_CHOICE_FROM && (
+                <Button
+                    small
+                    variant="secondary"
+                    label={t(hasAll ? 'access.none' : 'access.all')}
+                    onPress={() => field.onChange(hasAll ? [] : projects.map(({ id }) => id))}
+                />
+            )}
+            {projects?.map(({ id, name, client, status }) => (
+                <SwitchRow
+                    key={id}
+                    title={name}
+                    hint={joinDetails([client, status !== 'active' && t(`statuses.${status}`)])}
+                    value={granted.includes(id)}
+                    onChange={(isOn) => grant(id, isOn)}
+                />
+            ))}
+        </Labelled>
+    );
+};
+
+/** The `role` and `projectIds` of an invite or a member. */
+const AccessFields = ({ teamId }) => {
+    const { field } = useController({ name: 'role' });
+    return (
+        <>
+            <Labelled label={t('access.role')}>
+                <Column gap="xs" role="radiogroup" aria-label={t('access.role')}>
+                    {ASSIGNABLE_ROLES.map((role) => (
+                        <MenuRow
+                            key={role}
+                            role="radio"
+                            aria-checked={role === field.value}
+                            title={t(`roles.${role}`)}
+                            hint={t(`roleHints.${role}`)}
+                            trailing={
+                                role === field.value ? (
+                                    <Icon name="check-circle" size={24} />
+                                ) : (
+                                    <Icon name="circle" size={24} tone="outline" />
+                                )
+                            }
+                            onPress={() => field.onChange(role)}
+                        />
+                    ))}
+                </Column>
+            </Labelled>
+            {field.value === 'viewer' && <Notice tone="warn" icon="eye" message={t('access.seesMargins')} />}
+            {!seesEveryProject(field.value) && <GrantsField teamId={teamId} />}
+        </>
+    );
+};
+
+export default AccessFields;

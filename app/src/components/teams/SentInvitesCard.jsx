@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { showInstant } from '../../../../domain/display';
+import { keys } from '../../api/queryKeys';
+import { moveInvite } from '../../api/teams';
+import { useAccess } from '../../hooks/useAccess';
+import { useAction } from '../../hooks/useAction';
+import { useTeamInvites } from '../../hooks/useInvites';
+import { t } from '../../locales';
+import { describeAccess } from '../../utils/accessText';
+import ActionSheet from '../ActionSheet';
+import Card from '../Card';
+import Icon from '../Icon';
+import MenuRow from '../MenuRow';
+import NoDataYet from '../NoDataYet';
+
+const LOOKS = {
+    pending: { icon: 'mail' },
+    expired: { icon: 'clock', tone: 'warn' },
+    mailFailed: { icon: 'alert-triangle', tone: 'warn' },
+};
+
+const stateOf = ({ status, mailFailed }) => (status === 'pending' && mailFailed ? 'mailFailed' : status);
+
+const SentInvitesCard = ({ teamId }) => {
+    const query = useTeamInvites(teamId);
+    const { paid, offlineReason } = useAccess(teamId);
+    const [chosen, setChosen] = useState(null);
+    const move = useAction(({ id, step }) => moveInvite(id, step), {
+        teamId,
+        stale: [keys.invites(teamId)],
+        done: ({ step }) => t(`invites.done.${step}`),
+    });
+    if (!query.data) return <NoDataYet query={query} count={1} />;
+    if (query.data.length === 0) return null;
+
+    const take = (step) => () => move.run({ id: chosen.id, step });
+    const actions = [
+        { icon: 'send', title: t('invites.resend'), onPress: paid('invite.send', take('resend')) },
+        { icon: 'x-circle', tone: 'bad', title: t('invites.revoke'), onPress: take('revoke') },
+    ].map((action) => ({ ...action, disabledReason: offlineReason }));
+
+    return (
+        <Card title={t('invites.unanswered')} gap="sm">
+            {query.data.map((invite) => {
+                const state = stateOf(invite);
+                const standing = t(`invites.states.${state}`, { time: showInstant(invite.expiresAt) });
+                return (
+                    <MenuRow
+                        key={invite.id}
+                        {...LOOKS[state]}
+                        title={invite.email}
+                        hint={`${describeAccess(invite)}\n${standing}`}
+                        trailing={<Icon name="more-vertical" tone="muted" />}
+                        onPress={() => setChosen(invite)}
+                    />
+                );
+            })}
+            {chosen && <ActionSheet title={chosen.email} actions={actions} onClose={() => setChosen(null)} />}
+        </Card>
+    );
+};
+
+export default SentInvitesCard;

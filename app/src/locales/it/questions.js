@@ -1,0 +1,74 @@
+const ERASURE =
+    'Nome, e-mail e accessi saranno cancellati. Le tue registrazioni restano ai team, a nome “Utente eliminato”. Non si può annullare.';
+
+export default {
+    questions: {
+        signOut: {
+            title: 'Uscire dall’account?',
+            message: 'I dati dei tuoi team saranno tolti da questo dispositivo. Li ritrovi al prossimo accesso.',
+            confirmLabel: 'Esci',
+        },
+        signOutUnsent: {
+            title: {
+                one: '1 registrazione non è stata inviata',
+                other: '%{count} registrazioni non sono state inviate',
+            },
+            message:
+                'Quello che non è stato inviato resta su questo dispositivo, e parte solo quando accedi di nuovo qui con questo account.',
+            confirmLabel: 'Esci comunque',
+        },
+        stillOwner: {
+            title: { one: 'Hai ancora un team di tua proprietà', other: 'Hai ancora %{count} team di tua proprietà' },
+            message: 'Prima di eliminare l’account, cedi a un amministratore oppure elimina: %{names}.',
+            confirmLabel: 'Vai al team',
+        },
+        deleteAccount: {
+            title: 'Eliminare l’account?',
+            message: {
+                zero: ERASURE,
+                one: `${ERASURE} Andrà persa anche 1 registrazione non ancora inviata.`,
+                other: `${ERASURE} Andranno perse anche %{count} registrazioni non ancora inviate.`,
+            },
+            confirmLabel: 'Elimina account',
+        },
+        cancelSubscription: {
+            title: 'Disdire l’abbonamento?',
+            message:
+                'Resta valido fino alla scadenza. Poi i team di tua proprietà passano in sola lettura, senza perdere nulla.',
+            confirmLabel: 'Disdici',
+        },
+        declineInvite: {
+            title: 'Rifiutare l’invito?',
+            message: 'Per entrare in “%{team}” ti servirà un nuovo invito.',
+            confirmLabel: 'Rifiuta',
+        },
+        removeMember: {
+            title: 'Rimuovere dal team?',
+            message: '%{name} perde subito l’accesso a “%{team}”. Le sue registrazioni restano.',
+            confirmLabel: 'Rimuovi',
+        },
+        transfer: {
+            title: 'Trasferire la proprietà?',
+            message:
+                '“%{team}” passa a %{name} e dipenderà dal suo abbonamento, o dalla sua prova gratuita. Tu resti come Amministratore e non potrai annullare il passaggio.',
+            confirmLabel: 'Trasferisci',
+        },
+        transferToLapsed: {
+            title: 'Il team andrà in sola lettura',
+            message:
+                '%{name} non ha un abbonamento e ha già usato la prova: finché non si abbona, in “%{team}” nessuno potrà registrare dati. Tu resti come Amministratore e non potrai annullare il passaggio.',
+            confirmLabel: 'Trasferisci comunque',
+        },
+        leaveTeam: {
+            title: 'Lasciare il team?',
+            message: 'Non vedrai più i progetti di “%{team}”. Per rientrare ti servirà un nuovo invito.',
+            confirmLabel: 'Lascia il team',
+        },
+        deleteTeam: {
+            title: 'Eliminare il team?',
+            message:
+                '“%{team}” sarà eliminato per tutti i membri, con ogni progetto (anche archiviato), registrazione e avviso. Non si può annullare.',
+            confirmLabel: 'Elimina team',
+        },
+    },
+};

@@ -1,0 +1,53 @@
+import { InvalidInput } from '../../../domain/schemas/check';
+import { inviteSchema } from '../../../domain/schemas/team';
+import { keys } from '../api/queryKeys';
+import { sendInvite } from '../api/teams';
+import FormScreen from '../components/form/FormScreen';
+import TextField from '../components/form/TextField';
+import AccessFields from '../components/teams/AccessFields';
+import AccessSummary from '../components/teams/AccessSummary';
+import { useAccess } from '../hooks/useAccess';
+import { useRefetch } from '../hooks/useAction';
+import { useFeedback } from '../hooks/useFeedback';
+import { useSchemaForm } from '../hooks/useSchemaForm';
+import { t } from '../locales';
+
+const underEmailField = (error) => {
+    throw error.code === 'already_member' ? new InvalidInput({ email: error.message }) : error;
+};
+
+const InviteFormScreen = ({ route, navigation }) => {
+    const { teamId } = route.params;
+    const { team, offlineReason } = useAccess(teamId);
+    const { toast } = useFeedback();
+    const refetch = useRefetch();
+    const { form, submitWith } = useSchemaForm(inviteSchema, { email: '', role: 'editor', projectIds: [] }, teamId);
+    const send = submitWith(async (invite) => {
+        const { mailFailed } = await sendInvite(teamId, invite).catch(underEmailField);
+        refetch([keys.invites(teamId)]);
+        toast(t(mailFailed ? 'invites.savedWithoutMail' : 'invites.sent'));
+        navigation.goBack();
+    });
+    return (
+        <FormScreen
+            form={form}
+            title={t('invites.newTitle')}
+            subtitle={team?.name}
+            submit={{ label: t('invites.send'), onPress: send }}
+            summary={<AccessSummary />}
+            disabledReason={offlineReason}
+        >
+            <TextField
+                name="email"
+                type="email"
+                autoComplete="off"
+                label={t('auth.email')}
+                placeholder={t('auth.emailPlaceholder')}
+                hint={t('invites.emailHint')}
+            />
+            <AccessFields teamId={teamId} />
+        </FormScreen>
+    );
+};
+
+export default InviteFormScreen;

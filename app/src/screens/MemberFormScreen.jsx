@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { membershipSchema } from '../../../domain/schemas/team';
+import { keys } from '../api/queryKeys';
+import { reviseMember } from '../api/teams';
+import FormScreen from '../components/form/FormScreen';
+import MessageCard from '../components/MessageCard';
+import NoDataYet from '../components/NoDataYet';
+import Screen from '../components/Screen';
+import ScrollBody from '../components/ScrollBody';
+import AccessFields from '../components/teams/AccessFields';
+import AccessSummary from '../components/teams/AccessSummary';
+import { useAccess } from '../hooks/useAccess';
+import { useRefetch } from '../hooks/useAction';
+import { useFeedback } from '../hooks/useFeedback';
+import { useMembers } from '../hooks/useMembers';
+import { useSchemaForm } from '../hooks/useSchemaForm';
+import { t } from '../locales';
+import { changesBetween } from '../utils/typedValues';
+
+const MemberForm = ({ member, onSaved }) => {
+    const { teamId, role, projectIds } = member;
+    const { offlineReason } = useAccess(teamId);
+    const { toast } = useFeedback();
+    const refetch = useRefetch();
+    const [opened] = useState({ role, projectIds });
+    const { form, submitWith } = useSchemaForm(membershipSchema, opened, teamId);
+    const save = submitWith(async (access) => {
+        const changes = changesBetween(opened, access);
+        if (Object.keys(changes).length > 0) await reviseMember(member, changes);
+        refetch([keys.members(teamId)]);
+        toast(t('members.saved'));
+        onSaved();
+    });
+    return (
+        <FormScreen
+            form={form}
+            title={t('members.access')}
+            subtitle={member.displayName}
+            submit={{ label: t('common.save'), onPress: save }}
+            summary={<AccessSummary />}
+            disabledReason={offlineReason}
+        >
+            <AccessFields teamId={teamId} />
+        </FormScreen>
+    );
+};
+
+const MemberFormScreen = ({ route, navigation }) => {
+    const { teamId, userId } = route.params;
+    const query = useMembers(teamId);
+    const member = query.data?.find((other) => other.userId === userId);
+    if (member) return <MemberForm member={member} onSaved={navigation.goBack} />;
+    return (
+        <Screen title={t('members.access')}>
+            <ScrollBody>
+                {query.data ? (
+                    <MessageCard icon="user-x" title={t('errors.gone')} hint={t('members.gone')} />
+                ) : (
+                    <NoDataYet query={query} />
+                )}
+            </ScrollBody>
+        </Screen>
+    );
+};
+
+export default MemberFormScreen;

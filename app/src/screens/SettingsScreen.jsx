@@ -1,0 +1,59 @@
+import { keys } from '../api/queryKeys';
+import AccountCard from '../components/account/AccountCard';
+import NotificationsCard from '../components/account/NotificationsCard';
+import SubscriptionCard from '../components/account/SubscriptionCard';
+import ThemeCard from '../components/account/ThemeCard';
+import Card from '../components/Card';
+import Icon from '../components/Icon';
+import MenuRow from '../components/MenuRow';
+import NoDataYet from '../components/NoDataYet';
+import Screen from '../components/Screen';
+import ScrollBody from '../components/ScrollBody';
+import { useRefetch } from '../hooks/useAction';
+import { useEntitlement } from '../hooks/useEntitlement';
+import { useMyInvites } from '../hooks/useInvites';
+import { useMe } from '../hooks/useMe';
+import { t } from '../locales';
+
+/** A tab of the open `team`, or, without one, a screen reached from Teams. The theme and signing out need no server. */
+const SettingsScreen = ({ team, navigation }) => {
+    const query = useMe();
+    const entitlement = useEntitlement().data;
+    const inviteCount = useMyInvites().data?.length ?? 0;
+    const refetch = useRefetch();
+    const me = query.data;
+    return (
+        <Screen title={t('tabs.Settings')} left={team ? null : undefined} dataAt={query.dataUpdatedAt}>
+            <ScrollBody onRefresh={() => refetch([keys.me, keys.entitlement, keys.myInvites])}>
+                {!me && <NoDataYet query={query} count={1} />}
+                {me && (
+                    <Card gap="xs">
+                        <MenuRow
+                            icon="user"
+                            title={me.displayName}
+                            hint={me.email}
+                            label={t('settings.editName', { name: me.displayName, email: me.email })}
+                            trailing={<Icon name="edit-2" size={18} tone="muted" />}
+                            onPress={() => navigation.navigate('NameForm')}
+                        />
+                        {team && (
+                            <MenuRow
+                                icon={inviteCount > 0 ? 'mail' : 'users'}
+                                tone={inviteCount > 0 ? 'warn' : 'primary'}
+                                title={t('teams.title')}
+                                hint={inviteCount > 0 ? t('invites.waiting', { count: inviteCount }) : team.name}
+                                onPress={() => navigation.navigate('Teams')}
+                            />
+                        )}
+                    </Card>
+                )}
+                <ThemeCard />
+                {me && <NotificationsCard toggles={me.notifications} />}
+                {entitlement && <SubscriptionCard entitlement={entitlement} />}
+                <AccountCard hasPassword={me?.hasPassword} />
+            </ScrollBody>
+        </Screen>
+    );
+};
+
+export default SettingsScreen;

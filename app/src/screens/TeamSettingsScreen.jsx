@@ -1,0 +1,58 @@
+import { ROLES } from '../../../domain/vocabulary';
+import { keys } from '../api/queryKeys';
+import Button from '../components/Button';
+import Card from '../components/Card';
+import Column from '../components/Column';
+import Fold from '../components/Fold';
+import MenuRow from '../components/MenuRow';
+import Notice from '../components/Notice';
+import PendingScreen from '../components/PendingScreen';
+import Screen from '../components/Screen';
+import ScrollBody from '../components/ScrollBody';
+import MembersCard from '../components/teams/MembersCard';
+import SentInvitesCard from '../components/teams/SentInvitesCard';
+import TeamExitCard from '../components/teams/TeamExitCard';
+import { useAccess } from '../hooks/useAccess';
+import { useRefetch } from '../hooks/useAction';
+import { useMembers } from '../hooks/useMembers';
+import { t } from '../locales';
+
+const TeamSettingsScreen = ({ route, navigation }) => {
+    const { teamId } = route.params;
+    const { team, can, paid, offlineReason } = useAccess(teamId);
+    const query = useMembers(teamId);
+    const refetch = useRefetch();
+    const title = t('projects.teamSettings');
+    if (!team || !query.data) return <PendingScreen query={query} title={title} />;
+
+    return (
+        <Screen title={title} subtitle={team.name} dataAt={query.dataUpdatedAt}>
+            <ScrollBody onRefresh={() => refetch([keys.members(teamId), keys.invites(teamId), keys.teams])}>
+                <MembersCard team={team} members={query.data}>
+                    {can('invite.send') && (
+                        <Button
+                            icon="user-plus"
+                            label={t('invites.new')}
+                            disabled={Boolean(offlineReason)}
+                            onPress={paid('invite.send', () => navigation.navigate('InviteForm', { teamId }))}
+                        />
+                    )}
+                    {can('invite.send') && offlineReason && <Notice tone="warn" message={offlineReason} />}
+                </MembersCard>
+                {can('member.manage') && <SentInvitesCard teamId={teamId} />}
+                <Card>
+                    <Fold icon="help-circle" title={t('members.rolesExplained')}>
+                        <Column gap="xs">
+                            {ROLES.map((role) => (
+                                <MenuRow key={role} title={t(`roles.${role}`)} hint={t(`roleHints.${role}`)} />
+                            ))}
+                        </Column>
+                    </Fold>
+                </Card>
+                <TeamExitCard team={team} />
+            </ScrollBody>
+        </Screen>
+    );
+};
+
+export default TeamSettingsScreen;
