@@ -26,6 +26,7 @@ test('checks 1-4: a new account makes a team and a project, and budget alerts fo
             Password: 'finestre in pvc',
         });
         await button(page, 'Crea account').click();
+        await button(page, 'Non ora').click();
         await expect(text(page, 'Nessun team')).toBeVisible();
         await button(page, 'Crea team').click();
         await fill(page, { 'Nome del team': 'Cantiere Nord' });
