@@ -19,29 +19,6 @@ import { silenceDevice } from '../src/utils/notifications';
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: {} } }));
 jest.mock('../src/hooks/useWidth', () => ({ useHasTwoPanes: () => false }));
 jest.mock('../src/api/client', () => ({ api: { patch: jest.fn() } }));
-jest.mock('expo-notifications', () => {
-    const { useSyncExternalStore } = require('react');
-    const taps = require('../src/utils/emitter').createEmitter();
-    let response = null;
-    const tap = (content) => {
-        response = content && { notification: { request: { content } } };
-        taps.emit();
-    };
-    return {
-        tap,
-        useLastNotificationResponse: () => useSyncExternalStore(taps.subscribe, () => response),
-        clearLastNotificationResponse: () => tap(null),
-        AndroidImportance: { HIGH: 6 },
-        setNotificationHandler: jest.fn(),
-        setNotificationChannelAsync: jest.fn(),
-        getPermissionsAsync: jest.fn(),
-        requestPermissionsAsync: jest.fn(),
-        scheduleNotificationAsync: jest.fn(),
-        getExpoPushTokenAsync: jest.fn(),
-        dismissAllNotificationsAsync: jest.fn(),
-        unregisterForNotificationsAsync: jest.fn(),
-    };
-});
 
 const GRANTED = { granted: true, canAskAgain: true };
 const ASKABLE = { granted: false, canAskAgain: true };

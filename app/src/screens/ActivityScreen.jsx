@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import ActivityFeed from '../components/activity/ActivityFeed';
 import FilterChip from '../components/FilterChip';
 import Row from '../components/Row';
@@ -13,7 +12,7 @@ const ActivityScreen = ({ team }) => {
     // The chosen project may since have been deleted, or its grant taken away.
     const projectId = projects.find(({ id }) => id === chosenId)?.id;
     const filter = (
-        <Row style={styles.filter}>
+        <Row>
             <FilterChip
                 label={t('activity.filter')}
                 allLabel={t('activity.allProjects')}
@@ -34,7 +33,5 @@ const ActivityScreen = ({ team }) => {
         />
     );
 };
-
-const styles = StyleSheet.create({ filter: { justifyContent: 'center' } });
 
 export default ActivityScreen;
