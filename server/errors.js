@@ -39,5 +39,5 @@ export function found(row) {
     return row;
 }
 
-/** A reason not to start that the operator can act on, shown without a stack trace. */
-export class StartupError extends Error {}
+/** A reason not to start, or not to run a command, that the operator can act on, shown without a stack trace. */
+export class OperatorError extends Error {}

@@ -1,13 +1,12 @@
 import { romeDateAt } from '../domain/dates.js';
 import { createTokens } from './auth/tokens.js';
+import { createEraser } from './backup/erasure.js';
 import { openDatabase } from './db/index.js';
 import { createMailer } from './mail/mailer.js';
 import { createNightly } from './nightly/routine.js';
 import { createDaysCache } from './projects/days.js';
 import { createPush } from './push/alerts.js';
-import { createLocalBus } from './realtime/bus.js';
 import { createHub } from './realtime/hub.js';
-import { loadSecrets } from './secrets.js';
 import { MINUTE } from './time.js';
 
 /** The date in Rome is slow to work out, and changes only on a whole minute. */
@@ -21,17 +20,17 @@ function romeCalendar() {
 }
 
 export async function createServices(app, { settings, clock }) {
-    const secrets = loadSecrets(settings);
-    const database = await openDatabase(settings, secrets);
+    const database = await openDatabase(settings, 'server');
     const dateAt = romeCalendar();
 
     const services = {
         settings,
         clock,
-        secrets,
+        database,
+        secrets: database.secrets,
         log: app.log,
         db: database.db,
-        bus: createLocalBus(),
+        bus: await database.openBus(app.log),
         daysCache: createDaysCache(),
 
         /** A context: the services, at one instant. */
@@ -48,9 +47,11 @@ export async function createServices(app, { settings, clock }) {
         /** Runs `work(context)` in a transaction, and publishes `context.events` once it is committed. */
         async write(work, extras) {
             let events;
-            const result = await database.transact((db) => {
+            const result = await database.transact(async (db) => {
                 events = [];
-                return work(services.read({ ...extras, db, events }));
+                const outcome = await work(services.read({ ...extras, db, events }));
+                if (events.length > 0) await services.bus.stage(db, events);
+                return outcome;
             });
             if (events.length > 0) {
                 services.bus.publish(events);
@@ -64,6 +65,7 @@ export async function createServices(app, { settings, clock }) {
             await services.push.close();
             await services.bus.close();
             await services.hub.close();
+            await services.eraser.idle();
             await database.close();
         },
     };
@@ -71,6 +73,7 @@ export async function createServices(app, { settings, clock }) {
     services.mailer = createMailer(services);
     services.hub = createHub(services);
     services.push = createPush(services);
+    services.eraser = createEraser(services);
     services.nightly = createNightly(services);
     return services;
 }

@@ -2,7 +2,7 @@ import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import envPaths from 'env-paths';
 import * as yup from 'yup';
-import { StartupError } from './errors.js';
+import { OperatorError } from './errors.js';
 
 const whole = (min, max, fallback) => yup.number().integer().min(min).max(max).default(fallback);
 const address = (pattern, shape) => yup.string().matches(pattern, `\${path} must start with ${shape}`);
@@ -12,6 +12,7 @@ const environmentSchema = yup.object({
     HOST: yup.string().default('127.0.0.1'),
     DATA_DIR: yup.string().default(() => envPaths('window-project-dashboard', { suffix: '' }).data),
     DATA_KEY: yup.string().min(32),
+    DATABASE_URL: address(/^postgres(ql)?:\/\/./, 'postgres://'),
     SMTP_URL: address(/^smtps?:\/\/./, 'smtp:// or smtps://'),
     MAIL_FROM: yup.string().default('Window Project Dashboard <no-reply@localhost>'),
     PUBLIC_URL: address(/^https?:\/\/./, 'http:// or https://'),
@@ -29,7 +30,7 @@ function checked(env) {
     try {
         return environmentSchema.validateSync(Object.fromEntries(given.map((name) => [name, env[name]])));
     } catch (error) {
-        throw new StartupError(`Bad setting: ${error.message}`);
+        throw new OperatorError(`Bad setting: ${error.message}`);
     }
 }
 
@@ -40,6 +41,7 @@ export function readSettings(env) {
         host: values.HOST,
         dataDir: resolve(values.DATA_DIR),
         dataKey: values.DATA_KEY,
+        databaseUrl: values.DATABASE_URL,
         inMemory: false,
         webAppDir: fileURLToPath(new URL('../app/dist', import.meta.url)),
         smtpUrl: values.SMTP_URL,

@@ -1,6 +1,7 @@
 import { seesProject } from '../../domain/permissions.js';
 import { recordActivity } from '../activity/record.js';
 import { endSessionsOf } from '../auth/sessions.js';
+import { recordErasure } from '../backup/erasure.js';
 import { presentEntitlement } from '../billing/entitlement.js';
 import { deleteBy, manyRows } from '../db/queries.js';
 import { entriesByAuthor, presentEntry } from '../entries/queries.js';
@@ -61,5 +62,6 @@ export async function eraseAccount(context) {
     await removeInvitesTo(db, { email: caller.email });
     await endSessionsOf(context, caller.id);
     await removeUser(db, { id: caller.id });
+    await recordErasure(context, caller);
     return caller.email;
 }

@@ -44,10 +44,15 @@ async function changePassword(context) {
     });
 }
 
+async function eraseFromFiles({ mailer, eraser }, email) {
+    await mailer.removeMailTo(email);
+    await eraser.idle();
+}
+
 export function accountRoutes(app) {
     app.get('/me', signedIn(), ({ caller }) => presentUser(caller));
     app.patch('/me', signedIn(), editProfile);
     app.put('/me/password', signedIn({}, { ownTransaction: true, rateLimit: PER_ADDRESS.signIn }), changePassword);
     app.get('/me/data', signedIn({}, { rateLimit: PER_ADDRESS.download }), personalDataOf);
-    app.delete('/me', signedIn({}, { afterCommit: ({ mailer }, email) => mailer.removeMailTo(email) }), eraseAccount);
+    app.delete('/me', signedIn({}, { afterCommit: eraseFromFiles }), eraseAccount);
 }

@@ -7,6 +7,7 @@ import { deleteBy, manyRows } from '../db/queries.js';
 const NAMING_A_MEMBER = ['team.transferred', 'member.updated', 'member.removed'];
 
 export const removeActivityOf = deleteBy('activity', 'projectId');
+export const removeActivityIn = deleteBy('activity', 'teamId');
 
 const activity = (db) =>
     db

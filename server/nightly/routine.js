@@ -1,15 +1,19 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { Cron } from 'croner';
 import { removeExpiredCodes } from '../auth/codes.js';
 import { removeLapsedAttempts } from '../auth/rateLimits.js';
 import { removeIdleSessions } from '../auth/sessions.js';
+import { removeExpired, storedSnapshots } from '../backup/folder.js';
+import { everyTeamId, takeSnapshot } from '../backup/take.js';
 import { command, manyRows, oneRow, updateById } from '../db/queries.js';
 import { findProject, lockProject } from '../projects/queries.js';
 import { settleProject } from '../projects/settle.js';
-import { DAY, later } from '../time.js';
+import { DAY, later, SECOND } from '../time.js';
 
 const SCHEDULE = ['0 6 * * *', { timezone: 'Europe/Rome' }];
 // Small enough that requests are answered between one commit and the next.
 const PROJECTS_PER_COMMIT = 20;
+const ASK_AGAIN_AFTER = SECOND / 2;
 
 const unarchivedAfter = manyRows((db, { afterId }) =>
     db
@@ -42,7 +46,8 @@ async function evaluateProject(context, id) {
     if (project) await settleProject(context.with({ team: { id: project.teamId }, project }));
 }
 
-export function createNightly({ db, write, clock, mailer, log }) {
+export function createNightly(services) {
+    const { database, db, write, settings, clock, mailer, eraser, log } = services;
     let running = Promise.resolve();
     let timer;
     let isClosing = false;
@@ -63,36 +68,61 @@ export function createNightly({ db, write, clock, mailer, log }) {
         return failed;
     }
 
-    async function runOnce() {
+    /** A team that has had its snapshot since `night` began is left out, so a repeated run adds only what is missing. */
+    async function snapshotAll(night) {
+        const recent = (await storedSnapshots(settings.dataDir)).filter(({ takenAt }) => takenAt >= night);
+        const done = new Set(recent.map(({ teamId }) => teamId));
+        let failed = 0;
+        for (const teamId of await everyTeamId(db)) {
+            if (isClosing || done.has(teamId)) continue;
+            await takeSnapshot(services, teamId).catch((error) => {
+                failed += 1;
+                log.error({ err: error, teamId }, 'A snapshot could not be made');
+            });
+        }
+        return failed;
+    }
+
+    /** The work that one server does for all. */
+    async function runShared(isForced) {
         const startedAt = clock().toISOString();
         const id = nightOf(startedAt);
+        if (!isForced && (await findRun(db, { id }))?.finishedAt) return;
         await write((context) => addRun(context.db, { id, startedAt }));
-        const failed = await evaluateAll();
-        await mailer.removeOldMail(startedAt);
+        const failed = (await evaluateAll()) + (await snapshotAll(id));
         await write(async (context) => {
             await removeExpiredCodes(context);
             await removeLapsedAttempts(context);
             await removeIdleSessions(context);
-            // A run that was cut short or left a project out is made again at the next start.
+            // A run that was cut short or left something out is made again at the next start.
             if (!isClosing && failed === 0) await updateRun(context.db, { id, finishedAt: context.now });
         });
     }
 
-    function run() {
-        running = running.then(runOnce).catch((error) => log.error({ err: error }, 'The nightly run failed'));
+    // The other servers wait their turn, so that one takes over if the first dies.
+    async function runInTurn(isForced) {
+        while (!isClosing && !(await database.claimNight(() => runShared(isForced)))) await pause(ASK_AGAIN_AFTER);
+    }
+
+    /** Each server does this for its own data folder, also after a failed run: the disk may be full. */
+    async function tidyFolder() {
+        const now = clock().toISOString();
+        await removeExpired(settings.dataDir, now);
+        await eraser.run();
+        await mailer.removeOldMail(now);
+    }
+
+    function run(isForced) {
+        const onFault = (error) => log.error({ err: error }, 'The nightly run failed');
+        running = running.then(() => runInTurn(isForced).catch(onFault).then(tidyFolder).catch(onFault));
         return running;
     }
 
-    async function runIfDue() {
-        const lastNight = await findRun(db, { id: nightOf(clock().toISOString()) });
-        if (!lastNight?.finishedAt) await run();
-    }
-
     return {
-        run,
+        run: () => run(true),
         async start() {
-            await runIfDue();
-            timer = new Cron(SCHEDULE[0], { ...SCHEDULE[1], unref: true, catch: true }, runIfDue);
+            await run(false);
+            timer = new Cron(SCHEDULE[0], { ...SCHEDULE[1], unref: true, catch: true }, () => run(false));
         },
         close() {
             isClosing = true;

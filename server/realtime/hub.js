@@ -13,6 +13,9 @@ export function createHub({ db, bus, clock, log }) {
     const everyConnection = () => [...connections.keys()].flatMap(connectionsOf);
     let delivering = Promise.resolve();
 
+    // An app refetches when it reconnects, which makes up for what it missed.
+    const haveEveryoneReconnect = () => everyConnection().forEach(({ socket }) => socket.close(TRY_AGAIN));
+
     async function closeEndedSessions(userId) {
         const open = connectionsOf(userId);
         if (open.length === 0) return;
@@ -32,10 +35,12 @@ export function createHub({ db, bus, clock, log }) {
 
     async function deliver(events) {
         const audiences = {};
-        for (const { signedOutUserId, userId, teamId, projectId, message } of events) {
-            if (signedOutUserId) await closeEndedSessions(signedOutUserId);
+        for (const { missedEvents, signedOutUserId, userId, teamId, projectId, message } of events) {
+            if (missedEvents) haveEveryoneReconnect();
+            else if (signedOutUserId) await closeEndedSessions(signedOutUserId);
             else if (userId) send([userId], message);
-            else send((audiences[`${teamId} ${projectId}`] ??= await audienceOf(db, teamId, projectId)), message);
+            else if (teamId)
+                send((audiences[`${teamId} ${projectId}`] ??= await audienceOf(db, teamId, projectId)), message);
         }
     }
 
@@ -45,8 +50,7 @@ export function createHub({ db, bus, clock, log }) {
             .then(() => deliver(events))
             .catch((error) => {
                 log.error({ err: error }, 'Events could not be delivered');
-                // An app refetches when it reconnects, which makes up for what it missed.
-                everyConnection().forEach(({ socket }) => socket.close(TRY_AGAIN));
+                haveEveryoneReconnect();
             });
     }
 

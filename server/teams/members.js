@@ -5,7 +5,7 @@ import { invalidFields } from '../errors.js';
 
 export const insertMembership = insertInto('memberships');
 const removeMembership = deleteBy('memberships', 'teamId', 'userId');
-const insertGrant = insertInto('grants');
+export const insertGrant = insertInto('grants');
 const removeGrants = deleteBy('grants', 'teamId', 'userId');
 
 export const setRole = command((db, { teamId, userId, role }) =>

@@ -2,13 +2,15 @@ import { seesEveryProject } from '../../domain/permissions.js';
 import { grantedTo } from '../access/queries.js';
 import { isEntitled } from '../billing/entitlement.js';
 import { keyset } from '../db/paging.js';
-import { countAs, deleteBy, insertInto, lockById, manyRows, updateById } from '../db/queries.js';
+import { countAs, deleteBy, insertInto, lockById, manyRows, oneRow, updateById } from '../db/queries.js';
 
 export const insertTeam = insertInto('teams');
 export const lockTeam = lockById('teams');
 export const updateTeam = updateById('teams');
 
-const removeProjectsOf = deleteBy('projects', 'teamId');
+export const findTeam = oneRow((db, { id }) => db.selectFrom('teams').selectAll().where('id', '=', id));
+
+export const removeProjectsOf = deleteBy('projects', 'teamId');
 const removeTeamRow = deleteBy('teams', 'id');
 
 /** Projects go first, so that a write still holding one of them can finish. */
@@ -41,13 +43,14 @@ export const teamsOf = manyRows((db, { userId, teamId, ...page }) =>
         .$call((query) => (teamId ? query.where('teams.id', '=', teamId) : teamPages.apply(query, page))),
 );
 
-export const presentTeam = (row, now) => ({
+export const presentTeam = (row, grants, now) => ({
     id: row.id,
     name: row.name,
     ownerId: row.ownerId,
     ownerName: row.ownerName,
     createdAt: row.createdAt,
     role: row.role,
+    projectIds: grants.filter(({ teamId }) => teamId === row.id).map(({ projectId }) => projectId),
     writable: isEntitled(row, now),
     projectCount: seesEveryProject(row.role) ? row.allProjects : row.grantedProjects,
 });

@@ -6,21 +6,24 @@ import { lockedUser } from '../account/queries.js';
 import { recordActivity } from '../activity/record.js';
 import { changeEntitlement } from '../billing/changes.js';
 import { trialStarted } from '../billing/entitlement.js';
-import { invalidFields, Refusal } from '../errors.js';
+import { found, invalidFields, Refusal } from '../errors.js';
 import { checkedBody, queryOf } from '../http/input.js';
 import { announce, announceAccess } from '../realtime/events.js';
 import { memberRoutes } from './memberRoutes.js';
-import { audienceOf, findMemberRow, insertMembership, setRole } from './members.js';
+import { audienceOf, findMemberRow, grantsOf, insertMembership, setRole } from './members.js';
 import { insertTeam, presentTeam, removeTeam, teamPages, teamsOf, updateTeam } from './queries.js';
 
 async function listTeams({ db, caller, request, now }) {
     const page = teamPages.read(queryOf(request));
-    return teamPages.page(await teamsOf(db, { userId: caller.id, ...page }), page, (row) => presentTeam(row, now));
+    const rows = await teamsOf(db, { userId: caller.id, ...page });
+    const grants = await grantsOf(db, { userId: caller.id });
+    return teamPages.page(rows, page, (row) => presentTeam(row, grants, now));
 }
 
 async function showTeam({ db, caller, team, now }) {
-    const [row] = await teamsOf(db, { userId: caller.id, teamId: team.id });
-    return presentTeam(row, now);
+    const membership = { userId: caller.id, teamId: team.id };
+    const [row] = await teamsOf(db, membership);
+    return presentTeam(found(row), await grantsOf(db, membership), now);
 }
 
 async function createTeam(context) {

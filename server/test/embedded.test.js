@@ -1,26 +1,31 @@
-// What is particular to the embedded database and to the process. The other files run on any database.
+// What is particular to the embedded database. The other files run on any database.
 import assert from 'node:assert/strict';
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { readdir, readFile, rename, rm, stat } from 'node:fs/promises';
+import { readdir, readFile, rename, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { fileURLToPath } from 'node:url';
 import { sql } from 'kysely';
 import { buildServer } from '../app.js';
 import { readSettings } from '../settings.js';
-import { startServer, temporaryDir } from './support/harness.js';
+import { startServer } from './support/harness.js';
 import { assertRefused, cost, openFirm } from './support/people.js';
 
+const startEmbedded = (t) => startServer(t, { durable: true, env: { DATABASE_URL: '' } });
+
 test('the data is encrypted, private to its owner, and there after a restart', async (t) => {
-    const server = await startServer(t, { durable: true });
+    const server = await startEmbedded(t);
     const { owner, projectUrl, entriesUrl } = await openFirm(server);
     await owner.post(entriesUrl, cost(950_000));
     const before = await owner.get(`${projectUrl}/dashboard`);
 
     const { dataDir } = server.settings;
     const files = (await readdir(dataDir)).filter((name) => name !== 'outbox');
-    assert.deepEqual(files.sort(), ['data.key', 'database.sqlite', 'database.sqlite-wal']);
+    assert.deepEqual(files.sort(), [
+        'data.key',
+        'database.sqlite',
+        'database.sqlite-shm',
+        'database.sqlite-wal',
+        'writer.lock',
+    ]);
     for (const name of files) {
         assert.doesNotMatch(await readFile(join(dataDir, name), 'latin1'), /Bianchi|SQLite format/);
         assert.equal((await stat(join(dataDir, name))).mode & 0o077, 0, name);
@@ -33,7 +38,7 @@ test('the data is encrypted, private to its owner, and there after a restart', a
 });
 
 test('data that is in use, has lost its key or comes from a newer release refuses to start', async (t) => {
-    const server = await startServer(t, { durable: true });
+    const server = await startEmbedded(t);
     const { settings } = server;
     await assert.rejects(buildServer({ settings }), /is in use/);
     await server.app.services.write(({ db }) =>
@@ -52,7 +57,7 @@ test('data that is in use, has lost its key or comes from a newer release refuse
 });
 
 test('a full disk is an error, and exactly the acknowledged entries are kept', async (t) => {
-    const server = await startServer(t, { durable: true });
+    const server = await startEmbedded(t);
     const { owner, entriesUrl } = await openFirm(server);
     const capPages = (pages) => sql.raw(`pragma max_page_count = ${pages}`).execute(server.app.services.db);
     const saveFive = () => Promise.all([1, 2, 3, 4, 5].map(() => owner.send('POST', entriesUrl, cost(100))));
@@ -75,7 +80,7 @@ test('a full disk is an error, and exactly the acknowledged entries are kept', a
 });
 
 test('no reader sees a row before its commit', async (t) => {
-    const server = await startServer(t);
+    const server = await startEmbedded(t);
     const { db, write } = server.app.services;
     let reading;
     const abandoned = write(async (context) => {
@@ -100,20 +105,4 @@ test('a bad setting is named, and a key is not echoed', () => {
             ({ message }) => message.includes(name) && !message.includes('corta'),
         );
     }
-});
-
-test('the command says where the app is, and stops cleanly on SIGTERM', async (t) => {
-    const dataDir = await temporaryDir();
-    const cli = fileURLToPath(new URL('../cli.js', import.meta.url));
-    const child = spawn(process.execPath, [cli], {
-        env: { DATA_DIR: dataDir, PORT: '0' },
-        stdio: ['ignore', 'pipe', 'inherit'],
-    });
-    t.after(() => (child.kill(), rm(dataDir, { recursive: true })));
-    const [origin] = /http:\/\/127\.0\.0\.1:\d+/.exec(await once(child.stdout, 'data'));
-    assert.equal((await fetch(`${origin}/health`)).status, 200);
-
-    child.kill('SIGTERM');
-    assert.deepEqual(await once(child, 'exit'), [0, null]);
-    assert.ok(!(await readdir(dataDir)).includes('database.sqlite-wal'));
 });

@@ -128,3 +128,17 @@ test('the activity of several teams is paged as one list, newest first', async (
     }
     assert.deepEqual(actions, ['entry.created', 'team.created', 'project.created', 'team.created']);
 });
+
+test('each team lists the caller’s own grants', async (t) => {
+    const { owner, teamUrl, project, addProject, hire } = await openFirm(await startServer(t));
+    const second = await addProject();
+    const vera = await hire('Vera', 'viewer', [project.id]);
+    await hire('Elio', 'editor', [second.id]);
+    await vera.post('/teams', { name: 'Il mio team' });
+    const grantsOf = async (person) => (await person.list('/teams')).map(({ projectIds }) => projectIds);
+    assert.deepEqual([await grantsOf(vera), await grantsOf(owner)], [[[], [project.id]], [[]]]);
+    await owner.patch(`${teamUrl}/members/${vera.id}`, { projectIds: [second.id] });
+    assert.deepEqual(await grantsOf(vera), [[], [second.id]]);
+    await owner.patch(`${teamUrl}/members/${vera.id}`, { role: 'admin' });
+    assert.deepEqual(await grantsOf(vera), [[], []]);
+});

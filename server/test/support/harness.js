@@ -5,6 +5,7 @@ import { simpleParser } from 'mailparser';
 import { buildServer } from '../../app.js';
 import { outboxDir } from '../../mail/mailer.js';
 import { readSettings } from '../../settings.js';
+import { dropDatabase, newDatabase } from './postgres.js';
 
 /** A Monday, at 09:00 in Rome. */
 export const START = '2027-03-01T08:00:00.000Z';
@@ -32,12 +33,20 @@ async function tablesOf(db) {
 
 /**
  * The one place where tests get a server: the real one, on a database of its own and a clock that moves only when told.
- * It is closed with the test `t`. `durable` keeps the data across `restart()`.
+ * It is closed with the test `t`. `durable` keeps the data across `restart()`. The database is on PostgreSQL when
+ * `TEST_DATABASE_URL` is set, unless `env` has its own `DATABASE_URL`, which may be empty.
  */
 export async function startServer(t, { env, settings: overrides, durable = false, at = START } = {}) {
     const dataDir = await temporaryDir();
+    const ownDatabase = env?.DATABASE_URL === undefined ? await newDatabase() : undefined;
     const settings = {
-        ...readSettings({ DATA_DIR: dataDir, RATE_LIMIT: 'off', LOG_LEVEL: 'silent', ...env }),
+        ...readSettings({
+            DATA_DIR: dataDir,
+            DATABASE_URL: ownDatabase,
+            RATE_LIMIT: 'off',
+            LOG_LEVEL: 'silent',
+            ...env,
+        }),
         inMemory: !durable,
         webAppDir: join(dataDir, 'no web app'),
         ...overrides,
@@ -103,7 +112,8 @@ export async function startServer(t, { env, settings: overrides, durable = false
 
     t.after(async () => {
         await server.app.close();
-        await rm(dataDir, { recursive: true });
+        await dropDatabase(ownDatabase);
+        await rm(dataDir, { recursive: true, force: true });
     });
     return server;
 }

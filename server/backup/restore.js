@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import { romeDateAt } from '../../domain/dates.js';
+import { removeActivityIn } from '../activity/queries.js';
+import { openDatabase } from '../db/index.js';
+import { OperatorError } from '../errors.js';
+import { createDaysCache } from '../projects/days.js';
+import { findProject } from '../projects/queries.js';
+import { settleProject } from '../projects/settle.js';
+import { loadSecrets } from '../secrets.js';
+import { grantsOf, insertGrant } from '../teams/members.js';
+import { findTeam, removeProjectsOf } from '../teams/queries.js';
+import { erasedAccounts, withoutErased } from './erasure.js';
+import { readSnapshot, verifySnapshot } from './format.js';
+import { restoreAccounts, restoreTeam, withIdsToday } from './restorePeople.js';
+import { takeSnapshot } from './take.js';
+
+/** Empties a team of its work and leaves its people. Gives today's grants, which go with the projects. */
+async function clearTeam(db, teamId) {
+    const grants = await grantsOf(db, { teamId });
+    await removeProjectsOf(db, { teamId });
+    await removeActivityIn(db, { teamId });
+    return grants;
+}
+
+/** Gives the projects' ids. */
+async function insertPages(db, pages, idsToday) {
+    const projectIds = new Set();
+    for await (const { table, rows } of pages) {
+        const restored = rows.map((row) => withIdsToday(row, idsToday));
+        for (const project of table === 'projects' ? restored : []) {
+            project.stamp = randomUUID();
+            projectIds.add(project.id);
+        }
+        await db.insertInto(table).values(restored).execute();
+    }
+    return projectIds;
+}
+
+async function replaceTeam(context, { head, pages }, ownerEmail) {
+    const { db, team } = context;
+    const { idsToday, leftOut } = await restoreAccounts(db, head.users, ownerEmail);
+    const grants = (await findTeam(db, { id: team.id }))
+        ? await clearTeam(db, team.id)
+        : await restoreTeam(context, head, idsToday, ownerEmail);
+    const projectIds = await insertPages(db, pages(), idsToday);
+    for (const grant of grants.filter(({ projectId }) => projectIds.has(projectId))) await insertGrant(db, grant);
+
+    // The alerts are those of the snapshot's day.
+    for (const id of projectIds) {
+        const project = await findProject(db, id);
+        if (project.status !== 'archived') await settleProject({ ...context, project });
+    }
+    return leftOut;
+}
+
+/** Restores one team in one transaction. Gives `{ head, counts, savedFile?, leftOut }`. */
+export async function restoreSnapshot({ settings, clock }, file, { ownerEmail } = {}) {
+    // Before the database is opened, which would create it.
+    const secrets = await loadSecrets(settings);
+    const { head, counts } = await verifySnapshot(file, secrets);
+    const { team } = head;
+
+    const database = await openDatabase(settings, 'restorer');
+    try {
+        if (ownerEmail && (await findTeam(database.db, { id: team.id }))) {
+            throw new OperatorError("The team exists and keeps today's Owner. Leave out --owner.");
+        }
+        const savedFile = await takeSnapshot({ database, settings, clock }, team.id);
+        const instant = clock();
+        const context = { team, now: instant.toISOString(), today: romeDateAt(instant), daysCache: createDaysCache() };
+        const cleanHead = withoutErased(head, await erasedAccounts(database.db), secrets);
+        const leftOut = await readSnapshot(file, secrets, ({ pages }) =>
+            database.db
+                .transaction()
+                .execute((db) => replaceTeam({ ...context, db, events: [] }, { head: cleanHead, pages }, ownerEmail)),
+        );
+        return { head, counts, savedFile, leftOut };
+    } finally {
+        await database.close();
+    }
+}

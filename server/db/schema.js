@@ -1,0 +1,27 @@
+import { Migrator } from 'kysely';
+import { OperatorError } from '../errors.js';
+import * as accounts from './migrations/001-accounts.js';
+import * as teams from './migrations/002-teams.js';
+import * as projects from './migrations/003-projects.js';
+import * as erasedAccounts from './migrations/004-erased-accounts.js';
+
+const MIGRATIONS = {
+    '001-accounts': accounts,
+    '002-teams': teams,
+    '003-projects': projects,
+    '004-erased-accounts': erasedAccounts,
+};
+
+export async function migrate(db) {
+    const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
+    const { error } = await migrator.migrateToLatest();
+    if (error) throw new OperatorError(`The database is damaged or comes from a newer release: ${error.message}`);
+}
+
+/** For a command that runs beside a server, and so must not migrate under it. */
+export async function requireCurrentSchema(db) {
+    const applied = await db.selectFrom('kysely_migration').select('name').orderBy('name').execute();
+    if (applied.map(({ name }) => name).join() !== Object.keys(MIGRATIONS).join()) {
+        throw new OperatorError('The database belongs to another release. Use that one, or start this server once.');
+    }
+}

@@ -1,0 +1,139 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { readdir, readFile, rm, stat, utimes, writeFile } from 'node:fs/promises';
+import { test } from 'node:test';
+import { snapshotsDir } from '../backup/folder.js';
+import { verifySnapshot } from '../backup/format.js';
+import { DAY, HOUR, SECOND } from '../time.js';
+import { cost, openFirm } from './support/people.js';
+import { busyFirm, contentsOf, filesOf, restoreOn, snapshotOf, startKeyed, viewOf } from './support/snapshots.js';
+
+async function startAfter(server, milliseconds) {
+    server.advance(milliseconds);
+    await server.restart();
+}
+
+test('each team gets one encrypted snapshot a night, at start-up if it was missed, and keeps it 30 days', async (t) => {
+    const server = await startKeyed(t);
+    const [anna, rita] = [await openFirm(server), await openFirm(server, { ownerName: 'Rita' })];
+    await startAfter(server, HOUR);
+    assert.deepEqual(await filesOf(server), []);
+
+    await startAfter(server, DAY);
+    await startAfter(server, 0);
+    const first = await filesOf(server);
+    assert.equal(first.length, 2);
+    for (const [index, { team, owner }] of [anna, rita].entries()) {
+        const { users, projects } = await contentsOf(first[index]);
+        assert.deepEqual([users.map(({ id }) => id), projects.map(({ teamId }) => teamId)], [[owner.id], [team.id]]);
+        assert.doesNotMatch(await readFile(first[index], 'latin1'), /Bianchi|Cantiere|example\.com/);
+        assert.equal((await stat(first[index])).mode & 0o077, 0);
+    }
+
+    await rita.owner.delete(rita.teamUrl);
+    await startAfter(server, 30 * DAY);
+    assert.equal((await filesOf(server)).length, 3);
+    await startAfter(server, SECOND);
+    const [last, ...others] = await filesOf(server);
+    assert.deepEqual([first.includes(last), others], [false, []]);
+});
+
+test('a night whose snapshots fail is logged, and made again at the next start', async (t) => {
+    const server = await startKeyed(t, { LOG_LEVEL: 'error' });
+    await openFirm(server);
+    await writeFile(snapshotsDir(server.settings.dataDir), 'not a folder');
+    await startAfter(server, DAY);
+    assert.match(server.logged.join(), /nightly run failed/);
+    await rm(snapshotsDir(server.settings.dataDir));
+    await server.restart();
+    assert.equal((await filesOf(server)).length, 1);
+});
+
+test('a snapshot of many pages is of one instant, while saves go on', async (t) => {
+    const server = await startKeyed(t);
+    const { owner, team, entriesUrl } = await openFirm(server);
+    for (let round = 0; round < 11; round++) {
+        await Promise.all(Array.from({ length: 50 }, () => owner.post(entriesUrl, cost(1))));
+    }
+
+    const { database } = server.app.services;
+    const { readAtOneInstant } = database;
+    const before = await viewOf(owner, team.id);
+    t.mock.method(database, 'readAtOneInstant', (work) =>
+        readAtOneInstant(async (db) => {
+            await db.selectFrom('teams').select('id').execute();
+            await owner.post(entriesUrl, cost(1));
+            return work(db);
+        }),
+    );
+    const file = await snapshotOf(server, team);
+    const { projects, entries, activity } = await contentsOf(file);
+    assert.deepEqual([projects[0].actualCents, new Set(entries.map(({ id }) => id)).size], [550, 550]);
+    assert.deepEqual([entries.length, activity.length], [550, 552]);
+    await restoreOn(server, file);
+    assert.deepEqual(await viewOf(owner, team.id), before);
+});
+
+test('every table is in a snapshot, or is known to belong to no team', async (t) => {
+    const server = await startKeyed(t);
+    const { takenAt, team, ...saved } = await contentsOf(await snapshotOf(server, (await busyFirm(server)).team));
+    const { teams, sessions, signInCodes, attempts, nightlyRuns, erasedAccounts, keyCheck, ...tables } =
+        await server.dump();
+    const asDumped = ([table, rows]) => [table, rows.map((row) => JSON.stringify(row)).sort()];
+    assert.deepEqual(Object.fromEntries(Object.entries(saved).map(asDumped)), tables);
+    assert.ok(Object.values(tables).every((rows) => rows.length > 0));
+});
+
+test('any changed byte, cut or addition is noticed', async (t) => {
+    const server = await startKeyed(t);
+    const file = await snapshotOf(server, (await openFirm(server)).team);
+    const whole = await readFile(file);
+    const variants = [Buffer.concat([whole, Buffer.of(0)])];
+    for (let at = 0; at < whole.length; at += at < 40 ? 1 : 13) {
+        variants.push(
+            whole.subarray(0, at),
+            whole.map((byte, index) => (index === at ? byte ^ 1 : byte)),
+        );
+    }
+    for (let end = 32; end < whole.length; end += 4 + whole.readUInt32BE(end)) variants.push(whole.subarray(0, end));
+    for (const bytes of variants) {
+        await writeFile(file, bytes);
+        await assert.rejects(verifySnapshot(file, server.app.services.secrets), /damaged/);
+    }
+});
+
+test('deleting an account takes it out of every snapshot, invites too, and leaves the rest whole', async (t) => {
+    const server = await startKeyed(t);
+    const { team, elio, former } = await busyFirm(server);
+    const other = await openFirm(server, { ownerName: 'Rita' });
+    await other.owner.post(`${other.teamUrl}/invites`, { email: elio.email, role: 'viewer' });
+    const files = [await snapshotOf(server, team), await snapshotOf(server, other.team)];
+    await other.owner.delete(other.teamUrl);
+    const before = await contentsOf(files[0]);
+
+    await Promise.all([elio.delete('/me'), former.delete('/me')]);
+    const after = await Promise.all(files.map(contentsOf));
+    assert.doesNotMatch(JSON.stringify(after), /\b(elio|franca)\b/i);
+    assert.deepEqual([after[0].entries, after[0].memberships.length, after[0].invites.length], [before.entries, 1, 1]);
+});
+
+test('a deletion cut short by a crash is finished at the next start, and spares the address’s next account', async (t) => {
+    const server = await startKeyed(t);
+    const { team, elio, hire } = await busyFirm(server);
+    const file = await snapshotOf(server, team);
+    const uncleaned = await readFile(file);
+    await elio.delete('/me');
+    server.advance(SECOND);
+    const again = await hire('Elio', 'viewer');
+    const later = await snapshotOf(server, team);
+    const kept = await contentsOf(later);
+
+    const partial = `${file}.${randomUUID()}.partial`;
+    await Promise.all([writeFile(file, uncleaned), writeFile(partial, uncleaned)]);
+    await utimes(partial, 0, 0);
+    await server.restart();
+    assert.doesNotMatch(JSON.stringify(await contentsOf(file)), /\belio\b/i);
+    assert.equal((await readdir(snapshotsDir(server.settings.dataDir))).length, 2);
+    assert.deepEqual(await contentsOf(later), kept);
+    assert.ok(kept.users.some(({ id }) => id === again.id));
+});
