@@ -50,4 +50,6 @@ export async function up(db) {
     await createTable(db, 'activity', activity, ['teamId', 'at', 'id']);
     await indexOn(db, 'activity', ['projectId', 'at', 'id']).execute();
     await indexOn(db, 'activity', ['projectId', 'changesPlan', 'at', 'id']).where('changesPlan', '=', 1).execute();
+    // Who has ever been in a team, without a pass over all that its projects recorded.
+    await indexOn(db, 'activity', ['teamId', 'projectId', 'targetId']).where('projectId', 'is', null).execute();
 }
