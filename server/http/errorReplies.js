@@ -1,8 +1,8 @@
 import { InvalidInput } from '../../domain/schemas/check.js';
 import { invalidFields, Refusal } from '../errors.js';
 
-// SQLite's code, then PostgreSQL's.
-const DISK_FULL = ['SQLITE_FULL', '53100', 'ENOSPC', 'EDQUOT'];
+// SQLite's codes, then PostgreSQL's.
+const DISK_FULL = ['SQLITE_FULL', 'SQLITE_IOERR_SHMSIZE', '53100', 'ENOSPC', 'EDQUOT'];
 const LOST_RACE = [
     ...['SQLITE_CONSTRAINT_PRIMARYKEY', 'SQLITE_CONSTRAINT_UNIQUE', 'SQLITE_CONSTRAINT_FOREIGNKEY'],
     ...['23505', '23503'],

@@ -70,7 +70,9 @@ export function createNightly(services) {
 
     /** A team that has had its snapshot since `night` began is left out, so a repeated run adds only what is missing. */
     async function snapshotAll(night) {
-        const recent = (await storedSnapshots(settings.dataDir)).filter(({ takenAt }) => takenAt >= night);
+        // One dated in the future, by a clock that was wrong, does not count.
+        const isRecent = ({ takenAt }) => takenAt >= night && takenAt <= clock().toISOString();
+        const recent = (await storedSnapshots(settings.dataDir)).filter(isRecent);
         const done = new Set(recent.map(({ teamId }) => teamId));
         let failed = 0;
         for (const teamId of await everyTeamId(db)) {

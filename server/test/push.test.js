@@ -6,12 +6,15 @@ import { test } from 'node:test';
 import { startSession, updateSession } from '../auth/sessions.js';
 import { startServer } from './support/harness.js';
 import { cost, openFirm } from './support/people.js';
+import { ONLY_ON_POSTGRES } from './support/postgres.js';
+import { KEY } from './support/snapshots.js';
+import { openSocket } from './support/sockets.js';
 
 const ticketFor = ({ to }) =>
     to.startsWith('dead') ? { status: 'error', details: { error: 'DeviceNotRegistered' } } : { status: 'ok', id: to };
 
 /** A stand-in for the push relay, with a server pointed at it. `relay.failures` batches are answered with a 500. */
-async function startWithRelay(t) {
+async function startWithRelay(t, moreEnv) {
     const relay = { batches: [], failures: 0, held: null };
     const listener = createServer(async (request, response) => {
         const batch = await json(request);
@@ -24,7 +27,7 @@ async function startWithRelay(t) {
     await once(listener, 'listening');
     t.after(() => listener.close());
     const env = { PUSH_URL: `http://127.0.0.1:${listener.address().port}/`, PUSH_ACCESS_TOKEN: 'segreto' };
-    const server = await startServer(t, { env });
+    const server = await startServer(t, { env: { ...env, ...moreEnv } });
     relay.sent = async () => (await server.app.services.push.idle(), relay.batches.splice(0));
     return { server, relay };
 }
@@ -73,6 +76,17 @@ test('pushes go in batches, outlast a failing one, forget dead tokens and never 
     assert.deepEqual(await sizes(), [100, 30]);
     await owner.post(entriesUrl, cost(60_000));
     assert.deepEqual(await sizes(), [100]);
+});
+
+test('of two servers, only the one that made the write pushes', ONLY_ON_POSTGRES, async (t) => {
+    const { server, relay } = await startWithRelay(t, { DATA_KEY: KEY });
+    const other = await startWithRelay(t, { DATA_KEY: KEY, DATABASE_URL: server.settings.databaseUrl });
+    const { owner, entriesUrl } = await openFirm(server);
+    await owner.patch('/me', { pushToken: 'telefono' });
+    const socket = await openSocket(other.server, owner);
+    await owner.post(entriesUrl, cost(950_000));
+    await socket.until('alert.changed');
+    assert.deepEqual([(await relay.sent()).length, (await other.relay.sent()).length], [1, 0]);
 });
 
 test('nothing is pushed until a relay is configured', async (t) => {

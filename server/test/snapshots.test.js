@@ -38,6 +38,15 @@ test('each team gets one encrypted snapshot a night, at start-up if it was misse
     assert.deepEqual([first.includes(last), others], [false, []]);
 });
 
+test('a snapshot dated by a clock that ran ahead does not stand in for the night’s', async (t) => {
+    const server = await startKeyed(t);
+    const { team } = await openFirm(server);
+    server.advance(9 * DAY);
+    await snapshotOf(server, team);
+    await startAfter(server, -8 * DAY);
+    assert.equal((await filesOf(server)).length, 2);
+});
+
 test('a night whose snapshots fail is logged, and made again at the next start', async (t) => {
     const server = await startKeyed(t, { LOG_LEVEL: 'error' });
     await openFirm(server);
