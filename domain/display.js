@@ -19,6 +19,10 @@ export const showAmount = (cents) => `${showNumber(Math.trunc(cents / 100))},${S
 export const showEuro = (cents) =>
     cents === null ? NO_VALUE : `${cents < 0 ? '-' : ''}€ ${showAmount(Math.abs(cents))}`;
 
+/** The pieces of a text, with each amount written by `showEuro` replaced by `mark(amount, index)`. */
+export const splitAroundAmounts = (text, mark) =>
+    text.split(/([-+]?€ [\d.]+,\d\d)/).map((piece, index) => (index % 2 === 1 ? mark(piece, index) : piece));
+
 export const withSign = (value, show) => `${value > 0 ? '+' : ''}${show(value)}`;
 
 /** For a chart's axis: `€ 12.500`, `€ 1,2 mln`. */

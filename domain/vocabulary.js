@@ -1,4 +1,14 @@
-export const ROLES = ['owner', 'admin', 'editor', 'viewer'];
+// The Italian names here are those that the server quotes too, in mail and alerts. The rest are in the app's locale.
+export const PRODUCT_NAME = 'Cruscotto Serramenti';
+
+// From the highest role to the lowest.
+export const ROLE_NAMES = {
+    owner: 'Proprietario',
+    admin: 'Amministratore',
+    editor: 'Collaboratore',
+    viewer: 'Osservatore',
+};
+export const ROLES = Object.keys(ROLE_NAMES);
 export const ASSIGNABLE_ROLES = ['admin', 'editor', 'viewer'];
 export const THEMES = ['light', 'dark', 'system'];
 
@@ -10,7 +20,6 @@ export const COST_LINES = ['billed', 'expected', 'credit'];
 export const CASH_DIRECTIONS = ['in', 'out'];
 export const SAFETY_TYPES = ['near_miss', 'minor', 'lost_time', 'inspection_ok'];
 
-// The names live here, not in the app's locale, because the server's alert messages quote them too.
 export const COST_CATEGORY_NAMES = {
     material: 'Materiali',
     labour: 'Manodopera',

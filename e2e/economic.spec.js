@@ -122,7 +122,7 @@ test('the detail explains a figure with the job’s numbers, and leads to the en
     openDevice,
 }) => {
     const page = await openDevice((await openCondominium(server, '2027-05-19')).dashboard);
-    await button(alertCard(page, 'Budget'), 'Vedi Manodopera').click();
+    await button(alertCard(page, 'Budget'), 'Costi: Manodopera').click();
     await expect(button(page, 'Categoria: Manodopera')).toBeVisible();
     await expect(text(page, '€ 18.720,00')).toBeVisible();
     await goBack(page);

@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import envPaths from 'env-paths';
 import * as yup from 'yup';
+import { PRODUCT_NAME } from '../domain/vocabulary.js';
 import { OperatorError } from './errors.js';
 
 const whole = (min, max, fallback) => yup.number().integer().min(min).max(max).default(fallback);
@@ -14,7 +15,7 @@ const environmentSchema = yup.object({
     DATA_KEY: yup.string().min(32),
     DATABASE_URL: address(/^postgres(ql)?:\/\/./, 'postgres://'),
     SMTP_URL: address(/^smtps?:\/\/./, 'smtp:// or smtps://'),
-    MAIL_FROM: yup.string().default('Window Project Dashboard <no-reply@localhost>'),
+    MAIL_FROM: yup.string().default(`${PRODUCT_NAME} <no-reply@localhost>`),
     PUBLIC_URL: address(/^https?:\/\/./, 'http:// or https://'),
     PUSH_URL: address(/^https?:\/\/./, 'http:// or https://'),
     PUSH_ACCESS_TOKEN: yup.string(),

@@ -1,6 +1,6 @@
 // Every screen and sheet of the app, on a firm with long names and the largest amounts.
 import { LIMITS } from '../../domain/limits.js';
-import { cost, entry } from '../../server/test/support/people.js';
+import { cost, entry, openFirm } from '../../server/test/support/people.js';
 import { openCondominium } from './jobs.js';
 import { button, choose, COST_AMOUNT, fill, projectAction, saveForm, tab } from './steps.js';
 
@@ -27,7 +27,15 @@ export const openTourFirm = async (server) => {
         entry('log', { units: 1, hours: 24 }),
     ];
     for (const body of extremeEntries) await job.owner.post(`/projects/${extreme.id}/entries`, body);
-    return { ...job, extreme };
+    const member = await job.hire('Massimiliano', 'editor', [extreme.id]);
+    await member.patch('/me', { displayName: 'Massimiliano Della Rovere Castiglioni-Sforza di Montefeltro' });
+    await job.owner.post(`${job.teamUrl}/invites`, {
+        email: 'ufficio.tecnico.serramenti@amministrazioni-santambrogio.example.com',
+        role: 'viewer',
+    });
+    const rival = await openFirm(server, { ownerName: 'Rita' });
+    await rival.owner.post(`${rival.teamUrl}/invites`, { email: job.owner.email, role: 'viewer' });
+    return { ...job, extreme, member };
 };
 
 const queueOffline = async (page) => {
@@ -38,7 +46,7 @@ const queueOffline = async (page) => {
 };
 
 /** `[name, path, what to do there]`. */
-export const stopsOf = ({ project, extreme, entries }) => {
+export const stopsOf = ({ team, member, project, extreme, entries }) => {
     const at = (path = '', { id } = project) => `progetto/${id}${path}`;
     const order = entries.find(({ kind, actualCents }) => kind === 'cost' && actualCents === 0);
     const segment = (name) => (page) => tab(page, name).click();
@@ -73,6 +81,19 @@ export const stopsOf = ({ project, extreme, entries }) => {
         ]),
         ['cost-edit', at(`/registrazione/${order.id}`)],
         ['invoice', at(`/fattura/${order.id}`), (page) => choose(page, 'Acconto')],
+        ['export', at('/esporta'), (page) => choose(page, 'Uso interno')],
+        ['project-activity', at('/attivita', extreme)],
+        ['alerts', 'avvisi'],
+        ['alerts-resolved', 'avvisi', segment('Risolti')],
+        ['activity', 'attivita'],
+        ['settings', 'impostazioni'],
+        ['name-form', 'account/nome'],
+        ['password-form', 'account/password'],
+        ['mailbox', 'account/conferma-email'],
+        ['members', `team/${team.id}/membri`],
+        ['member-form', `team/${team.id}/membri/${member.id}`],
+        ['invite-form', `team/${team.id}/invito`],
+        ['paywall', 'abbonamento'],
         ['gone', at('', { id: order.id })],
         ['queue', 'da-inviare'],
         ['offline', at(), queueOffline],
@@ -81,5 +102,6 @@ export const stopsOf = ({ project, extreme, entries }) => {
 
 export const SIGNED_OUT_STOPS = [
     ['sign-in', 'accedi'],
+    ['code', 'codice'],
     ['sign-up', 'accedi', (page) => tab(page, 'Registrati').click()],
 ];

@@ -59,7 +59,8 @@ async function sendCode({ request, write, mailer }) {
 async function admitMailboxOwner(context, email, caller) {
     const { db, now } = context;
     const displayName = email.split('@')[0].slice(0, LIMITS.displayName);
-    const { id } = (await createUser(context, { email, displayName })) ?? (await findUser(db, { email }));
+    const created = await createUser(context, { email, displayName });
+    const { id } = created ?? (await findUser(db, { email }));
     const user = await lockedUser(db, id);
     const ownSession = caller?.id === id && (await findSession(db, { id: caller.sessionId }));
 
@@ -72,7 +73,11 @@ async function admitMailboxOwner(context, email, caller) {
 
     const session = ownSession || (await startSession(context, id));
     await updateSession(db, { id: session.id, codeVerifiedAt: now });
-    return { ...welcome(context, { ...user, ...proven }, session), passwordCleared: isTakeover && !!user.passwordHash };
+    return {
+        ...welcome(context, { ...user, ...proven }, session),
+        passwordCleared: isTakeover && !!user.passwordHash,
+        isNew: Boolean(created),
+    };
 }
 
 async function signInByCode({ request, db, tokens, write }) {

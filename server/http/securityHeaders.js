@@ -7,9 +7,9 @@ export const securityHeaders = (app) =>
             useDefaults: false,
             directives: {
                 defaultSrc: ["'self'"],
-                // react-native-web writes its styles inline, and the printed report embeds its fonts.
+                // react-native-web writes its styles inline.
                 styleSrc: ["'self'", "'unsafe-inline'"],
-                fontSrc: ["'self'", 'data:'],
+
                 imgSrc: ["'self'", 'data:', 'blob:'],
                 objectSrc: ["'none'"],
                 baseUri: ["'self'"],

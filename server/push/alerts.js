@@ -1,3 +1,4 @@
+import { ALERT_CHANNEL_ID, noticeOf } from '../../domain/alerts/notice.js';
 import { togglesOf } from '../account/queries.js';
 import { command, manyRows } from '../db/queries.js';
 import { audienceOf } from '../teams/members.js';
@@ -5,16 +6,6 @@ import { SECOND } from '../time.js';
 import { sendToRelay } from './sender.js';
 
 const SHUTDOWN_GRACE = 2 * SECOND;
-
-// A push passes through the relay and shows on a locked screen, so it carries no figure.
-const SUBJECTS = {
-    budget: 'sul budget',
-    margin: 'sul margine',
-    deadline: 'sulla consegna',
-    delay: 'di ritardo',
-    safety: 'sulla sicurezza',
-    cash: 'sulla cassa',
-};
 
 export const forgetPushToken = command((db, { pushToken }) =>
     db.updateTable('sessions').set({ pushToken: null }).where('pushToken', '=', pushToken),
@@ -30,17 +21,18 @@ const devicesIn = manyRows((db, { teamId }) =>
         .where('pushToken', 'is not', null),
 );
 
-async function messagesFor(db, { teamId, projectId, projectName, raised }) {
+async function messagesFor(db, change) {
+    const { teamId, projectId, raised } = change;
     const audience = await audienceOf(db, teamId, projectId);
     const devices = (await devicesIn(db, { teamId })).filter(({ userId }) => audience.includes(userId));
-    return raised.flatMap(({ id, kind, severity }) =>
+    return raised.flatMap((alert) =>
         devices
-            .filter((device) => togglesOf(device)[kind])
+            .filter((device) => togglesOf(device)[alert.kind])
             .map(({ pushToken }) => ({
                 to: pushToken,
-                title: projectName,
-                body: `${severity === 'critical' ? 'Avviso critico' : 'Nuovo avviso'} ${SUBJECTS[kind]}`,
-                data: { teamId, projectId, alertId: id },
+                channelId: ALERT_CHANNEL_ID,
+                sound: 'default',
+                ...noticeOf(change, alert),
             })),
     );
 }

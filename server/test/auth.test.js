@@ -73,8 +73,8 @@ test('a code creates the account, works once, and lasts 10 minutes and 5 tries',
     for (let tries = 0; tries < 4; tries++) assertRefused(await verify(otherThan(first)), 401, 'wrong_code');
     const answers = await Promise.all([verify(first), verify(first)]);
     assert.deepEqual(answers.map(({ status }) => status).sort(), [200, 401]);
-    const { user, passwordCleared } = answers.find(({ status }) => status === 200).body;
-    assert.deepEqual([user.emailVerified, user.hasPassword, passwordCleared], [true, false, false]);
+    const { user, passwordCleared, isNew } = answers.find(({ status }) => status === 200).body;
+    assert.deepEqual([user.emailVerified, user.hasPassword, passwordCleared, isNew], [true, false, false, true]);
 
     const guessed = await requestCode(server, email);
     await Promise.all([1, 2, 3, 4, 5].map(() => verify(otherThan(guessed))));

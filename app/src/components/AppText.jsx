@@ -1,10 +1,7 @@
 import { StyleSheet, Text } from 'react-native';
 import { TEXT_STYLES } from '../constants/typography';
 import { useColors } from '../hooks/useTheme';
-
-// An amount is never broken between its sign, its "€" and its digits.
-const keepAmountsWhole = (children) =>
-    typeof children === 'string' ? children.replace(/€ (?=\d)/g, '€\u00A0') : children;
+import { keepAmountsWhole } from '../utils/wholeAmounts';
 
 /** `variant` names a text style, `tone` a theme colour. `fill` takes the free width of a row. */
 const AppText = ({ variant = 'body', tone = 'text', centered, fill, style, children, ...textProps }) => {
@@ -22,7 +19,7 @@ const AppText = ({ variant = 'body', tone = 'text', centered, fill, style, child
             ]}
             {...textProps}
         >
-            {keepAmountsWhole(children)}
+            {typeof children === 'string' && children.includes('€') ? keepAmountsWhole(children) : children}
         </Text>
     );
 };

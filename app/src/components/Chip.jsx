@@ -19,7 +19,7 @@ const Chip = ({ text, icon, trailingIcon, selected, compact, onPress, ...touchab
             {...touchableProps}
         >
             {icon && <Icon name={icon} size={16} tone={selected ? tone : 'primary'} />}
-            <AppText variant={selected ? 'strong' : 'label'} tone={tone} style={styles.text}>
+            <AppText variant={selected ? 'strong' : 'label'} tone={tone} numberOfLines={2} style={styles.text}>
                 {text}
             </AppText>
             {trailingIcon && <Icon name={trailingIcon} size={16} tone={tone} />}

@@ -18,7 +18,7 @@ const FilterChip = ({ label, allLabel, options, value, onChange }) => {
                 label={`${label}: ${chosen?.label ?? allLabel}`}
                 text={chosen?.label ?? label}
                 trailingIcon="chevron-down"
-                compact
+                compact={!chosen}
                 selected={Boolean(chosen)}
                 onPress={() => setIsOpen(true)}
             />

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useDispatch, useSelector } from 'react-redux';
+import { noticeOf } from '../../../domain/alerts/notice';
 import { reviseMe } from '../api/account';
 import { serverEvents } from '../api/socket';
-import { t } from '../locales';
 import { askedToNotify } from '../store/settingsSlice';
 import {
     askPermission,
@@ -51,13 +51,6 @@ const useFirstAsking = ({ status, ask }) => {
     }, [hasAsked, hasProjects, status, ask, dispatch]);
 };
 
-// A notification shows on a locked screen, so it carries no figure.
-const contentOf = ({ teamId, projectId, projectName }, { id, kind, severity }) => ({
-    title: projectName,
-    body: t(`notifications.bodies.${severity}`, { subject: t(`notifications.subjects.${kind}`) }),
-    data: { teamId, projectId, alertId: id },
-});
-
 const useRaising = (isAllowed) => {
     const queryClient = useQueryClient();
     useEffect(() => {
@@ -68,7 +61,7 @@ const useRaising = (isAllowed) => {
             fresh.forEach(({ id }) => notifiedIds.add(id));
             const { notifications: toggles } = await queryClient.ensureQueryData(ME_QUERY);
             for (const alert of fresh.filter(({ kind }) => toggles[kind])) {
-                await raiseNotification(contentOf(event, alert));
+                await raiseNotification(noticeOf(event, alert));
             }
         };
         return serverEvents.subscribe((event) => event.raised?.length > 0 && notify(event).catch(ignore));

@@ -11,5 +11,5 @@ const onKeyboardChange = (listener) => {
 const keyboardHeight = () => Keyboard.metrics?.()?.height ?? 0;
 
 /** Whether little height is left, under the keyboard or on a phone held sideways: headers and footers then shrink. */
-export const useIsCramped = () =>
-    useWindowDimensions().height - useSyncExternalStore(onKeyboardChange, keyboardHeight) < ROOMY_FROM_HEIGHT;
+export const useIsCramped = (roomyFrom = ROOMY_FROM_HEIGHT) =>
+    useWindowDimensions().height - useSyncExternalStore(onKeyboardChange, keyboardHeight) < roomyFrom;

@@ -43,7 +43,9 @@ export const useTypedForm = ({ defaultValues, rulesFor, teamId }) => {
                     feelSuccess();
                 } catch (error) {
                     const isOurs = error.fields || error.status !== undefined;
-                    showErrors(errorsOf(error.fields ?? {}), isOurs ? error.message : t('errors.unexpected'));
+                    const message = isOurs ? error.message : t('errors.unexpected');
+                    // The Paywall says it, and the message would outlive the subscribing.
+                    if (error.status !== 402) showErrors(errorsOf(error.fields ?? {}), message);
                     onRefusal(error);
                 }
             })();

@@ -1,21 +1,22 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
 import { RADIUS, SIZE, SPACE } from '../constants/layout';
 import { useTabBarOffset } from '../hooks/useBottomClearance';
 import { themedStyles } from '../hooks/useTheme';
-import { useHasTwoPanes } from '../hooks/useWidth';
 import { t } from '../locales';
 import { feelSelection } from '../utils/haptics';
 
-/** `counts` gives a tab's badge by its name. On a tablet the bar stays under the left pane. */
+const WIDEST = 440;
+
+/** `counts` gives a tab's badge by its name.  */
 const FloatingTabBar = ({ state, navigation, tabs, counts }) => {
     const styles = useStyles();
     const bottom = useTabBarOffset();
-    const hasTwoPanes = useHasTwoPanes();
+    const inset = Math.max(SPACE.lg, (useWindowDimensions().width - WIDEST) / 2);
     return (
-        <View role="tablist" style={[styles.bar, hasTwoPanes ? styles.underPane : styles.fullWidth, { bottom }]}>
+        <View role="tablist" style={[styles.bar, { bottom, left: inset, right: inset }]}>
             {tabs.map(({ name, icon }, index) => {
                 const isActive = state.index === index;
                 const tone = isActive ? 'primary' : 'muted';
@@ -66,7 +67,6 @@ const FloatingTabBar = ({ state, navigation, tabs, counts }) => {
 const useStyles = themedStyles((colors) => ({
     bar: {
         position: 'absolute',
-        left: SPACE.lg,
         height: SIZE.tabBar,
         flexDirection: 'row',
         paddingHorizontal: SPACE.xs,
@@ -76,8 +76,6 @@ const useStyles = themedStyles((colors) => ({
         backgroundColor: colors.card,
         boxShadow: colors.raisedShadow,
     },
-    fullWidth: { right: SPACE.lg },
-    underPane: { width: SIZE.listPane - 2 * SPACE.lg },
     tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 1, paddingTop: SPACE.xs },
     badge: {
         position: 'absolute',

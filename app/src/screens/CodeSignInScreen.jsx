@@ -2,8 +2,6 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { codeRequestSchema } from '../../../domain/schemas/account';
 import { mailCodeTo, signInByCode } from '../api/auth';
-import { billingService } from '../api/billing';
-import { listTeams } from '../api/teams';
 import CodeForm from '../components/account/CodeForm';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
@@ -13,14 +11,10 @@ import { useSchemaForm } from '../hooks/useSchemaForm';
 import { t } from '../locales';
 import { greetingSet } from '../store/settingsSlice';
 
-// A code also makes the account when there is none, and the server's answer does not say so.
-const isNewcomer = async (user) =>
-    !user.hasPassword && (await listTeams()).length === 0 && (await billingService.getEntitlement()).trialAvailable;
-
-const greetingAfter = async ({ user, passwordCleared }, isForgotten) => {
+const greetingAfter = ({ isNew, passwordCleared }, isForgotten) => {
     if (isForgotten) return ['PasswordForm', { reason: 'forgotten' }];
     if (passwordCleared) return ['PasswordForm', { reason: 'cleared' }];
-    return (await isNewcomer(user)) ? ['Paywall'] : null;
+    return isNew ? ['Paywall'] : null;
 };
 
 const CodeSignInScreen = ({ route }) => {
@@ -36,7 +30,7 @@ const CodeSignInScreen = ({ route }) => {
         setMailedTo(address.email);
     });
     const enter = async (emailAndCode) =>
-        dispatch(greetingSet(await greetingAfter(await signInByCode(emailAndCode), isForgotten)));
+        dispatch(greetingSet(greetingAfter(await signInByCode(emailAndCode), isForgotten)));
 
     if (mailedTo) {
         return (

@@ -51,13 +51,12 @@ const EconomicDetail = ({ query }) => {
     const [explained, setExplained] = useState(null);
     const figures = economicFiguresOf(dashboard);
     const openCosts = (filter) => navigation.navigate('Costs', { projectId: project.id, ...filter });
-    const isBad = { budgetLeft: economic.budgetLeftCents < 0, variance: economic.varianceCents > 0 };
 
     return (
         <Screen title={t('kpi.names.economic')} subtitle={project.name} dataAt={query.dataUpdatedAt}>
             <ScrollBody onRefresh={() => refetch([keys.project(project.id)])} hasAddButton={Boolean(links.add)}>
                 <Card>
-                    <Margins dashboard={dashboard} figures={figures} onPress={setExplained} />
+                    <Margins figures={figures} onPress={setExplained} />
                     <EarlyNotice project={project} economic={economic} />
                     {economic.labourMissing && (
                         <Notice
@@ -70,7 +69,7 @@ const EconomicDetail = ({ query }) => {
                             <FactRow
                                 key={name}
                                 {...figures[name]}
-                                tone={isBad[name] ? 'bad' : 'text'}
+
                                 onPress={() => setExplained(name)}
                             />
                         ))}

@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { useIsFocused } from '@react-navigation/native';
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 import ProjectOverview from '../components/dashboard/ProjectOverview';
 import MessageCard from '../components/MessageCard';
@@ -60,10 +59,7 @@ const ProjectsScreen = ({ team, route, navigation }) => {
             </View>
             {hasTwoPanes && (
                 <View style={styles.fill}>
-                    {/* The tab bar stays under the list, so this pane needs no room for it. */}
-                    <BottomTabBarHeightContext value={undefined}>
-                        <DashboardPane projectId={selectedId} onDeleted={clearChoice} />
-                    </BottomTabBarHeightContext>
+                    <DashboardPane projectId={selectedId} onDeleted={clearChoice} />
                 </View>
             )}
         </View>

@@ -1,3 +1,4 @@
+import { ALERT_SUBJECTS } from '../../../domain/alerts/notice';
 import { lineOf } from '../../../domain/costLines';
 import { NO_VALUE, showDate, showEuro, showHours, showNumber } from '../../../domain/display';
 import { COST_CATEGORY_NAMES } from '../../../domain/vocabulary';
@@ -86,7 +87,7 @@ const wordsOf = ({ memberName, role, kind, before, after, final }) => {
         member: memberName,
         role: role && t(`roles.${role}`),
         entry: entry && t(`activity.entries.${kind === 'cost' ? lineOf(entry) : kind}`),
-        alert: !entry && kind && t(`notifications.subjects.${kind}`),
+        alert: !entry && kind && ALERT_SUBJECTS[kind],
         invoice: t(`activity.invoices.${final ? 'final' : 'part'}`),
     };
 };

@@ -53,7 +53,12 @@ const performanceBasisOf = ({ costPerformance }, { progressPct }) => {
     return costPerformance === null ? 'noCosts' : 'known';
 };
 
-/** Every figure of the detail by name: `{ label, value, caption, explanation, costFilter }`. */
+const marginToneOf = (project, cents, usual) => {
+    if (cents < 0) return 'bad';
+    return isBelowMinimumMargin(project, cents) ? 'warn' : usual;
+};
+
+/** Every figure of the detail by name: `{ label, value, tone, caption, explanation, costFilter }`. */
 export const economicFiguresOf = ({ project, kpis: { economic, time } }) => {
     const amounts = Object.entries(economic).filter(([name]) => name.endsWith('Cents'));
     const numbers = {
@@ -72,8 +77,13 @@ export const economicFiguresOf = ({ project, kpis: { economic, time } }) => {
     const isOver = economic.budgetLeftCents < 0;
 
     return Object.fromEntries([
-        figure('margin', numbers.margin, { caption: shareOfRevenueText(economic.marginPct), costFilter: {} }),
+        figure('margin', numbers.margin, {
+            tone: marginToneOf(project, economic.marginCents),
+            caption: shareOfRevenueText(economic.marginPct),
+            costFilter: {},
+        }),
         figure('forecastMargin', numbers.forecastMargin, {
+            tone: marginToneOf(project, economic.forecastMarginCents, 'primary'),
             caption: shareOfRevenueText(economic.forecastMarginPct),
             explanation: explain('forecastMargin', ...forecastWhy),
             costFilter: {},
@@ -89,10 +99,11 @@ export const economicFiguresOf = ({ project, kpis: { economic, time } }) => {
         }),
         figure('expected', numbers.expected, { caption: t('economic.notBilledYet'), costFilter: { line: 'expected' } }),
         figure('budgetLeft', numbers.budgetLeft, {
-            caption: isOver ? t('economic.overBudget') : undefined,
+            ...(isOver && { tone: 'bad', caption: t('economic.overBudget') }),
             costFilter: {},
         }),
         figure('variance', withSign(economic.varianceCents, showEuro), {
+            tone: economic.varianceCents > 0 ? 'bad' : undefined,
             caption: t('economic.againstEstimates'),
             costFilter: { line: 'billed' },
         }),

@@ -1,9 +1,8 @@
 import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import { AppState } from 'react-native';
+import { ALERT_CHANNEL_ID } from '../../../domain/alerts/notice';
 import { t } from '../locales';
-
-const CHANNEL_ID = 'alerts';
 
 const shownAlertIds = new Set();
 let hasPushToken = false;
@@ -23,7 +22,7 @@ const statusOf = ({ granted, canAskAgain }) => (granted ? 'granted' : canAskAgai
 /** `granted`, `askable` or `denied`. It also makes the channel, without which Android neither asks nor shows. */
 export const readPermission = async () => {
     const channel = { name: t('notifications.channel'), importance: Notifications.AndroidImportance.HIGH };
-    await Notifications.setNotificationChannelAsync(CHANNEL_ID, channel);
+    await Notifications.setNotificationChannelAsync(ALERT_CHANNEL_ID, channel);
     return statusOf(await Notifications.getPermissionsAsync());
 };
 
@@ -35,7 +34,7 @@ export const raiseNotification = async (content) => {
     await Notifications.scheduleNotificationAsync({
         identifier: content.data.alertId,
         content: { ...content, sound: true },
-        trigger: { channelId: CHANNEL_ID },
+        trigger: { channelId: ALERT_CHANNEL_ID },
     });
 };
 

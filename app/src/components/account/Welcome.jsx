@@ -1,6 +1,6 @@
 import { Image, useWindowDimensions } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/layout';
-import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { themedStyles } from '../../hooks/useTheme';
 import { t } from '../../locales';
 import AppText from '../AppText';
@@ -11,8 +11,7 @@ const SHOWN_FROM_HEIGHT = 700;
 /** The first screen's picture and promise. It gives way to the fields wherever room is short. */
 const Welcome = () => {
     const styles = useStyles();
-    const { height, fontScale } = useWindowDimensions();
-    if (useIsKeyboardOpen() || height / fontScale < SHOWN_FROM_HEIGHT) return null;
+    if (useIsCramped(SHOWN_FROM_HEIGHT * useWindowDimensions().fontScale)) return null;
     return (
         <Column gap="sm" style={styles.welcome}>
             <Image aria-hidden source={require('../../../assets/icon.png')} style={styles.icon} />

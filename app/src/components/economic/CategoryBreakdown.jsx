@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import { showEuro } from '../../../../domain/display';
-import { worstFirst } from '../../../../domain/kpis/economic';
 import { COST_CATEGORY_NAMES } from '../../../../domain/vocabulary';
 import { CATEGORY_ICONS } from '../../constants/appearance';
 import { RADIUS, SPACE } from '../../constants/layout';
 import { themedStyles } from '../../hooks/useTheme';
 import { t } from '../../locales';
+import { categoryRowsOf } from '../../utils/categoryBars';
 import { coverageText, varianceText } from '../../utils/economicText';
 import AppText from '../AppText';
 import Card from '../Card';
@@ -19,12 +19,10 @@ import Touchable from '../Touchable';
 const VARIANCE_TONES = { '-1': 'good', 0: 'muted', 1: 'bad' };
 
 const CategoryRow = ({
-    row: { category, actualCents, estimatedCents, expectedCents, varianceCents },
-    largestCents,
+    row: { category, actualCents, estimatedCents, expectedCents, varianceCents, bars },
     onPress,
 }) => {
     const styles = useStyles();
-    const widthOf = (cents) => ({ width: `${(Math.max(0, cents) / largestCents) * 100}%` });
     return (
         <Touchable onPress={onPress} style={styles.row}>
             <IconBadge name={CATEGORY_ICONS[category]} size={36} />
@@ -35,10 +33,10 @@ const CategoryRow = ({
                 </Row>
                 <View style={styles.bars}>
                     <View style={styles.actual}>
-                        <View style={[styles.within, widthOf(Math.min(actualCents, estimatedCents))]} />
-                        <View style={[styles.over, widthOf(varianceCents)]} />
+                        <View style={[styles.within, { width: `${bars.within}%` }]} />
+                        <View style={[styles.over, { width: `${bars.over}%` }]} />
                     </View>
-                    <View style={[styles.estimate, widthOf(estimatedCents)]} />
+                    <View style={[styles.estimate, { width: `${bars.estimate}%` }]} />
                 </View>
                 <Column>
                     <Row wrap spread>
@@ -61,25 +59,19 @@ const CategoryRow = ({
     );
 };
 
-const CategoryBreakdown = ({ economic, onOpenCosts }) => {
-    const rows = worstFirst(economic.byCategory).filter(
-        (row) => row.actualCents || row.estimatedCents || row.expectedCents,
-    );
-    const largestCents = Math.max(1, ...rows.flatMap((row) => [row.actualCents, row.estimatedCents]));
-    return (
-        <Card title={t('economic.byCategory')}>
-            {rows.map((row) => (
-                <CategoryRow
-                    key={row.category}
-                    row={row}
-                    largestCents={largestCents}
-                    onPress={() => onOpenCosts({ category: row.category })}
-                />
-            ))}
-            <Notice message={coverageText(economic)} />
-        </Card>
-    );
-};
+const CategoryBreakdown = ({ economic, onOpenCosts }) => (
+    <Card title={t('economic.byCategory')}>
+        {categoryRowsOf(economic).map((row) => (
+            <CategoryRow
+                key={row.category}
+                row={row}
+
+                onPress={() => onOpenCosts({ category: row.category })}
+            />
+        ))}
+        <Notice message={coverageText(economic)} />
+    </Card>
+);
 
 const useStyles = themedStyles((colors) => ({
     row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm + 2, paddingVertical: SPACE.xs },

@@ -42,7 +42,7 @@ const EconomicTile = ({ dashboard }) => {
                 <Icon name="chevron-right" tone="muted" />
             </Touchable>
             <Column gap="xs">
-                <Margins dashboard={dashboard} figures={economicFiguresOf(dashboard)} onPress={openDetail} />
+                <Margins figures={economicFiguresOf(dashboard)} onPress={openDetail} />
                 <Trend name="economic" trend={economic.trend} />
             </Column>
             <BudgetGauge

@@ -1,30 +1,20 @@
-import { isBelowMinimumMargin } from '../../../../domain/kpis/economic';
 import { RADIUS, SPACE } from '../../constants/layout';
 import { themedStyles } from '../../hooks/useTheme';
 import Figure from '../Figure';
 import Row from '../Row';
 
-const forecastToneOf = (project, { forecastMarginCents }) => {
-    if (forecastMarginCents < 0) return 'bad';
-    return isBelowMinimumMargin(project, forecastMarginCents) ? 'warn' : 'primary';
-};
-
 /** Today's margin beside the forecast, which gets the emphasis: today's flatters a job until its last week. */
-const Margins = ({ dashboard: { project, kpis }, figures, onPress }) => {
+const Margins = ({ figures: { margin, forecastMargin }, onPress }) => {
     const styles = useStyles();
-    const tone = forecastToneOf(project, kpis.economic);
-    const propsOf = (name) => {
-        const { label, value, caption } = figures[name];
-        return { label, value, caption, variant: 'value', onPress: () => onPress(name) };
-    };
     return (
         <Row wrap style={styles.pair}>
+            <Figure {...margin} variant="value" style={[styles.box, styles.today]} onPress={() => onPress('margin')} />
             <Figure
-                {...propsOf('margin')}
-                tone={kpis.economic.marginCents < 0 ? 'bad' : 'text'}
-                style={[styles.box, styles.today]}
+                {...forecastMargin}
+                variant="value"
+                style={[styles.box, styles[forecastMargin.tone]]}
+                onPress={() => onPress('forecastMargin')}
             />
-            <Figure {...propsOf('forecastMargin')} tone={tone} style={[styles.box, styles[tone]]} />
         </Row>
     );
 };

@@ -1,6 +1,8 @@
+import { PRODUCT_NAME } from '../../../../domain/vocabulary';
+
 export default {
     common: {
-        appName: 'Cruscotto Serramenti',
+        appName: PRODUCT_NAME,
         back: 'Indietro',
         cancel: 'Annulla',
         clearSearch: 'Cancella la ricerca',

@@ -11,15 +11,6 @@ export default {
     notifications: {
         title: 'Notifiche',
         channel: 'Avvisi dei progetti',
-        bodies: { warning: 'Nuovo avviso %{subject}', critical: 'Avviso critico %{subject}' },
-        subjects: {
-            budget: 'sul budget',
-            margin: 'sul margine',
-            deadline: 'sulla consegna',
-            delay: 'di ritardo',
-            safety: 'sulla sicurezza',
-            cash: 'sulla cassa',
-        },
         hints: {
             budget: 'Quasi esaurito o superato',
             margin: 'Sotto il minimo',

@@ -63,7 +63,7 @@ export default {
         since: 'Dal %{time}',
         resolvedAt: 'risolto il %{time}',
         seenBy: 'visto da %{name}',
-        seeCategory: 'Vedi %{category}',
+        seeCategory: 'Costi: %{category}',
         acknowledge: 'Ho visto',
     },
 };

@@ -1,5 +1,7 @@
+import { ROLE_NAMES } from '../../../../domain/vocabulary';
+
 export default {
-    roles: { owner: 'Proprietario', admin: 'Amministratore', editor: 'Collaboratore', viewer: 'Osservatore' },
+    roles: ROLE_NAMES,
     roleHints: {
         owner: 'Può fare tutto, tiene l’abbonamento e può cedere o eliminare il team.',
         admin: 'Gestisce tutti i progetti, i budget e i membri, tranne il proprietario.',

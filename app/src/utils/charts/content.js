@@ -3,6 +3,8 @@ import { showDate, showEuro, showMonth, showMonthBriefly } from '../../../../dom
 import { t } from '../../locales';
 import { varianceText } from '../economicText';
 
+const WEEKS_WITHOUT_YEAR = 40;
+
 const withSummary = (title, chart) => {
     const valuesAt = (index) => chart.lines.map(({ name, values }) => `${name} ${showEuro(values[index])}`).join(', ');
     const spokenPoints = chart.points.map(({ title: when }, index) => `${when}: ${valuesAt(index)}`);
@@ -40,7 +42,7 @@ export const marginChartOf = (series, { targetCents, forecastCents }) =>
 export const cashChartOf = (series) =>
     withSummary(t('charts.cash'), {
         points: series.map(({ weekStart }) => ({
-            label: showDate(weekStart).slice(0, 5),
+            label: series.length > WEEKS_WITHOUT_YEAR ? showDate(weekStart) : showDate(weekStart).slice(0, 5),
             title: t('charts.weekOf', { date: showDate(weekStart) }),
         })),
         lines: [

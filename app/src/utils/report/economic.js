@@ -1,9 +1,10 @@
 import { showDate, showEuro, showInstant, showPercent } from '../../../../domain/display';
-import { budgetSeverityOf, isBelowMinimumMargin, worstFirst } from '../../../../domain/kpis/economic';
+import { budgetSeverityOf } from '../../../../domain/kpis/economic';
 import { COST_CATEGORY_NAMES } from '../../../../domain/vocabulary';
 import { SEVERITY_LOOK } from '../../constants/appearance';
 import { t } from '../../locales';
 import { budgetBarOf } from '../budgetBar';
+import { categoryRowsOf } from '../categoryBars';
 import { coverageText, earlyNoticeText, economicFiguresOf } from '../economicText';
 import { amountCells, amountColumns } from './costs';
 import { html } from './html';
@@ -39,14 +40,11 @@ const budgetGauge = (project, economic) => {
 
 export const figuresSection = ({ project, asOf, progressPct, kpis: { economic } }) => {
     const figures = economicFiguresOf({ project, kpis: { economic, time: { progressPct } } });
-    const toneOf = (cents, usual) => (cents < 0 ? 'bad' : isBelowMinimumMargin(project, cents) ? 'warn' : usual);
-    const isBad = { budgetLeft: economic.budgetLeftCents < 0, variance: economic.varianceCents > 0 };
-    const facts = (...names) =>
-        html`<div>${names.map((name) => fact({ ...figures[name], tone: isBad[name] && 'bad' }))}</div>`;
+    const facts = (...names) => html`<div>${names.map((name) => fact(figures[name]))}</div>`;
     return section(t('kpi.names.economic'), [
         html`<div class="row">
-            ${tile({ ...figures.margin, label: t('report.marginAt', { date: showDate(asOf) }), tone: toneOf(economic.marginCents) })}
-            ${tile({ ...figures.forecastMargin, tone: toneOf(economic.forecastMarginCents, 'primary') })}
+            ${tile({ ...figures.margin, label: t('report.marginAt', { date: showDate(asOf) }) })}
+            ${tile(figures.forecastMargin)}
         </div>`,
         economic.earlyNotice && warning(earlyNoticeText(project, economic)),
         economic.labourMissing && warning(t('report.labourMissing')),
@@ -60,18 +58,17 @@ export const figuresSection = ({ project, asOf, progressPct, kpis: { economic } 
 };
 
 export const categoryTable = ({ kpis: { economic } }) => {
-    const rows = worstFirst(economic.byCategory).filter(
-        (row) => row.actualCents || row.varianceCents || row.expectedCents,
-    );
+    const rows = categoryRowsOf(economic);
     if (rows.length === 0) return null;
-    const largestCents = Math.max(1, ...rows.flatMap((row) => [row.actualCents, row.estimatedCents]));
-    const share = (cents, color) => ({ pct: (Math.max(0, cents) / largestCents) * 100, color });
-    const barsOf = ({ actualCents, estimatedCents, varianceCents }) => [
-        bar([share(Math.min(actualCents, estimatedCents), 'primaryFill'), share(varianceCents, 'badFill')], {
-            height: 7,
-            track: null,
-        }),
-        bar([share(estimatedCents, 'outline')], { height: 3, track: null }),
+    const barsOf = ({ bars: { within, over, estimate } }) => [
+        bar(
+            [
+                { pct: within, color: 'primaryFill' },
+                { pct: over, color: 'badFill' },
+            ],
+            { height: 7, track: null },
+        ),
+        bar([{ pct: estimate, color: 'outline' }], { height: 3, track: null }),
     ];
     return table({
         title: t('economic.byCategory'),

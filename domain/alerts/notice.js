@@ -1,0 +1,17 @@
+export const ALERT_CHANNEL_ID = 'alerts';
+
+export const ALERT_SUBJECTS = {
+    budget: 'sul budget',
+    margin: 'sul margine',
+    deadline: 'sulla consegna',
+    delay: 'di ritardo',
+    safety: 'sulla sicurezza',
+    cash: 'sulla cassa',
+};
+
+/** An alert as a notification, raised by the app or pushed by the server. It shows on a locked screen: no figures. */
+export const noticeOf = ({ teamId, projectId, projectName }, { id, kind, severity }) => ({
+    title: projectName,
+    body: `${severity === 'critical' ? 'Avviso critico' : 'Nuovo avviso'} ${ALERT_SUBJECTS[kind]}`,
+    data: { teamId, projectId, alertId: id },
+});
