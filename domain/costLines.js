@@ -24,6 +24,18 @@ export const amountsOf = (cost) => {
     }
 };
 
+export const noAmounts = () => ({ actualCents: 0, estimatedCents: 0, expectedCents: 0 });
+
+export const sumOfAmounts = (rows) =>
+    rows.reduce(
+        (sum, row) => ({
+            actualCents: sum.actualCents + row.actualCents,
+            estimatedCents: sum.estimatedCents + row.estimatedCents,
+            expectedCents: sum.expectedCents + row.expectedCents,
+        }),
+        noAmounts(),
+    );
+
 export const varianceOf = (cost) => {
     const { actualCents, estimatedCents } = amountsOf(cost);
     return actualCents - estimatedCents;

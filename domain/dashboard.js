@@ -3,7 +3,7 @@ import { moneyFiguresOf } from './kpis/economic.js';
 import { kpisOf } from './kpis/index.js';
 import { scheduleOf } from './kpis/time.js';
 import { cashSeriesOf, marginSeriesOf } from './series.js';
-import { daysUpTo } from './totals.js';
+import { daysUpTo, sumNamed, totalOf } from './totals.js';
 import { ENTRY_KINDS } from './vocabulary.js';
 
 const TREND_DAYS = 7;
@@ -27,14 +27,13 @@ const kpisWithTrends = (project, days, today) => {
     return kpis;
 };
 
-const entryCountsOf = (days) =>
-    Object.fromEntries(ENTRY_KINDS.map((kind) => [kind, days.reduce((sum, day) => sum + (day.counts[kind] ?? 0), 0)]));
+const entryCountsOf = (total) => Object.fromEntries(ENTRY_KINDS.map((kind) => [kind, sumNamed(kind)(total)]));
 
 export const dashboardOf = ({ project, days, today }) => ({
     today,
     kpis: kpisWithTrends(project, days, today),
     charts: { margin: marginSeriesOf(project, days, today), cash: cashSeriesOf(days, today) },
-    entryCounts: entryCountsOf(days),
+    entryCounts: entryCountsOf(totalOf(days)),
 });
 
 /** What a project's card shows. `totals` is `{ actualCents, estimatedCents, expectedCents }`. */

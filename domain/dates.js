@@ -3,11 +3,14 @@ const DAY_MS = 86_400_000;
 
 export const dayNumberOf = (date) => Date.parse(date) / DAY_MS;
 
-const dateOfDayNumber = (dayNumber) => new Date(dayNumber * DAY_MS).toISOString().slice(0, 10);
-
 const twoDigits = (number) => String(number).padStart(2, '0');
 
 export const dateFromParts = (year, month, day) => `${year}-${twoDigits(month)}-${twoDigits(day)}`;
+
+const dateOfDayNumber = (dayNumber) => {
+    const date = new Date(dayNumber * DAY_MS);
+    return dateFromParts(date.getUTCFullYear(), date.getUTCMonth() + 1, date.getUTCDate());
+};
 
 export const isRealDate = (text) =>
     typeof text === 'string' &&

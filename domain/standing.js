@@ -1,30 +1,37 @@
 import { safetyIndexOf } from './kpis/safety.js';
+import { daysAfter, sumNamed, totalOf } from './totals.js';
 import { COST_CATEGORIES } from './vocabulary.js';
 
-export const noAmounts = () => ({ actualCents: 0, estimatedCents: 0, expectedCents: 0 });
+const [billed, quoted, unforeseen] = ['billedCents', 'quotedCents', 'unforeseenCents'].map(sumNamed);
+const [units, seconds, cashIn, cashOut] = ['units', 'seconds', 'inCents', 'outCents'].map(sumNamed);
 
-export const addAmounts = (target, amounts) => {
-    target.actualCents += amounts.actualCents ?? 0;
-    target.estimatedCents += amounts.estimatedCents ?? 0;
-    target.expectedCents += amounts.expectedCents ?? 0;
-    return target;
-};
+const CATEGORY_ROWS = COST_CATEGORIES.map((category) => {
+    const [actual, estimated, expected] = ['actualCents', 'estimatedCents', 'expectedCents'].map((amount) =>
+        sumNamed(`${category}.${amount}`),
+    );
+    return (total) => ({
+        category,
+        actualCents: actual(total),
+        estimatedCents: estimated(total),
+        expectedCents: expected(total),
+        varianceCents: actual(total) - estimated(total),
+    });
+});
 
 /** The sums that the five KPIs start from. Costs count whatever their date; work and cash only up to today. */
 export const standingOf = (days, today) => {
-    const costs = Object.fromEntries(COST_CATEGORIES.map((category) => [category, noAmounts()]));
-    const billed = { billedCents: 0, quotedCents: 0, unforeseenCents: 0 };
-    const done = { units: 0, seconds: 0, inCents: 0, outCents: 0 };
-    for (const { date, sums, costs: costsOfDay } of days) {
-        for (const category in costsOfDay) addAmounts(costs[category], costsOfDay[category]);
-        billed.billedCents += sums.billedCents ?? 0;
-        billed.quotedCents += sums.quotedCents ?? 0;
-        billed.unforeseenCents += sums.unforeseenCents ?? 0;
-        if (date > today) continue;
-        done.units += sums.units ?? 0;
-        done.seconds += sums.seconds ?? 0;
-        done.inCents += sums.inCents ?? 0;
-        done.outCents += sums.outCents ?? 0;
-    }
-    return { costs, ...billed, ...done, safetyIndex: safetyIndexOf(days, today) };
+    const total = totalOf(days);
+    const upcoming = totalOf(daysAfter(days, today));
+    const soFar = (sum) => sum(total) - sum(upcoming);
+    return {
+        byCategory: CATEGORY_ROWS.map((rowOf) => rowOf(total)),
+        billedCents: billed(total),
+        quotedCents: quoted(total),
+        unforeseenCents: unforeseen(total),
+        units: soFar(units),
+        seconds: soFar(seconds),
+        inCents: soFar(cashIn),
+        outCents: soFar(cashOut),
+        safetyIndex: safetyIndexOf(days, today),
+    };
 };

@@ -1,6 +1,4 @@
-import { amountsOf } from '../costLines.js';
-import { addAmounts, noAmounts } from '../standing.js';
-import { COST_CATEGORIES } from '../vocabulary.js';
+import { amountsOf, sumOfAmounts } from '../costLines.js';
 import { percent, ratio } from './ratio.js';
 import { isCompletedBy, unitsDoneOf } from './time.js';
 
@@ -52,23 +50,18 @@ export const moneyFiguresOf = (project, { actualCents, estimatedCents, expectedC
 };
 
 export const economicOf = (project, standing, today) => {
-    const { costs, billedCents, quotedCents, unforeseenCents } = standing;
-    const byCategory = COST_CATEGORIES.map((category) => ({
-        category,
-        ...costs[category],
-        varianceCents: costs[category].actualCents - costs[category].estimatedCents,
-    }));
-    const totals = byCategory.reduce(addAmounts, noAmounts());
+    const { byCategory, billedCents, quotedCents, unforeseenCents } = standing;
+    const totals = sumOfAmounts(byCategory);
+    const labour = byCategory.find((row) => row.category === 'labour');
     const earnedCents = ratio(project.budgetCents * unitsDoneOf(project, standing.units), project.plannedUnits);
-    return {
-        ...moneyFiguresOf(project, totals, today),
+    return Object.assign(moneyFiguresOf(project, totals, today), {
         costPerformance: earnedCents === null || totals.actualCents <= 0 ? null : earnedCents / totals.actualCents,
         byCategory,
         estimateCoveragePct: percent(quotedCents, billedCents),
         unquotedCents: billedCents - quotedCents - unforeseenCents,
         unforeseenCents,
-        labourMissing: standing.seconds > 0 && costs.labour.actualCents <= 0,
-    };
+        labourMissing: standing.seconds > 0 && labour.actualCents <= 0,
+    });
 };
 
 export const worstFirst = (byCategory) =>
@@ -76,7 +69,7 @@ export const worstFirst = (byCategory) =>
 
 export const worstCategoryOf = (byCategory) => worstFirst(byCategory).find((row) => row.varianceCents > 0) ?? null;
 
-export const sumOfCosts = (costs) => costs.map(amountsOf).reduce(addAmounts, noAmounts());
+export const sumOfCosts = (costs) => sumOfAmounts(costs.map(amountsOf));
 
 /** The figures as they would be with the `added` cost lines saved and the `removed` ones gone. */
 export const figuresAfter = (project, economic, { added, removed }, today) => {

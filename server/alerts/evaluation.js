@@ -1,7 +1,7 @@
 import { v7 as newId } from 'uuid';
 import { planAlerts } from '../../domain/alerts/plan.js';
 import { announce } from '../realtime/events.js';
-import { insertAlert, unresolvedOf, updateAlert } from './queries.js';
+import { insertAlert, standingAlertsOf, updateAlert } from './queries.js';
 
 export const announceAlerts = (context, raised = []) =>
     announce(context, 'alert.changed', context.project.id, { projectName: context.project.name, raised });
@@ -9,7 +9,7 @@ export const announceAlerts = (context, raised = []) =>
 /** Brings the locked project's alerts in line with its `days`, and gives the domain's plan. */
 export async function evaluateAlerts(context, days) {
     const { db, project, today, now } = context;
-    const unresolved = project.alertCount > 0 ? await unresolvedOf(db, project.id) : [];
+    const unresolved = project.alertCount > 0 ? await standingAlertsOf(db, { projectId: project.id }) : [];
     const plan = planAlerts({ project, days, today, now: new Date(now), unresolved });
 
     for (const { id } of plan.resolve) await updateAlert(db, { id, resolved: 1, resolvedAt: now });

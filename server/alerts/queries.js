@@ -1,8 +1,9 @@
+import { sql } from 'kysely';
 import { ALERT_KINDS } from '../../domain/vocabulary.js';
 import { withinPart } from '../access/feeds.js';
 import { credited, nameOf } from '../account/queries.js';
 import { keyset } from '../db/paging.js';
-import { countAs, insertInto, manyRows, oneRow, updateById } from '../db/queries.js';
+import { countAs, insertInto, manyRows, oneRow, opaqueInteger, updateById } from '../db/queries.js';
 
 export const insertAlert = insertInto('alerts');
 export const updateAlert = updateById('alerts');
@@ -19,7 +20,7 @@ export const findAlert = oneRow((db, { id }) => alerts(db).where('alerts.id', '=
 export const alertPages = keyset(['alerts.createdAt', 'alerts.id']);
 
 const matching = (db, query, slots) =>
-    query.where(withinPart(db, 'alerts', slots)).where('resolved', '=', slots.resolved);
+    query.where(withinPart(db, 'alerts', slots)).where('resolved', '=', opaqueInteger(slots.resolved));
 
 export const listAlerts = manyRows((db, slots) => alertPages.apply(matching(db, alerts(db), slots), slots));
 
@@ -27,6 +28,15 @@ export const countAlerts = oneRow((db, slots) => matching(db, db.selectFrom('ale
 
 /** A project has at most one of each kind. */
 export const unresolvedOf = (db, projectId) => listAlerts(db, { projectId, resolved: 0, rowLimit: ALERT_KINDS.length });
+
+/** Only what evaluating them needs. */
+export const standingAlertsOf = manyRows((db, { projectId }) =>
+    db
+        .selectFrom('alerts')
+        .select(['id', 'kind', 'severity', 'message', 'since'])
+        .where('projectId', '=', projectId)
+        .where('resolved', '=', sql.lit(0)),
+);
 
 export function presentAlert({ resolved, ...row }) {
     const [acknowledgedBy, acknowledgedByName] = credited(row.acknowledgedBy, row.acknowledgedByName);

@@ -1,5 +1,6 @@
 import { timingSafeEqual } from 'node:crypto';
 import fastifyJwt from '@fastify/jwt';
+import { LRUCache } from 'lru-cache';
 import { MINUTE, SECOND } from '../time.js';
 
 const ACCESS_LIFE = 15 * MINUTE;
@@ -12,6 +13,8 @@ export async function createTokens(app, { secrets, clock }) {
         // The expiry is checked below, against the server's own clock.
         verify: { algorithms: ['HS256'], ignoreExpiration: true },
     });
+    // Only genuine tokens are kept, and their expiry and sign-in are still checked on every request.
+    const verified = new LRUCache({ max: 1000, memoMethod: (token) => app.jwt.verify(token) });
     const seal = (sessionId, generation) => secrets.digest('refresh', sessionId, generation);
 
     return {
@@ -25,7 +28,7 @@ export async function createTokens(app, { secrets, clock }) {
         },
         readAccess(token) {
             try {
-                const { sub, sid, exp } = app.jwt.verify(token);
+                const { sub, sid, exp } = verified.memo(token);
                 return exp * SECOND > clock() ? { userId: sub, sessionId: sid, expiresAt: exp * SECOND } : null;
             } catch {
                 return null;

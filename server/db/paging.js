@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { LIMITS } from '../../domain/limits.js';
 import { invalidFields } from '../errors.js';
+import { opaqueInteger } from './queries.js';
 
 const DEFAULT_LIMIT = 50;
 
@@ -34,7 +35,7 @@ export function keyset(columns, { pattern = INSTANT_AND_ID, fields = columns.map
                 )
                 .orderBy(columns[0], 'desc')
                 .orderBy(columns[1], 'desc')
-                .limit(rowLimit),
+                .limit(opaqueInteger(rowLimit)),
         merge: (lists) => lists.flat().sort(compareRows),
         page(rows, { rowLimit }, present) {
             const items = rows.slice(0, rowLimit - 1);

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 class Slot {
     constructor(name) {
         this.name = name;
@@ -60,3 +62,6 @@ export const lockById = (table) =>
     );
 
 export const countAs = (name) => (eb) => eb.fn.countAll().as(name);
+
+/** SQLite plans a statement anew on every run when a bare parameter is its limit or could pick a partial index. */
+export const opaqueInteger = (value) => sql`cast(${value} as integer)`;

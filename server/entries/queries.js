@@ -1,7 +1,6 @@
 import { sql } from 'kysely';
-import { amountsOf, isUnforeseen, lineOf, varianceOf } from '../../domain/costLines.js';
+import { amountsOf, isUnforeseen, lineOf, noAmounts, varianceOf } from '../../domain/costLines.js';
 import { ENTRY_FIELDS } from '../../domain/entries.js';
-import { noAmounts } from '../../domain/standing.js';
 import { credited, nameOf } from '../account/queries.js';
 import { keyset } from '../db/paging.js';
 import { command, countAs, deleteBy, insertInto, manyRows, oneRow, updateById } from '../db/queries.js';
@@ -101,7 +100,7 @@ export const largestOverruns = manyRows((db, { projectId }) =>
         .where('varianceCents', '>', sql.lit(0))
         .orderBy('varianceCents', 'desc')
         .orderBy('seq', 'desc')
-        .limit(OVERRUNS_SHOWN),
+        .limit(sql.lit(OVERRUNS_SHOWN)),
 );
 
 export const entriesByAuthor = manyRows((db, { authorId }) =>

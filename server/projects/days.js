@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { dashboardOf } from '../../domain/dashboard.js';
-import { byDate, dayWith, dayWithout, emptyDay, isEmptyDay } from '../../domain/totals.js';
+import { byDate, dayFromStored, dayWith, dayWithout, emptyDay, isEmptyDay, storedFormOf } from '../../domain/totals.js';
 import { deleteBy, manyRows, upsertInto } from '../db/queries.js';
 
 const CACHED_DAYS = 40_000;
@@ -30,7 +30,7 @@ async function recordOf({ db, daysCache, project }) {
     const cached = daysCache.get(project.id);
     if (cached?.stamp === project.ledger.stamp) return cached;
     const rows = await stampedDays(db, { projectId: project.id });
-    const days = rows.filter(({ totals }) => totals).map(({ totals }) => JSON.parse(totals));
+    const days = rows.filter(({ totals }) => totals).map(({ totals }) => dayFromStored(JSON.parse(totals)));
     const record = { stamp: rows[0]?.stamp, days: days.sort(byDate) };
     if (record.stamp === project.ledger.stamp) daysCache.set(project.id, record);
     return record;
@@ -54,14 +54,14 @@ export async function shiftDays(context, { removed = [], added = [] }) {
     for (const entry of removed) changed.set(entry.date, dayWithout(dayOn(entry.date), entry));
     for (const entry of added) changed.set(entry.date, dayWith(dayOn(entry.date), entry));
 
-    const shifted = days.filter(({ date }) => !changed.has(date));
+    const shifted = [...days];
     for (const [date, day] of changed) {
-        if (isEmptyDay(day)) {
-            await removeDay(db, { projectId: project.id, date });
-        } else {
-            await saveDay(db, { projectId: project.id, date, totals: JSON.stringify(day) });
-            shifted.push(day);
-        }
+        const key = { projectId: project.id, date };
+        const kept = isEmptyDay(day) ? [] : [day];
+        if (kept.length > 0) await saveDay(db, { ...key, totals: JSON.stringify(storedFormOf(day)) });
+        else await removeDay(db, key);
+        const place = shifted.findLastIndex((other) => other.date < date) + 1;
+        shifted.splice(place, Number(shifted[place]?.date === date), ...kept);
     }
-    return shifted.sort(byDate);
+    return shifted;
 }

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { dashboardOf } from '../../domain/dashboard.js';
-import { daysOf } from '../../domain/totals.js';
+import { daysOf, storedFormOf } from '../../domain/totals.js';
 import { CASH_DIRECTIONS, COST_CATEGORIES, SAFETY_TYPES } from '../../domain/vocabulary.js';
 import { allEntries, entryFrom } from '../entries/queries.js';
 import { settleProject } from '../projects/settle.js';
@@ -67,7 +67,7 @@ test('after any sequence of writes the totals equal a recount, and card, tile, l
             .execute();
         assert.deepEqual(
             stored.map(({ totals }) => JSON.parse(totals)),
-            days,
+            days.map(storedFormOf),
         );
 
         const { today, kpis, charts, entryCounts } = await owner.get(`${url}/dashboard`);

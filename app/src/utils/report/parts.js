@@ -1,4 +1,5 @@
 // The report's small building blocks.
+import { splitAroundAmounts } from '../../../../domain/display';
 import { LIGHT_COLORS as colors } from '../../constants/colors';
 import { html } from './html';
 
@@ -6,8 +7,7 @@ import { html } from './html';
 export const section = (title, content, look) =>
     html`<section class="${look}">${title && html`<h2>${title}</h2>`}${content}</section>`;
 
-const withWholeAmounts = (text) =>
-    text.split(/(-?€ [\d.,]+)/).map((piece, index) => (index % 2 ? html`<span class="whole">${piece}</span>` : piece));
+const withWholeAmounts = (text) => splitAroundAmounts(text, (amount) => html`<span class="whole">${amount}</span>`);
 
 export const note = (text) => text && html`<small>${withWholeAmounts(text)}</small>`;
 
