@@ -21,8 +21,10 @@ export const sumNamed = (name) => {
 };
 
 export const totalOf = (days) => {
-    const sums = new Float64Array(SUMS.length);
-    for (const day of days) for (let place = 0; place < sums.length; place++) sums[place] += day.sums[place];
+    const sums = SUMS.map(() => 0);
+    for (const { sums: ofDay } of days) {
+        for (let place = 0; place < SUMS.length; place++) sums[place] += ofDay[place];
+    }
     return { sums };
 };
 

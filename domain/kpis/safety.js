@@ -8,8 +8,9 @@ export const SAFETY_POINTS = { near_miss: -2, minor: -10, lost_time: -25, inspec
 export const safetyIndexOf = (days, today) => {
     let index = 100;
     for (const { date, safety } of daysAfter(days, addDays(today, -SAFETY_WINDOW_DAYS))) {
-        for (const [, type] of safety) {
-            if (date > today && isInspection(type)) continue;
+        const isUpcoming = date > today;
+        for (const { 1: type } of safety) {
+            if (isUpcoming && isInspection(type)) continue;
             // Clamped at each step, so an earlier inspection cannot cancel a later injury.
             index = Math.min(100, Math.max(0, index + SAFETY_POINTS[type]));
         }

@@ -1,8 +1,10 @@
 import { buildServer } from '../app.js';
 import { OperatorError } from '../errors.js';
 import { outboxDir } from '../mail/mailer.js';
+import { keepHeapSmall } from '../smallHeap.js';
 
 export async function serve({ settings }) {
+    keepHeapSmall();
     const server = await buildServer({ settings });
     const address = await server.listen({ port: settings.port, host: settings.host }).catch(async (error) => {
         await server.close();

@@ -75,9 +75,17 @@ export const spendId = command((db, row) =>
         .onConflict((clash) => clash.doNothing()),
 );
 
-const matching = (query, { projectId, kind, category, line, unforeseen, direction, from, to, pattern }) =>
-    query
-        .where((eb) => eb.and({ projectId, kind, category, line, unforeseen, direction }))
+// Costs and the other kinds each have a partial index, which is used only when the query spells out its condition.
+const ofKind = (query, { kind, onlyCosts }) =>
+    onlyCosts
+        ? query.where('kind', '=', sql.lit('cost'))
+        : query.$if(Boolean(kind), (narrowed) =>
+              narrowed.where('kind', '!=', sql.lit('cost')).where('kind', '=', sql`cast(${kind} as text)`),
+          );
+
+const matching = (query, { projectId, kind, onlyCosts, category, line, unforeseen, direction, from, to, pattern }) =>
+    ofKind(query, { kind, onlyCosts })
+        .where((eb) => eb.and({ projectId, category, line, unforeseen, direction }))
         .$if(Boolean(from), (narrowed) => narrowed.where('date', '>=', from))
         .$if(Boolean(to), (narrowed) => narrowed.where('date', '<=', to))
         .$if(Boolean(pattern), (narrowed) => narrowed.where(matchesSearch('entries', pattern)));

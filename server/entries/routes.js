@@ -11,14 +11,19 @@ import { entryPages, findEntry, listEntries, presentEntry, sumCosts } from './qu
 import { addEntry, dropEntry, editEntry, invoiceOrder, replayEntry, replayInvoice, usesOfSentId } from './writes.js';
 
 function filtersOf(query) {
-    const { line, q, ...plain } = check(entryFilters, query);
-    return { ...plain, ...(line === 'unforeseen' ? { unforeseen: 1 } : { line }), pattern: searchPatternOf(q) };
+    const { kind, line, q, ...plain } = check(entryFilters, query);
+    return {
+        ...plain,
+        ...(kind === 'cost' ? { onlyCosts: true } : { kind }),
+        ...(line === 'unforeseen' ? { unforeseen: 1 } : { line }),
+        pattern: searchPatternOf(q),
+    };
 }
 
 /** With no filter but the kind, the project's own totals spare a pass over every cost. */
 async function costTotalsOf(context, filters) {
     const { db, project } = context;
-    const isNarrowed = Object.entries(filters).some(([name, value]) => name !== 'kind' && value);
+    const isNarrowed = Object.entries(filters).some(([name, value]) => name !== 'onlyCosts' && value);
     if (isNarrowed) return sumCosts(db, { projectId: project.id, ...filters });
     return { count: (await figuresOf(context)).entryCounts.cost, ...project.ledger.totals };
 }
@@ -29,7 +34,7 @@ async function listProjectEntries(context) {
     const filters = filtersOf(query);
     const page = entryPages.read(query);
     const rows = await listEntries(db, { projectId: project.id, ...filters, ...page });
-    const totals = filters.kind === 'cost' && !query.cursor ? await costTotalsOf(context, filters) : undefined;
+    const totals = filters.onlyCosts && !query.cursor ? await costTotalsOf(context, filters) : undefined;
     return { ...entryPages.page(rows, page, presentEntry), totals };
 }
 

@@ -11,7 +11,7 @@ import { storedDaysOf } from '../projects/days.js';
 import { exportPages, findExport, insertExport, listExports, presentExport, updateExport } from './queries.js';
 
 async function costTableOf({ db, project }, from, to) {
-    const costs = (await allEntries(db, { projectId: project.id, kind: 'cost', from, to })).map(presentEntry);
+    const costs = (await allEntries(db, { projectId: project.id, onlyCosts: true, from, to })).map(presentEntry);
     return { costs, costTotals: { count: costs.length, ...sumOfCosts(costs) } };
 }
 

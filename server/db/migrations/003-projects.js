@@ -52,7 +52,24 @@ async function createEntries(db) {
         fields: TEXT,
     });
     await indexOn(db, 'entries', ['projectId', 'date', 'seq']).execute();
-    await indexOn(db, 'entries', ['projectId', 'kind', 'date', 'seq']).execute();
+    await indexOn(db, 'entries', ['projectId', 'kind', 'date', 'seq']).where(sql.ref('kind'), '!=', 'cost').execute();
+    // Holds all that a cost filter reads, so that a filtered total never visits the rows.
+    await db.schema
+        .createIndex('entries_costs')
+        .on('entries')
+        .columns([
+            'projectId',
+            'kind',
+            'date',
+            'seq',
+            'category',
+            'line',
+            'unforeseen',
+            ...Object.keys(amounts),
+            'searchText',
+        ])
+        .where('kind', '=', 'cost')
+        .execute();
     await indexOn(db, 'entries', ['projectId', 'varianceCents', 'seq']).where('varianceCents', '>', 0).execute();
 
     // The ids of deleted entries and of invoices, so that sending one again saves nothing.
