@@ -143,3 +143,13 @@ test('in the room that a keyboard leaves, amount, categories, effect and Salva a
         await expect(part).toBeInViewport({ ratio: 1 });
     }
 });
+
+test('a bad threshold opens its folded section', async ({ server, openDevice }) => {
+    const page = await openDevice((await openJob(server)).dashboard);
+    await projectAction(page, 'Modifica progetto');
+    await button(page, /^Soglie degli avvisi/).click();
+    await fill(page, { 'Indice di sicurezza minimo': '120' });
+    await button(page, /^Soglie degli avvisi/).click();
+    await button(page, 'Salva').click();
+    await expect(page.getByRole('alert')).toHaveText('Deve essere tra 0 e 100');
+});

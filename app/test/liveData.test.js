@@ -10,7 +10,7 @@ describe('socket events', () => {
     beforeEach(() => {
         jest.useFakeTimers();
         refetched = [];
-        batcher = createRefetchBatcher((queryKey) => refetched.push(queryKey));
+        batcher = createRefetchBatcher((queryKeys) => refetched.push(...queryKeys));
     });
     afterEach(() => jest.useRealTimers());
 

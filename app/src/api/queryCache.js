@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { partialMatchKey, QueryCache, QueryClient } from '@tanstack/react-query';
 import { onAccountChange, signedInAccountId } from './session';
 
 // Android's AsyncStorage holds about 2 MB a key and 6 MB in all, and the queue must always fit.
@@ -83,3 +83,9 @@ export const forgetUnseen = (queryClient) => {
     queryClient.removeQueries({ type: 'inactive' });
     return queryClient.invalidateQueries();
 };
+
+/** In one pass, so that a query under two of the keys is read once. Resolves when those on screen have been. */
+export const refetchUnder = (queryClient, queryKeys) =>
+    queryClient.invalidateQueries({
+        predicate: (query) => queryKeys.some((key) => partialMatchKey(query.queryKey, key)),
+    });

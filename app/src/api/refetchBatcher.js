@@ -10,7 +10,7 @@ export const createRefetchBatcher = (invalidate) => {
         timer = setTimeout(() => {
             timer = null;
             if (stale.size === 0) return;
-            stale.forEach((queryKey) => invalidate(queryKey));
+            invalidate([...stale.values()]);
             stale.clear();
             flushAfter(Math.min(step + 1, PAUSES_MS.length - 1));
         }, PAUSES_MS[step]);

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { refetchUnder } from '../api/queryCache';
 import { keys } from '../api/queryKeys';
 import { feelSuccess } from '../utils/haptics';
 import { useFeedback } from './useFeedback';
 
-/** Marks queries stale, and resolves when the ones on screen have been read again. */
 export const useRefetch = () => {
     const queryClient = useQueryClient();
-    return (queryKeys) => Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+    return (queryKeys) => refetchUnder(queryClient, queryKeys);
 };
 
 /** What every refused write does besides showing its message. The screen under the Paywall keeps its state. */

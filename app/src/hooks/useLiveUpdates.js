@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { onlineManager, useQueryClient } from '@tanstack/react-query';
 import { sendEntry } from '../api/entries';
-import { forgetUnseen } from '../api/queryCache';
+import { forgetUnseen, refetchUnder } from '../api/queryCache';
 import { keysStaleAfter } from '../api/queryKeys';
 import { createRefetchBatcher } from '../api/refetchBatcher';
 import { keepSocketOpen, serverEvents } from '../api/socket';
@@ -12,7 +12,7 @@ import { useTeams } from './useTeams';
 const useSocket = (accountId) => {
     const queryClient = useQueryClient();
     useEffect(() => {
-        const batcher = createRefetchBatcher((queryKey) => queryClient.invalidateQueries({ queryKey }));
+        const batcher = createRefetchBatcher((queryKeys) => refetchUnder(queryClient, queryKeys));
         const unsubscribe = serverEvents.subscribe((event) => {
             if (event.type === 'socket.opened') queryClient.invalidateQueries();
             else if (event.type === 'access.changed') forgetUnseen(queryClient);

@@ -1,16 +1,12 @@
-import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useDeferredValue, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { showDate } from '../../../../domain/display';
-import { SPACE } from '../../constants/layout';
 import { useEntryLinks } from '../../hooks/useEntries';
 import { useProjectActions } from '../../hooks/useProjectActions';
 import { t } from '../../locales';
 import ActionSheet from '../ActionSheet';
 import AddButton from '../AddButton';
-import AlertCard from '../AlertCard';
 import Card from '../Card';
-import CashChart from '../charts/CashChart';
-import MarginChart from '../charts/MarginChart';
 import EconomicTile from '../economic/EconomicTile';
 import QueuedEntries from '../entries/QueuedEntries';
 import HealthPill from '../HealthPill';
@@ -22,6 +18,7 @@ import Row from '../Row';
 import Screen from '../Screen';
 import ScrollBody from '../ScrollBody';
 import Touchable from '../Touchable';
+import AlertsAndCharts from './AlertsAndCharts';
 import KpiGrid from './KpiGrid';
 
 /** A project's dashboard, as a phone's screen or a tablet's right pane. */
@@ -31,10 +28,12 @@ const ProjectOverview = ({ query, onDeleted, left }) => {
     const [isMenuOpen, setIsMenuOpen] = useState(false);
     const { reading, managing } = useProjectActions(dashboard, onDeleted);
     const { add } = useEntryLinks(project);
+    // What starts below the fold is drawn a moment later, so that the figures show sooner.
+    const later = useDeferredValue(dashboard, null);
     const scroller = useRef(null);
     const alertsBlock = useRef(null);
     const showAlerts = () =>
-        alertsBlock.current.measureLayout(scroller.current.getInnerViewRef(), (_, y) =>
+        alertsBlock.current?.measureLayout(scroller.current.getInnerViewRef(), (_, y) =>
             scroller.current.scrollTo({ y }),
         );
 
@@ -71,15 +70,7 @@ const ProjectOverview = ({ query, onDeleted, left }) => {
                 <QueuedEntries projectId={project.id} />
                 <EconomicTile dashboard={dashboard} />
                 <KpiGrid dashboard={dashboard} />
-                {alerts.length > 0 && (
-                    <View ref={alertsBlock} style={styles.alerts}>
-                        {alerts.map((alert) => (
-                            <AlertCard key={alert.id} alert={alert} />
-                        ))}
-                    </View>
-                )}
-                <MarginChart dashboard={dashboard} />
-                <CashChart dashboard={dashboard} />
+                {later && <AlertsAndCharts dashboard={later} alertsRef={alertsBlock} />}
                 <Card gap="xs">
                     {reading.map((action) => (
                         <MenuRow key={action.title} {...action} />
@@ -102,7 +93,6 @@ const styles = StyleSheet.create({
     status: { justifyContent: 'center' },
     // A thumb's height without making the header taller.
     alertCount: { justifyContent: 'center', marginVertical: -10 },
-    alerts: { gap: SPACE.sm },
 });
 
 export default ProjectOverview;

@@ -1,0 +1,21 @@
+import { memo } from 'react';
+import AlertCard from '../AlertCard';
+import CashChart from '../charts/CashChart';
+import MarginChart from '../charts/MarginChart';
+import Column from '../Column';
+
+const AlertsAndCharts = ({ dashboard, alertsRef }) => (
+    <>
+        {dashboard.alerts.length > 0 && (
+            <Column ref={alertsRef} gap="sm">
+                {dashboard.alerts.map((alert) => (
+                    <AlertCard key={alert.id} alert={alert} />
+                ))}
+            </Column>
+        )}
+        <MarginChart dashboard={dashboard} />
+        <CashChart dashboard={dashboard} />
+    </>
+);
+
+export default memo(AlertsAndCharts);
