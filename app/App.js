@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import AccountCache from './src/components/AccountCache';
+import CrashGuard from './src/components/CrashGuard';
 import FeedbackProvider from './src/components/FeedbackProvider';
 import ThemeProvider from './src/components/ThemeProvider';
 import { useStartUp } from './src/hooks/useStartUp';
@@ -29,7 +30,9 @@ const App = () => {
                         <FeedbackProvider>
                             <AccountCache>
                                 <StatusBar style="light" />
-                                <Navigation />
+                                <CrashGuard>
+                                    <Navigation />
+                                </CrashGuard>
                             </AccountCache>
                         </FeedbackProvider>
                     </ThemeProvider>

@@ -32,7 +32,7 @@ export async function storedSnapshots(dataDir) {
     });
 }
 
-export async function withFile(path, flags, work) {
+async function withFile(path, flags, work) {
     const handle = await open(path, flags, 0o600);
     return work(handle).finally(() => handle.close());
 }

@@ -33,11 +33,20 @@ const SentInvitesCard = ({ teamId }) => {
     if (!query.data) return <NoDataYet query={query} count={1} />;
     if (query.data.length === 0) return null;
 
-    const take = (step) => () => move.run({ id: chosen.id, step });
-    const actions = [
-        { icon: 'send', title: t('invites.resend'), onPress: paid('invite.send', take('resend')) },
-        { icon: 'x-circle', tone: 'bad', title: t('invites.revoke'), onPress: take('revoke') },
-    ].map((action) => ({ ...action, disabledReason: offlineReason }));
+    const actionsFor = ({ id }) =>
+        [
+            {
+                icon: 'send',
+                title: t('invites.resend'),
+                onPress: paid('invite.send', () => move.run({ id, step: 'resend' })),
+            },
+            {
+                icon: 'x-circle',
+                tone: 'bad',
+                title: t('invites.revoke'),
+                onPress: () => move.run({ id, step: 'revoke' }),
+            },
+        ].map((action) => ({ ...action, disabledReason: offlineReason }));
 
     return (
         <Card title={t('invites.unanswered')} gap="sm">
@@ -55,7 +64,9 @@ const SentInvitesCard = ({ teamId }) => {
                     />
                 );
             })}
-            {chosen && <ActionSheet title={chosen.email} actions={actions} onClose={() => setChosen(null)} />}
+            {chosen && (
+                <ActionSheet title={chosen.email} actions={actionsFor(chosen)} onClose={() => setChosen(null)} />
+            )}
         </Card>
     );
 };

@@ -29,6 +29,8 @@ export default {
         unreachable: 'Il server non risponde. Controlla la connessione e riprova.',
         signedOut: 'L’accesso è scaduto. Accedi di nuovo.',
         unexpected: 'Qualcosa non ha funzionato. Riprova.',
+        crashed: 'Qualcosa non ha funzionato',
+        crashedHint: 'I dati salvati e le registrazioni da inviare sono al sicuro.',
         loadFailed: 'Caricamento non riuscito',
         gone: 'Non più disponibile',
         goneHint: 'È stato eliminato, oppure non hai più l’accesso. Torna indietro per vedere il resto.',

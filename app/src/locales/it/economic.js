@@ -111,7 +111,7 @@ export default {
         },
         over: '%{subject} superi il budget di %{amount}',
         stillOver: '%{subject} resti oltre il budget di %{amount}',
-        overWithOrders: '%{subject} speso e ordinato superano il budget di %{amount}',
+        overWithOrders: '%{subject}, contando gli ordini, superi il budget di %{amount}',
         within: '%{subject} sei al %{used} del budget: restano %{left}',
         free: '%{subject} restano da impegnare %{left}',
         forecast: 'Margine a finire: %{amount}',
