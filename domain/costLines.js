@@ -6,6 +6,8 @@ export const lineOf = (cost) => {
     return cost.actualCents > 0 ? 'billed' : 'expected';
 };
 
+export const isOrder = (entry) => entry.kind === 'cost' && lineOf(entry) === 'expected';
+
 export const isUnforeseen = (cost) => lineOf(cost) === 'billed' && cost.estimatedCents === 0;
 
 /** What one line adds to the actual cost, to the estimate it is compared with, and to what is ordered. */

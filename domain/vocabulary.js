@@ -15,6 +15,9 @@ export const THEMES = ['light', 'dark', 'system'];
 export const PROJECT_CATEGORIES = ['pvc', 'aluminium', 'wood', 'doors_gates', 'mixed'];
 export const SITE_TYPES = ['residential', 'commercial', 'industrial', 'public', 'renovation'];
 
+// The project's fields whose old and new values the activity record keeps.
+export const PLAN_AMOUNTS = ['revenueCents', 'budgetCents'];
+
 export const ENTRY_KINDS = ['cost', 'log', 'cash', 'safety'];
 export const COST_LINES = ['billed', 'expected', 'credit'];
 export const CASH_DIRECTIONS = ['in', 'out'];

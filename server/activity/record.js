@@ -1,4 +1,5 @@
 import { v7 as newId } from 'uuid';
+import { PLAN_AMOUNTS } from '../../domain/vocabulary.js';
 import { insertInto } from '../db/queries.js';
 import { announce } from '../realtime/events.js';
 
@@ -19,7 +20,7 @@ export async function recordActivity(context, action, targetId, details = {}) {
         targetType: targetTypeOf(action),
         targetId,
         details: JSON.stringify(details),
-        changesPlan: Number('budgetCents' in details || 'revenueCents' in details),
+        changesPlan: Number(PLAN_AMOUNTS.some((name) => name in details)),
         at: now,
     });
     announce(context, 'activity.added', projectId);

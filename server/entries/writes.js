@@ -1,4 +1,4 @@
-import { billOrder, lineOf } from '../../domain/costLines.js';
+import { billOrder, isOrder } from '../../domain/costLines.js';
 import { entryDigest } from '../../domain/entries.js';
 import { checkEntry, checkInvoice } from '../../domain/schemas/entry.js';
 import { isUuid } from '../../domain/schemas/fields.js';
@@ -11,8 +11,6 @@ import { announce } from '../realtime/events.js';
 import { findEntry, insertEntry, presentEntry, removeEntry, rowOf, spendId, updateEntry, usesOfId } from './queries.js';
 
 const ID_TAKEN = 'Questo identificativo è già usato da un’altra registrazione';
-
-const isOrder = (entry) => entry.kind === 'cost' && lineOf(entry) === 'expected';
 
 function sentId({ request }) {
     const { id } = uncheckedBody(request);

@@ -9,7 +9,6 @@ export const securityHeaders = (app) =>
                 defaultSrc: ["'self'"],
                 // react-native-web writes its styles inline.
                 styleSrc: ["'self'", "'unsafe-inline'"],
-
                 imgSrc: ["'self'", 'data:', 'blob:'],
                 objectSrc: ["'none'"],
                 baseUri: ["'self'"],

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { v7 as newId } from 'uuid';
 import { checkProject, PROJECT_FIELDS, versionSchema } from '../../domain/schemas/project.js';
+import { PLAN_AMOUNTS } from '../../domain/vocabulary.js';
 import { removeActivityOf } from '../activity/queries.js';
 import { recordActivity } from '../activity/record.js';
 import { Refusal } from '../errors.js';
@@ -9,8 +10,6 @@ import { announce, announceAccess } from '../realtime/events.js';
 import { grantsOf } from '../teams/members.js';
 import { findProject, insertProject, planColumnsOf, presentProject, removeProject } from './queries.js';
 import { settleProject } from './settle.js';
-
-const TRACKED_AMOUNTS = ['budgetCents', 'revenueCents'];
 
 export function requireUnarchived({ status }) {
     if (status === 'archived') throw new Refusal('archived');
@@ -59,7 +58,7 @@ export function editProject(context) {
 
     const fields = PROJECT_FIELDS.filter((field) => !isDeepStrictEqual(plan[field], project[field]));
     if (fields.length === 0) return presentProject(project);
-    const amounts = TRACKED_AMOUNTS.filter((field) => fields.includes(field)).map((field) => [
+    const amounts = PLAN_AMOUNTS.filter((field) => fields.includes(field)).map((field) => [
         field,
         { from: project[field], to: plan[field] },
     ]);

@@ -6,9 +6,11 @@ import { t } from '../locales';
 import { blankTypedEntry, entryRules, typedEntryOf } from '../utils/entryForm';
 import { describeEntry } from '../utils/entryText';
 import { newId } from '../utils/ids';
+import { questionFrom } from '../utils/questions';
 import { todayInRome } from '../utils/today';
 import { changesBetween } from '../utils/typedValues';
-import { useAction, useRefetch } from './useAction';
+import { useRefetch } from './useAction';
+import { useConfirmedAction } from './useConfirmedAction';
 import { useFeedback } from './useFeedback';
 import { useQueueEntry } from './useQueue';
 import { useTypedForm } from './useTypedForm';
@@ -16,7 +18,7 @@ import { useTypedForm } from './useTypedForm';
 /** The form of a new entry (`preset`), a `saved` one, or a `rejected` one from the queue. */
 export const useEntryForm = ({ project, preset, saved, rejected }) => {
     const navigation = useNavigation();
-    const { toast, confirm } = useFeedback();
+    const { toast } = useFeedback();
     const refetch = useRefetch();
     const queueEntry = useQueueEntry(project);
     const { teamId } = project;
@@ -49,17 +51,14 @@ export const useEntryForm = ({ project, preset, saved, rejected }) => {
         form.reset({ ...blankTypedEntry(todayInRome()), id: newId(), kind, date, category, line, direction });
     };
 
-    const removal = useAction(() => removeEntry(saved), {
+    const removal = useConfirmedAction(() => removeEntry(saved), {
         teamId,
         stale,
         done: t('entryForm.deleted'),
         onDone: navigation.goBack,
     });
-    const askToDelete = async () => {
-        const message = t('entryForm.deleteMessage', { entry: describeEntry(saved) });
-        const asked = { title: t('entryForm.deleteTitle'), message, confirmLabel: t('common.delete'), icon: 'trash-2' };
-        if (await confirm({ ...asked, danger: true })) removal.run();
-    };
+    const askToDelete = () =>
+        removal.ask({ ...questionFrom('deleteEntry', { entry: describeEntry(saved) }), icon: 'trash-2' });
 
     return {
         form,

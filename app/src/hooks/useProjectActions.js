@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { moveProject, removeProject } from '../api/projects';
 import { keys, keysStaleAfter } from '../api/queryKeys';
 import { t } from '../locales';
+import { questionFrom } from '../utils/questions';
 import { useAccess } from './useAccess';
 import { useAction } from './useAction';
+import { useConfirmedAction } from './useConfirmedAction';
 import { useFeedback } from './useFeedback';
 
 const contentsOf = (entryCounts) =>
@@ -30,25 +32,18 @@ export const useProjectActions = ({ project, entryCounts }, onDeleted) => {
         done: (step) => t(`life.done.${step}`),
         onDone: (_, step) => step === 'complete' && offerArchiving(),
     });
-    const remove = useAction(() => removeProject(projectId), {
+    const remove = useConfirmedAction(() => removeProject(projectId), {
         teamId,
         stale: [keys.projects(teamId), keys.alerts(teamId), keys.project(projectId)],
         done: t('life.done.delete'),
         onDone: onDeleted,
     });
-    const askToDelete = async () => {
+    const askToDelete = () => {
         const contents = contentsOf(entryCounts);
-        const message = t(contents ? 'life.deleteWithContents' : 'life.deleteEmpty', { name, contents });
-        if (
-            await confirm({
-                title: t('life.deleteTitle'),
-                message,
-                confirmLabel: t('life.delete'),
-                icon: 'trash-2',
-                danger: true,
-            })
-        )
-            remove.run();
+        remove.ask({
+            ...questionFrom(contents ? 'deleteFilledProject' : 'deleteEmptyProject', { name, contents }),
+            icon: 'trash-2',
+        });
     };
 
     const managing = (icon, step, onPress = () => move.run(step)) => ({

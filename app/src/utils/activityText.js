@@ -1,8 +1,9 @@
 import { ALERT_SUBJECTS } from '../../../domain/alerts/notice';
 import { lineOf } from '../../../domain/costLines';
 import { NO_VALUE, showDate, showEuro, showHours, showNumber } from '../../../domain/display';
-import { COST_CATEGORY_NAMES } from '../../../domain/vocabulary';
+import { COST_CATEGORY_NAMES, PLAN_AMOUNTS } from '../../../domain/vocabulary';
 import { t } from '../locales';
+import { planAmountLines } from './economicText';
 import { describeEntry } from './entryText';
 import { changesBetween } from './typedValues';
 
@@ -46,8 +47,6 @@ const SHOW_FIELD = {
     type: (type) => t(`safetyTypes.${type}`),
 };
 
-const PLAN_AMOUNTS = ['revenueCents', 'budgetCents'];
-
 const fieldChanges = (before, after) =>
     Object.keys(changesBetween(before, after)).map((name) =>
         t('activity.fieldChanged', {
@@ -59,15 +58,11 @@ const fieldChanges = (before, after) =>
 
 const planChanges = (details) => {
     const others = details.fields.filter((name) => !PLAN_AMOUNTS.includes(name));
-    const amounts = PLAN_AMOUNTS.filter((name) => details[name]).map((name) =>
-        t(`economic.changed.${name}`, { from: showEuro(details[name].from), to: showEuro(details[name].to) }),
-    );
-    return [...amounts, others.map((name) => t(`projectFields.${name}`)).join(', ')].filter(Boolean);
+    return [...planAmountLines(details), others.map((name) => t(`projectFields.${name}`)).join(', ')].filter(Boolean);
 };
 
 const FACTS = {
-    'project.created': (details) =>
-        PLAN_AMOUNTS.map((name) => t(`economic.initial.${name}`, { amount: showEuro(details[name]) })),
+    'project.created': planAmountLines,
     'project.updated': planChanges,
     'entry.created': ({ kind, after }) => [describeEntry({ kind, ...after })],
     'entry.updated': ({ kind, before, after }) => [describeEntry({ kind, ...after }), ...fieldChanges(before, after)],

@@ -1,6 +1,7 @@
 // The Economic figures in words, with the project's own numbers. Shared by the screens and the report.
 import { NO_VALUE, showEuro, showNumber, showPercent, withSign } from '../../../domain/display';
 import { isBelowMinimumMargin, isForecastOverBudget } from '../../../domain/kpis/economic';
+import { PLAN_AMOUNTS } from '../../../domain/vocabulary';
 import { t } from '../locales';
 
 export const shareOfRevenueText = (pct) =>
@@ -41,6 +42,15 @@ export const coverageText = ({ estimateCoveragePct, unquotedCents, unforeseenCen
           ]
               .filter(Boolean)
               .join(' ');
+
+const planAmountText = (name, change) =>
+    typeof change === 'number'
+        ? t(`economic.initial.${name}`, { amount: showEuro(change) })
+        : t(`economic.changed.${name}`, { from: showEuro(change.from), to: showEuro(change.to) });
+
+/** A line for the revenue and the budget in an activity record: as first set, or from and to. */
+export const planAmountLines = (details) =>
+    PLAN_AMOUNTS.filter((name) => name in details).map((name) => planAmountText(name, details[name]));
 
 const forecastBasisOf = (project, { actualCents, expectedCents, forecastCostCents, varianceCents }) => {
     if (project.completedOn) return 'completed';

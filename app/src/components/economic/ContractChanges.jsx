@@ -1,27 +1,21 @@
-import { showEuro, showInstant } from '../../../../domain/display';
+import { showInstant } from '../../../../domain/display';
 import { t } from '../../locales';
+import { planAmountLines } from '../../utils/economicText';
 import { joinDetails } from '../../utils/entryText';
 import AppText from '../AppText';
 import Card from '../Card';
 import Column from '../Column';
-
-const lineOf = (name, change) =>
-    typeof change === 'number'
-        ? t(`economic.initial.${name}`, { amount: showEuro(change) })
-        : t(`economic.changed.${name}`, { from: showEuro(change.from), to: showEuro(change.to) });
 
 /** Budget and revenue from the project's creation on, so that a change order does not erase the original figures. */
 const ContractChanges = ({ changes }) => (
     <Card title={t('economic.changes')}>
         {changes.map(({ id, details, actorName, at }) => (
             <Column key={id}>
-                {['revenueCents', 'budgetCents']
-                    .filter((name) => name in details)
-                    .map((name) => (
-                        <AppText key={name} variant="label">
-                            {lineOf(name, details[name])}
-                        </AppText>
-                    ))}
+                {planAmountLines(details).map((line) => (
+                    <AppText key={line} variant="label">
+                        {line}
+                    </AppText>
+                ))}
                 <AppText variant="caption" tone="muted">
                     {joinDetails([actorName, showInstant(at)])}
                 </AppText>

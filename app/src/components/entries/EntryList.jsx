@@ -1,6 +1,6 @@
 import { memo, useCallback, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import { lineOf } from '../../../../domain/costLines';
+import { isOrder } from '../../../../domain/costLines';
 import { SPACE } from '../../constants/layout';
 import { useEntryLinks } from '../../hooks/useEntries';
 import { t } from '../../locales';
@@ -39,7 +39,6 @@ const EntryList = ({ dashboard: { project, today }, preset, ...listProps }) => {
         latestLinks.current = links;
     });
     const follow = useCallback((link, entry) => latestLinks.current[link](entry), []);
-    const isOrder = (entry) => entry.kind === 'cost' && lineOf(entry) === 'expected';
 
     return (
         <>

@@ -4,6 +4,7 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { t } from '../../locales';
 import { entryDropped, entryQueued } from '../../store/queueSlice';
 import { describeEntry } from '../../utils/entryText';
+import { questionFrom } from '../../utils/questions';
 import Button from '../Button';
 import Column from '../Column';
 import Notice from '../Notice';
@@ -20,9 +21,8 @@ const QueuedEntry = ({ item }) => {
         return <EntryLine entry={entry} mark={{ label: t('queue.pending'), icon: 'upload-cloud', tone: 'warn' }} />;
 
     const discard = async () => {
-        const message = t('queue.discardMessage', { entry: describeEntry(entry) });
-        const asked = { title: t('queue.discardTitle'), message, confirmLabel: t('queue.discard'), icon: 'trash-2' };
-        if (await confirm({ ...asked, danger: true })) dispatch(entryDropped(entry.id));
+        const question = questionFrom('discardEntry', { entry: describeEntry(entry) });
+        if (await confirm({ ...question, icon: 'trash-2', danger: true })) dispatch(entryDropped(entry.id));
     };
     return (
         <Column gap="sm">

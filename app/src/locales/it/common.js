@@ -7,7 +7,6 @@ export default {
         cancel: 'Annulla',
         clearSearch: 'Cancella la ricerca',
         close: 'Chiudi',
-        delete: 'Elimina',
         edit: 'Modifica',
         loading: 'Caricamento in corso',
         retry: 'Riprova',

@@ -71,8 +71,6 @@ export default {
         safetyNotesHint: 'Le note non compaiono mai in attività, notifiche o PDF.',
         notYours: 'Possono modificarla chi l’ha inserita e gli amministratori.',
         delete: 'Elimina registrazione',
-        deleteTitle: 'Eliminare la registrazione?',
-        deleteMessage: '%{entry}. Gli indicatori saranno ricalcolati. Non si può annullare.',
         deleted: 'Registrazione eliminata',
     },
     invoice: {
@@ -118,8 +116,6 @@ export default {
         sentWhenOnline: 'L’invio è automatico appena c’è connessione',
         seeAll: 'Vedi tutte (%{count})',
         discard: 'Scarta',
-        discardTitle: 'Scartare la registrazione?',
-        discardMessage: '%{entry}. Non è mai stata salvata sul server e andrà persa.',
         empty: 'Tutto inviato',
         emptyHint: 'Su questo dispositivo non ci sono registrazioni in attesa.',
     },

@@ -120,10 +120,6 @@ export default {
             'Un progetto archiviato è in sola lettura. Se aspetti ancora delle fatture, lascialo tra gli attivi.',
         notNow: 'Non ora',
         readOnly: 'Progetto archiviato, in sola lettura. Un amministratore può ripristinarlo.',
-        deleteTitle: 'Eliminare il progetto?',
-        deleteEmpty: '“%{name}” sarà eliminato per tutto il team. Non si può annullare.',
-        deleteWithContents:
-            '“%{name}” sarà eliminato per tutto il team, con %{contents}, gli avvisi e la cronologia. Non si può annullare: per conservarlo, archivialo.',
         contents: {
             cost: { one: '1 costo', other: '%{count} costi' },
             log: { one: '1 rapportino', other: '%{count} rapportini' },

@@ -1,8 +1,29 @@
 const ERASURE =
     'Nome, e-mail e accessi saranno cancellati. Le tue registrazioni restano ai team, a nome “Utente eliminato”. Non si può annullare.';
 
+const DELETE_PROJECT = { title: 'Eliminare il progetto?', confirmLabel: 'Elimina progetto' };
+
 export default {
     questions: {
+        deleteEntry: {
+            title: 'Eliminare la registrazione?',
+            message: '%{entry}. Gli indicatori saranno ricalcolati. Non si può annullare.',
+            confirmLabel: 'Elimina',
+        },
+        discardEntry: {
+            title: 'Scartare la registrazione?',
+            message: '%{entry}. Non è mai stata salvata sul server e andrà persa.',
+            confirmLabel: 'Scarta',
+        },
+        deleteEmptyProject: {
+            ...DELETE_PROJECT,
+            message: '“%{name}” sarà eliminato per tutto il team. Non si può annullare.',
+        },
+        deleteFilledProject: {
+            ...DELETE_PROJECT,
+            message:
+                '“%{name}” sarà eliminato per tutto il team, con %{contents}, gli avvisi e la cronologia. Non si può annullare: per conservarlo, archivialo.',
+        },
         signOut: {
             title: 'Uscire dall’account?',
             message: 'I dati dei tuoi team saranno tolti da questo dispositivo. Li ritrovi al prossimo accesso.',
