@@ -1,43 +1,49 @@
 import { addDays } from './dates.js';
-import { moneyFiguresOf } from './kpis/economic.js';
+import { historyAsOf } from './history.js';
+import { marginsOf } from './kpis/economic.js';
 import { kpisOf } from './kpis/index.js';
 import { scheduleOf } from './kpis/time.js';
 import { cashSeriesOf, marginSeriesOf } from './series.js';
-import { daysUpTo, sumNamed, totalOf } from './totals.js';
+import { namedSumsOf, sumNamed, totalOf } from './totals.js';
 import { ENTRY_KINDS } from './vocabulary.js';
 
 const TREND_DAYS = 7;
 
-const TILE_FIGURES = {
-    time: 'timePct',
-    economic: 'marginCents',
-    productivity: 'indexPct',
-    safety: 'index',
-    cash: 'balanceCents',
-};
+const TRENDS = [
+    ['time', 'trend', 'timePct'],
+    ['economic', 'trend', 'marginCents'],
+    ['economic', 'forecastTrend', 'forecastMarginCents'],
+    ['productivity', 'trend', 'indexPct'],
+    ['safety', 'trend', 'index'],
+    ['cash', 'trend', 'balanceCents'],
+];
 
-const kpisWithTrends = (project, days, today) => {
-    const weekAgo = addDays(today, -TREND_DAYS);
-    const kpis = kpisOf(project, days, today);
-    const earlier = kpisOf(project, daysUpTo(days, weekAgo), weekAgo);
-    for (const [name, figure] of Object.entries(TILE_FIGURES)) {
+const kpisWithTrends = (history) => {
+    const weekAgo = historyAsOf(history, addDays(history.today, -TREND_DAYS));
+    const [kpis, earlier] = [history, weekAgo].map(({ project, days, today }) => kpisOf(project, days, today));
+    for (const [name, trend, figure] of TRENDS) {
         const [now, before] = [kpis[name][figure], earlier[name][figure]];
-        kpis[name].trend = now === null || before === null ? null : now - before;
+        kpis[name][trend] = now === null || before === null ? null : now - before;
     }
     return kpis;
 };
 
 const entryCountsOf = (total) => Object.fromEntries(ENTRY_KINDS.map((kind) => [kind, sumNamed(kind)(total)]));
 
-export const dashboardOf = ({ project, days, today }) => ({
-    today,
-    kpis: kpisWithTrends(project, days, today),
-    charts: { margin: marginSeriesOf(project, days, today), cash: cashSeriesOf(days, today) },
-    entryCounts: entryCountsOf(totalOf(days)),
-});
+export const dashboardOf = (history) => {
+    const { days, today } = history;
+    const total = totalOf(days, today);
+    return {
+        today,
+        kpis: kpisWithTrends(history),
+        charts: { margin: marginSeriesOf(history), cash: cashSeriesOf(days, today) },
+        entryCounts: entryCountsOf(total),
+        sums: namedSumsOf(total),
+    };
+};
 
-/** What a project's card shows. `totals` is `{ actualCents, estimatedCents, expectedCents }`. */
-export const cardFiguresOf = ({ project, totals, today }) => {
-    const { marginPct, forecastMarginPct } = moneyFiguresOf(project, totals, today);
+/** What a project's card shows. `costs` is `{ actualCents, forecastCostCents }`. */
+export const cardFiguresOf = ({ project, costs, today }) => {
+    const { marginPct, forecastMarginPct } = marginsOf(project, costs);
     return { timePct: scheduleOf(project, today).timePct, marginPct, forecastMarginPct };
 };

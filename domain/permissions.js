@@ -6,6 +6,7 @@ import { ROLES } from './vocabulary.js';
  */
 export const PERMISSIONS = {
     'team.read': { from: 'viewer' },
+    'team.rename': { from: 'admin', paid: true },
     'team.transfer': { from: 'owner' },
     'team.delete': { from: 'owner' },
     // Giving access is paid and taking it away is not: see `widensAccess`.

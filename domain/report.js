@@ -1,9 +1,9 @@
+import { CHANGE_FIELDS, originalContractOf } from './changeOrders.js';
 import { dashboardOf } from './dashboard.js';
-import { earlierOf } from './dates.js';
+import { historyAsOf } from './history.js';
 import { isCompletedBy } from './kpis/time.js';
-import { marginGuidesOf } from './series.js';
-import { daysUpTo } from './totals.js';
-import { KPI_NAMES, REPORT_SECTIONS } from './vocabulary.js';
+import { pick } from './records.js';
+import { KPI_NAMES, PLAN_AMOUNTS, REPORT_SECTIONS } from './vocabulary.js';
 
 export const AUDIENCE_SECTIONS = { internal: REPORT_SECTIONS, client: ['time', 'safety'] };
 
@@ -17,19 +17,18 @@ export const audienceOf = (sections) =>
 
 const HEADING_FIELDS = ['id', 'name', 'client', 'category', 'siteType', 'startDate', 'installStartDate', 'dueDate'];
 
-const pick = (source, names) => Object.fromEntries(names.map((name) => [name, source[name]]));
-
 // What the Economic figures are measured against.
 const economicPlanOf = (project, asOf) => ({
-    ...pick(project, ['revenueCents', 'budgetCents']),
+    ...pick(project, ['revenueCents', 'budgetCents', 'categoryBudgets', 'hourlyCostCents']),
     thresholds: pick(project.thresholds, ['budgetPct', 'marginMinPct']),
     completedOn: isCompletedBy(project, asOf) ? project.completedOn : null,
 });
 
 /** The figures as of the period's end. Whatever belongs to a section that is off is left out altogether. */
-export const reportOf = ({ project, days, today, periodTo, sections }) => {
-    const asOf = earlierOf(periodTo, today);
-    const { kpis, charts } = dashboardOf({ project, days: asOf < today ? daysUpTo(days, asOf) : days, today: asOf });
+export const reportOf = (history, { periodTo, sections }) => {
+    const past = historyAsOf(history, periodTo);
+    const { project, changes, today: asOf } = past;
+    const { kpis, charts } = dashboardOf(past);
     const has = (section) => sections.includes(section);
     return {
         asOf,
@@ -39,10 +38,14 @@ export const reportOf = ({ project, days, today, periodTo, sections }) => {
             ...(has('productivity') && { plannedHours: project.plannedHours }),
             ...(has('economic') && economicPlanOf(project, asOf)),
         },
-        ...(has('economic') && { progressPct: kpis.time.progressPct }),
+        ...(has('economic') && {
+            progressPct: kpis.time.progressPct,
+            originalContract: pick(originalContractOf(project, changes), PLAN_AMOUNTS),
+            changeOrders: changes.map((change) => pick(change, ['id', ...CHANGE_FIELDS])),
+        }),
         kpis: pick(kpis, KPI_NAMES.filter(has)),
         charts: {
-            ...(has('marginChart') && { margin: charts.margin, marginGuides: marginGuidesOf(kpis.economic) }),
+            ...(has('marginChart') && { margin: charts.margin }),
             ...(has('cashChart') && { cash: charts.cash }),
         },
     };

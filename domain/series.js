@@ -1,33 +1,42 @@
-import { addDays, addMonths, earlierOf, laterOf, monthOf, weekStartOf } from './dates.js';
-import { daysUpTo, sumNamed } from './totals.js';
+import { projectAsOf } from './changeOrders.js';
+import { addDays, addMonths, earlierOf, lastDayOfMonth, laterOf, monthOf, weekStartOf } from './dates.js';
+import { economicOf } from './kpis/economic.js';
+import { daysUpTo, sumNamed, totalOf } from './totals.js';
 
-const [bookedLines, actual, estimated] = ['bookedLines', 'actualCents', 'estimatedCents'].map(sumNamed);
+const [bookedLines, logs] = ['bookedLines', 'log'].map(sumNamed);
 const [movements, cashIn, cashOut] = ['cash', 'inCents', 'outCents'].map(sumNamed);
 
-/** Planned and actual margin at each month's end, with today's revenue: the last point is the tile's margin. */
-export const marginSeriesOf = (project, days, today) => {
-    const booked = days.filter(bookedLines);
-    const { startDate, dueDate, revenueCents } = project;
-    const firstMonth = monthOf(earlierOf(startDate, booked[0]?.date ?? startDate));
-    const lastDate = [booked.at(-1)?.date ?? startDate, earlierOf(today, dueDate), startDate].reduce(laterOf);
-    let [plannedCents, actualCents] = [revenueCents, revenueCents];
-    const series = [];
-    let next = 0;
-    for (let month = firstMonth; month <= monthOf(lastDate); month = addMonths(month, 1)) {
-        for (; booked[next]?.date.startsWith(month); next++) {
-            plannedCents -= estimated(booked[next]);
-            actualCents -= actual(booked[next]);
-        }
-        series.push({ month, plannedCents, actualCents });
-    }
-    return series;
+const monthSpanOf = ({ project, days, changes, today }) => {
+    const hasCosts = (day) => bookedLines(day) > 0 || (project.hourlyCostCents > 0 && logs(day) > 0);
+    const reached = [days.find(hasCosts), days.findLast(hasCosts), changes.at(-1)].flatMap((item) => item?.date ?? []);
+    const dates = [project.startDate, ...reached];
+    return [dates.reduce(earlierOf), dates.reduce(laterOf, earlierOf(today, project.dueDate))].map(monthOf);
 };
 
-/** The two levels drawn across the margin chart. */
-export const marginGuidesOf = ({ revenueCents, budgetCents, forecastMarginCents }) => ({
-    targetCents: revenueCents - budgetCents,
+const pointOf = (month, { revenueCents, estimatedCents, marginCents, targetMarginCents, forecastMarginCents }) => ({
+    month,
+    plannedCents: revenueCents - estimatedCents,
+    actualCents: marginCents,
+    targetCents: targetMarginCents,
     forecastCents: forecastMarginCents,
 });
+
+/** The four margins as they stood at each month's end. The last point takes all that is left, so it equals the tile. */
+export const marginSeriesOf = (history) => {
+    const { project, days, changes, today } = history;
+    const [firstMonth, lastMonth] = monthSpanOf(history);
+    const series = [];
+    let total;
+    let next = 0;
+    for (let month = firstMonth; month < lastMonth; month = addMonths(month, 1)) {
+        const end = lastDayOfMonth(month);
+        const from = next;
+        while (days[next]?.date <= end) next++;
+        total = totalOf(days.slice(from, next), today, total);
+        series.push(pointOf(month, economicOf(projectAsOf(project, changes, end), total, end)));
+    }
+    return [...series, pointOf(lastMonth, economicOf(project, totalOf(days.slice(next), today, total), today))];
+};
 
 /** The balance at each week's end, from the first movement to the last one that already counts. */
 export const cashSeriesOf = (days, today) => {

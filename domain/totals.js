@@ -1,18 +1,23 @@
 // A project's entries, folded into one small record per day. Every figure is computed from these records,
 // so the work depends on the project's length and not on how many entries it has.
-import { amountsOf, isUnforeseen, lineOf, noAmounts } from './costLines.js';
+import { lineOf } from './costLines.js';
+import { PURCHASE_FIGURES, withShares } from './purchases.js';
 import { COST_CATEGORIES, ENTRY_KINDS } from './vocabulary.js';
 
-const AMOUNTS = Object.keys(noAmounts());
+const PROJECT_WIDE = ['billedCents', 'comparedCents', 'unforeseenCents'];
+const BY_CATEGORY = PURCHASE_FIGURES.filter((figure) => !PROJECT_WIDE.includes(figure));
 
-// A kind's name counts its entries. A day holds these as a plain list of numbers, many times quicker to add than objects.
-const SUMS = [
+// A kind's name counts its entries.
+const COUNTED_AT_ONCE = [
     ...ENTRY_KINDS,
-    ...['bookedLines', 'billedCents', 'quotedCents', 'unforeseenCents', 'units', 'seconds', 'inCents', 'outCents'],
-    ...AMOUNTS,
-    ...COST_CATEGORIES.flatMap((category) => AMOUNTS.map((amount) => `${category}.${amount}`)),
+    'bookedLines',
+    ...PROJECT_WIDE,
+    ...COST_CATEGORIES.flatMap((category) => BY_CATEGORY.map((figure) => `${category}.${figure}`)),
 ];
-const PLACES = new Map(SUMS.map((name, place) => [name, place]));
+
+/** A day holds these as a plain list of numbers, many times quicker to add than objects. */
+export const SUM_NAMES = [...COUNTED_AT_ONCE, 'units', 'seconds', 'inCents', 'outCents'];
+const PLACES = new Map(SUM_NAMES.map((name, place) => [name, place]));
 
 /** Gives `(totals) => number` for one of the sums, where `totals` is a day or the result of `totalOf`. */
 export const sumNamed = (name) => {
@@ -20,44 +25,40 @@ export const sumNamed = (name) => {
     return (totals) => totals.sums[place];
 };
 
-export const totalOf = (days) => {
-    const sums = SUMS.map(() => 0);
-    for (const { sums: ofDay } of days) {
-        for (let place = 0; place < SUMS.length; place++) sums[place] += ofDay[place];
+/** Sums travel and are stored by name and without their zeros, so the order above is free to change. */
+export const namedSumsOf = ({ sums }) =>
+    Object.fromEntries(SUM_NAMES.map((name, place) => [name, sums[place]]).filter(([, sum]) => sum !== 0));
+
+export const totalsFromNamed = (named) => ({ sums: SUM_NAMES.map((name) => named[name] ?? 0) });
+
+const NO_TOTALS = totalsFromNamed({});
+
+/** The days added to `start`. Costs count whatever their date; work and cash only up to today. */
+export const totalOf = (days, today, start = NO_TOTALS) => {
+    const sums = [...start.sums];
+    for (const { date, sums: ofDay } of days) {
+        const counted = date > today ? COUNTED_AT_ONCE.length : SUM_NAMES.length;
+        for (let place = 0; place < counted; place++) sums[place] += ofDay[place];
     }
     return { sums };
 };
 
-/** Days are stored by name and without their zeros, so the order above is free to change. */
-export const storedFormOf = ({ date, sums, safety }) => ({
-    date,
-    sums: Object.fromEntries(SUMS.map((name, place) => [name, sums[place]]).filter(([, sum]) => sum !== 0)),
-    safety,
-});
+export const storedFormOf = (day) => ({ date: day.date, sums: namedSumsOf(day), safety: day.safety });
 
-export const dayFromStored = ({ date, sums, safety }) => ({ date, sums: SUMS.map((name) => sums[name] ?? 0), safety });
+export const dayFromStored = ({ date, sums, safety }) => ({ date, ...totalsFromNamed(sums), safety });
 
 export const emptyDay = (date) => dayFromStored({ date, sums: {}, safety: [] });
 
 export const isEmptyDay = (day) => day.sums.every((sum) => sum === 0);
 
-const costSums = (cost) => {
-    const line = lineOf(cost);
-    const amounts = Object.entries(amountsOf(cost));
-    return [
-        ...amounts,
-        ...amounts.map(([amount, cents]) => [`${cost.category}.${amount}`, cents]),
-        ['bookedLines', line === 'expected' ? 0 : 1],
-        ['billedCents', line === 'billed' ? cost.actualCents : 0],
-        ['quotedCents', line === 'billed' && cost.estimatedCents > 0 ? cost.actualCents : 0],
-        ['unforeseenCents', isUnforeseen(cost) ? cost.actualCents : 0],
-    ];
-};
-
 const SUMS_BY_KIND = {
-    cost: costSums,
+    cost: (cost) => [
+        ['bookedLines', lineOf(cost) === 'expected' ? 0 : 1],
+        ...PROJECT_WIDE.map((figure) => [figure, cost.share[figure]]),
+        ...BY_CATEGORY.map((figure) => [`${cost.category}.${figure}`, cost.share[figure]]),
+    ],
     // Whole seconds, because sums of decimal hours would drift as entries come and go.
-    log: ({ units, hours }) => Object.entries({ units, seconds: Math.round(hours * 3600) }),
+    log: ({ units, hours, people }) => Object.entries({ units, seconds: Math.round(hours * 3600) * people }),
     cash: ({ direction, amountCents }) => [[direction === 'in' ? 'inCents' : 'outCents', amountCents]],
     safety: () => [],
 };
@@ -73,19 +74,24 @@ const changed = (day, entry, sign) => {
     return { date: day.date, sums, safety: entry.kind === 'safety' ? safetyAfter(day, entry, sign) : day.safety };
 };
 
-/** `entry.seq` is its order of saving within the project. Neither function changes the day it is given. */
+/**
+ * `entry` comes from `withShares`, and its `seq` is its order of saving within the project.
+ * Neither function changes the day it is given.
+ */
 export const dayWith = (day, entry) => changed(day, entry, 1);
 
 export const dayWithout = (day, entry) => changed(day, entry, -1);
 
 export const byDate = (a, b) => (a.date < b.date ? -1 : Number(a.date > b.date));
 
-/** A recount from the entries: the days in date order, as every function here expects them. */
-export const daysOf = (entries) => {
-    const days = new Map();
+/** Adds entries from `withShares` to a Map of days by date. */
+export const countInto = (days, entries) => {
     for (const entry of entries) days.set(entry.date, dayWith(days.get(entry.date) ?? emptyDay(entry.date), entry));
-    return [...days.values()].sort(byDate);
+    return days;
 };
+
+/** The days of these entries in date order, as every function here expects them. */
+export const daysOf = (entries) => [...countInto(new Map(), withShares(entries)).values()].sort(byDate);
 
 /** How many days there are up to `date`. Counted from the end, since the dates asked about are recent. */
 const countUpTo = (days, date) => {

@@ -32,7 +32,7 @@ export const COST_CATEGORY_NAMES = {
 };
 export const COST_CATEGORIES = Object.keys(COST_CATEGORY_NAMES);
 
-export const ALERT_KINDS = ['budget', 'margin', 'deadline', 'delay', 'safety', 'cash'];
+export const ALERT_KINDS = ['budget', 'forecast', 'margin', 'deadline', 'delay', 'safety', 'cash'];
 export const KPI_NAMES = ['economic', 'time', 'productivity', 'safety', 'cash'];
 export const REPORT_SECTIONS = [...KPI_NAMES, 'marginChart', 'cashChart', 'costTable'];
 

@@ -8,6 +8,7 @@ import { alertRoutes } from './alerts/routes.js';
 import { limitAddresses } from './auth/rateLimits.js';
 import { authRoutes } from './auth/routes.js';
 import { billingRoutes } from './billing/routes.js';
+import { changeOrderRoutes } from './changeOrders/routes.js';
 import { entryRoutes } from './entries/routes.js';
 import { Refusal } from './errors.js';
 import { logSerializers, replyWithError } from './http/errorReplies.js';
@@ -16,6 +17,7 @@ import { securityHeaders } from './http/securityHeaders.js';
 import { releaseConnectionsOnClose } from './http/shutdown.js';
 import { webAppRoutes } from './http/webApp.js';
 import { inviteRoutes } from './invites/routes.js';
+import { recountOutdated } from './projects/recount.js';
 import { projectRoutes } from './projects/routes.js';
 import { acceptSockets, realtimeRoutes } from './realtime/routes.js';
 import { reportRoutes } from './reports/routes.js';
@@ -30,6 +32,7 @@ const ROUTES = [
     teamRoutes,
     inviteRoutes,
     projectRoutes,
+    changeOrderRoutes,
     entryRoutes,
     alertRoutes,
     activityRoutes,
@@ -76,6 +79,7 @@ export async function buildServer({ settings, clock = () => new Date(), logStrea
     app.get('/health', open(), () => ({ status: 'ok' }));
     for (const addRoutes of ROUTES) await addRoutes(app, services);
 
+    await recountOutdated(services);
     await services.nightly.start();
     return app;
 }

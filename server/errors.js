@@ -34,6 +34,11 @@ export const invalidFields = (fields) => new Refusal('invalid', { message: Objec
 
 export const conflict = (message) => new Refusal('conflict', { message });
 
+/** `version` is the one that the caller last saw, if they said. */
+export function requireVersion(version, stored) {
+    if (version !== undefined && version !== stored.version) throw new Refusal('stale_version');
+}
+
 export function found(row) {
     if (!row) throw new Refusal('not_found');
     return row;

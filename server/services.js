@@ -33,15 +33,10 @@ export async function createServices(app, { settings, clock }) {
         bus: await database.openBus(app.log),
         daysCache: createDaysCache(),
 
-        /** A context: the services, at one instant. */
+        /** A context: the services, at one instant. It is a plain object, so spreading it keeps them. */
         read(extras) {
             const instant = clock();
-            return services.with({ now: instant.toISOString(), today: dateAt(instant), ...extras });
-        },
-
-        /** This context, with more in it. */
-        with(extras) {
-            return Object.assign(Object.create(this), extras);
+            return { ...services, now: instant.toISOString(), today: dateAt(instant), ...extras };
         },
 
         /** Runs `work(context)` in a transaction, and publishes `context.events` once it is committed. */

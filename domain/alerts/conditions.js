@@ -1,8 +1,8 @@
 // One function per alert kind: null while all is well, else the alert's severity and its Italian message.
 import { showCount, showDate, showEuro, showPercent } from '../display.js';
-import { budgetSeverityOf, isBelowMinimumMargin, worstCategoryOf } from '../kpis/economic.js';
+import { budgetSeverityOf, isBelowMinimumMargin, isForecastOverBudget } from '../kpis/economic.js';
 import { isCompletedBy } from '../kpis/time.js';
-import { COST_CATEGORY_NAMES } from '../vocabulary.js';
+import { withForecastCause, withSpendingCause } from './causes.js';
 
 const DEADLINE_DAYS = 5;
 const DEADLINE_PROGRESS_PCT = 90;
@@ -10,13 +10,6 @@ const DEADLINE_PROGRESS_PCT = 90;
 const warning = (message) => ({ severity: 'warning', message });
 
 const workingDays = (count) => showCount(count, 'giorno lavorativo', 'giorni lavorativi');
-
-const withWorstCategory = (condition, { byCategory }) => {
-    const worst = worstCategoryOf(byCategory);
-    if (!worst) return condition;
-    const overrun = `${COST_CATEGORY_NAMES[worst.category]}, ${showEuro(worst.varianceCents)} oltre il preventivo`;
-    return { ...condition, category: worst.category, message: `${condition.message}. Voce peggiore: ${overrun}` };
-};
 
 const budgetMessageOf = ({ budgetLeftCents, budgetUsedPct }) => {
     const used = budgetUsedPct === null ? '' : ` (${showPercent(budgetUsedPct)})`;
@@ -27,7 +20,26 @@ const budgetMessageOf = ({ budgetLeftCents, budgetUsedPct }) => {
 
 const budget = (project, { economic }) => {
     const severity = budgetSeverityOf(project, economic.actualCents);
-    return severity && withWorstCategory({ severity, message: budgetMessageOf(economic) }, economic);
+    return severity && withSpendingCause({ severity, message: budgetMessageOf(economic) }, economic);
+};
+
+const forecastMarginTextOf = (project, { forecastMarginCents, forecastMarginPct }) => {
+    if (forecastMarginCents < 0) return `chiuderai in perdita di ${showEuro(-forecastMarginCents)}`;
+    const { marginMinPct } = project.thresholds;
+    const closing = `chiuderai con un margine di ${showEuro(forecastMarginCents)}`;
+    if (!isBelowMinimumMargin(project, forecastMarginCents)) return closing;
+    return `${closing} (${showPercent(forecastMarginPct, marginMinPct)}), sotto il minimo (${marginMinPct}%)`;
+};
+
+// Once the forecast is all spent, the budget and margin alerts say the same.
+const forecast = (project, { economic }) => {
+    const { earlyNotice, forecastCostCents, forecastMarginCents, actualCents, gapCents } = economic;
+    if (!earlyNotice || forecastCostCents <= actualCents) return null;
+    const overrun = isForecastOverBudget(project, forecastCostCents)
+        ? `supererai il budget di ${showEuro(-gapCents)} e `
+        : '';
+    const message = `Di questo passo ${overrun}${forecastMarginTextOf(project, economic)}`;
+    return withForecastCause({ severity: forecastMarginCents < 0 ? 'critical' : 'warning', message }, economic);
 };
 
 const margin = (project, { economic }) => {
@@ -35,7 +47,7 @@ const margin = (project, { economic }) => {
     const { marginMinPct } = project.thresholds;
     const share = economic.marginPct === null ? '' : ` (${showPercent(economic.marginPct, marginMinPct)})`;
     const message = `Margine a ${showEuro(economic.marginCents)}${share}, sotto il minimo (${marginMinPct}%)`;
-    return withWorstCategory(warning(message), economic);
+    return withSpendingCause(warning(message), economic);
 };
 
 const dueTextOf = ({ dueDate }, daysLeft, today) => {
@@ -71,4 +83,4 @@ const cash = ({ thresholds: { cashMinCents } }, { cash: { balanceCents } }) =>
         ? warning(`Saldo di cassa a ${showEuro(balanceCents)}, sotto il minimo di ${showEuro(cashMinCents)}`)
         : null;
 
-export const ALERT_CONDITIONS = { budget, margin, deadline, delay, safety, cash };
+export const ALERT_CONDITIONS = { budget, forecast, margin, deadline, delay, safety, cash };

@@ -2,6 +2,7 @@ import { isSlow } from '../kpis/productivity.js';
 
 export const KPI_OF_ALERT_KIND = {
     budget: 'economic',
+    forecast: 'economic',
     margin: 'economic',
     deadline: 'time',
     delay: 'time',

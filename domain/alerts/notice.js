@@ -2,6 +2,7 @@ export const ALERT_CHANNEL_ID = 'alerts';
 
 export const ALERT_SUBJECTS = {
     budget: 'sul budget',
+    forecast: 'sulla previsione',
     margin: 'sul margine',
     deadline: 'sulla consegna',
     delay: 'di ritardo',

@@ -1,16 +1,19 @@
-import { standingOf } from '../standing.js';
+import { sumNamed, totalOf } from '../totals.js';
 import { economicOf } from './economic.js';
-import { productivityOf } from './productivity.js';
+import { productivityOf, workOf } from './productivity.js';
+import { safetyIndexOf } from './safety.js';
 import { timeOf } from './time.js';
 
+const [cashIn, cashOut] = ['inCents', 'outCents'].map(sumNamed);
+
 export const kpisOf = (project, days, today) => {
-    const standing = standingOf(days, today);
-    const { inCents, outCents } = standing;
+    const total = totalOf(days, today);
+    const work = workOf(total);
     return {
-        time: timeOf(project, standing, today),
-        economic: economicOf(project, standing, today),
-        productivity: productivityOf(project, standing),
-        safety: { index: standing.safetyIndex },
-        cash: { inCents, outCents, balanceCents: inCents - outCents },
+        time: timeOf(project, work, today),
+        economic: economicOf(project, total, today),
+        productivity: productivityOf(project, work),
+        safety: { index: safetyIndexOf(days, today) },
+        cash: { inCents: cashIn(total), outCents: cashOut(total), balanceCents: cashIn(total) - cashOut(total) },
     };
 };

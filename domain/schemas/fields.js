@@ -4,6 +4,8 @@ import { sortedUnique } from '../calendar.js';
 import { isRealDate, yearOf } from '../dates.js';
 import { showEuro, showNumber } from '../display.js';
 import { LIMITS } from '../limits.js';
+import { COST_CATEGORIES } from '../vocabulary.js';
+import { isRecord } from './check.js';
 
 const REQUIRED = 'Campo obbligatorio';
 
@@ -70,10 +72,26 @@ export const wholeNumber = (min, max) =>
 export const decimal = (min, max) =>
     field(Number.isFinite, 'Deve essere un numero').test(between(min, max, showNumber));
 
-export const cents = () =>
-    field(Number.isInteger, 'L’importo deve essere un numero intero di centesimi').test(
-        between(0, LIMITS.cents, showEuro),
+export const cents = (max = LIMITS.cents) =>
+    field(Number.isInteger, 'L’importo deve essere un numero intero di centesimi').test(between(0, max, showEuro));
+
+const areCategoryAmounts = (value) =>
+    isRecord(value) &&
+    Object.entries(value).every(
+        ([category, amount]) =>
+            COST_CATEGORIES.includes(category) && Number.isInteger(amount) && amount >= 0 && amount <= LIMITS.cents,
     );
+
+const inCategoryOrder = (amounts) =>
+    Object.fromEntries(COST_CATEGORIES.filter((name) => name in amounts).map((name) => [name, amounts[name]]));
+
+/** Cents by cost category, or null. A category left out has none. */
+export const categoryAmounts = () =>
+    field(areCategoryAmounts, `Indica per ogni categoria un importo tra ${showEuro(0)} e ${showEuro(LIMITS.cents)}`)
+        .transform((value) => (areCategoryAmounts(value) ? inCategoryOrder(value) : value))
+        .nullable();
+
+export const versionNumber = () => wholeNumber(0, Number.MAX_SAFE_INTEGER);
 
 export const isUsableDate = (value) =>
     isRealDate(value) && yearOf(value) >= LIMITS.firstYear && yearOf(value) <= LIMITS.lastYear;

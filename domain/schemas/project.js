@@ -1,11 +1,13 @@
 import { object } from 'yup';
+import { sumOfParts } from '../budget.js';
 import { countWorkingDays } from '../calendar.js';
 import { yearOf } from '../dates.js';
-import { showNumber } from '../display.js';
+import { showEuro, showNumber } from '../display.js';
 import { LIMITS } from '../limits.js';
 import { PROJECT_CATEGORIES, SITE_TYPES } from '../vocabulary.js';
 import { check, InvalidInput, isRecord, requireRecord } from './check.js';
 import {
+    categoryAmounts,
     cents,
     choice,
     crossRule,
@@ -15,6 +17,8 @@ import {
     optionalText,
     setOf,
     text,
+    uuid,
+    versionNumber,
     wholeNumber,
 } from './fields.js';
 
@@ -23,16 +27,28 @@ export const PROJECT_DEFAULTS = {
     siteType: 'residential',
     installStartDate: null,
     holidays: [],
+    categoryBudgets: null,
+    hourlyCostCents: null,
+    entriesUntil: null,
     plannedUnits: 0,
     plannedHours: 0,
     thresholds: { budgetPct: 100, marginMinPct: 10, delayDays: 0, safetyMin: 80, cashMinCents: 0 },
 };
 
+/** A stored plan with the defaults of whatever has been added since it was saved. */
+export const withProjectDefaults = (plan) => ({
+    ...PROJECT_DEFAULTS,
+    coveredOverruns: {},
+    ...plan,
+    thresholds: { ...PROJECT_DEFAULTS.thresholds, ...plan.thresholds },
+});
+
+const longestSpanFrom = (date) => `${yearOf(date) + LIMITS.projectYears}${date.slice(4)}`;
+
 const dueDateProblem = (dueDate, { startDate }) => {
     if (!isUsableDate(startDate)) return null;
     if (dueDate <= startDate) return 'La consegna deve essere dopo la data di inizio';
-    const latest = `${yearOf(startDate) + LIMITS.projectYears}${startDate.slice(4)}`;
-    return dueDate > latest && `Un progetto può durare al massimo ${LIMITS.projectYears} anni`;
+    return dueDate > longestSpanFrom(startDate) && `Un progetto può durare al massimo ${LIMITS.projectYears} anni`;
 };
 
 const installStartProblem = (installStartDate, { startDate, dueDate }) =>
@@ -40,6 +56,16 @@ const installStartProblem = (installStartDate, { startDate, dueDate }) =>
     isUsableDate(dueDate) &&
     (installStartDate < startDate || installStartDate > dueDate) &&
     'L’inizio posa deve cadere tra la data di inizio e la consegna';
+
+const entriesUntilProblem = (entriesUntil, { dueDate }) =>
+    isUsableDate(dueDate) &&
+    entriesUntil > longestSpanFrom(dueDate) &&
+    `Le registrazioni possono arrivare al massimo a ${LIMITS.projectYears} anni dalla consegna`;
+
+export const splitProblem = (categoryBudgets, { budgetCents }) =>
+    Number.isInteger(budgetCents) &&
+    sumOfParts(categoryBudgets) !== budgetCents &&
+    `Le categorie sommano a ${showEuro(sumOfParts(categoryBudgets))}, ma il budget è ${showEuro(budgetCents)}`;
 
 const isWeekday = (value) => Number.isInteger(value) && value >= 1 && value <= 7;
 
@@ -56,7 +82,10 @@ const projectSchema = object({
     ),
     holidays: setOf(isUsableDate, LIMITS.holidays, `Indica al massimo ${showNumber(LIMITS.holidays)} date valide`),
     budgetCents: cents(),
+    categoryBudgets: categoryAmounts().test(crossRule(splitProblem)),
     revenueCents: cents(),
+    hourlyCostCents: cents(LIMITS.hourlyCostCents).nullable(),
+    entriesUntil: date().nullable().test(crossRule(entriesUntilProblem)),
     plannedUnits: wholeNumber(0, LIMITS.units),
     plannedHours: decimal(0, LIMITS.plannedHours),
     thresholds: object({
@@ -85,4 +114,9 @@ export const checkProject = (input, stored = PROJECT_DEFAULTS) => {
     return project;
 };
 
-export const versionSchema = object({ version: wholeNumber(0, Number.MAX_SAFE_INTEGER) });
+export const versionSchema = object({ version: versionNumber() });
+
+export const optionalVersionSchema = object({ version: versionNumber().optional() });
+
+/** The id that a client may give to what it creates, so that sending it again creates nothing. */
+export const clientIdSchema = object({ id: uuid().optional() });

@@ -8,7 +8,7 @@ for (const { today, kpis, charts, alerts } of condominium.days) {
     test(`the condominium job on ${today}`, () => {
         const project = projectWith(condominium.project);
         const days = daysFrom(condominium.entries.filter((entry) => entry.date <= today));
-        assertFigures(dashboardOf({ project, days, today }), { kpis, charts });
+        assertFigures(dashboardOf({ project, days, changes: [], today }), { kpis, charts });
 
         const { open } = planAlerts({ project, days, today, now: new Date(today), unresolved: [] });
         assert.deepEqual(Object.fromEntries(open.map((alert) => [alert.kind, alert.severity])), alerts);

@@ -1,18 +1,20 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { billOrder } from '../costLines.js';
-import { cardFiguresOf, dashboardOf } from '../dashboard.js';
+import { dashboardOf } from '../dashboard.js';
 import { addDays } from '../dates.js';
-import { figuresAfter, sumOfCosts } from '../kpis/economic.js';
+import { economicAfter } from '../preview.js';
+import { withShares } from '../purchases.js';
+import { sumOf } from '../records.js';
 import { dayWith, dayWithout, emptyDay } from '../totals.js';
 import { COST_CATEGORIES } from '../vocabulary.js';
+import { figuresByTheBook } from './byTheBook.js';
 import { assertFigures, cost, daysFrom, projectWith, SEEDED } from './support.js';
 
 const TODAY = '2027-03-10';
 
 const dashboardWith = (entries, fields, today = TODAY) =>
-    dashboardOf({ project: projectWith(fields), days: daysFrom(entries), today });
+    dashboardOf({ project: projectWith(fields), days: daysFrom(entries), changes: [], today });
 
 const economicWith = (entries, fields) => dashboardWith(entries, fields).kpis.economic;
 
@@ -21,7 +23,7 @@ const order = (estimatedCents) => cost(0, { estimatedCents });
 test('a cost of 1.000 and a credit note of 200 make an actual cost of 800', () => {
     assertFigures(economicWith([cost(100_000), cost(20_000, { credit: true })]), {
         actualCents: 80_000,
-        varianceCents: -20_000,
+        varianceCents: 0,
         marginCents: 1_320_000,
     });
 });
@@ -81,58 +83,94 @@ test('the margin chart spans billed lines and the project so far, but no order',
     assert.deepEqual(monthsOf([{ ...order(1), date: '2027-05-02' }], TODAY), ['2027-03']);
 });
 
-test('an invoice bills its order exactly once', () => {
-    const ordered = { ...order(360_000), id: 'order', description: 'Opere murarie' };
-    const deposit = billOrder(ordered, { id: 'deposit', date: TODAY, actualCents: 100_000, final: false });
-    assert.deepEqual(sumOfCosts([deposit.billed, deposit.order]), {
-        actualCents: 100_000,
-        estimatedCents: 100_000,
-        expectedCents: 260_000,
-    });
-    const balance = billOrder(deposit.order, { id: 'balance', date: TODAY, actualCents: 275_000, final: true });
-    assert.deepEqual([balance.order, balance.billed.id], [null, 'order']);
-    assert.deepEqual(sumOfCosts([deposit.billed, balance.billed]), {
-        actualCents: 375_000,
-        estimatedCents: 360_000,
-        expectedCents: 0,
-    });
-    assert.throws(() => billOrder(ordered, { date: TODAY, actualCents: 360_000, final: false }), /Saldo/);
+test('hours are compared with the plan only from a fifth of the units, and rounded once', () => {
+    const plan = { hourlyCostCents: 1001, plannedUnits: 10, plannedHours: 10 };
+    const hoursWith = (units, hours, fields) => {
+        const half = { kind: 'log', date: TODAY, hours: hours / 2 };
+        const { hoursCostCents, varianceCents } = economicWith([{ ...half, units }, half], { ...plan, ...fields });
+        return [hoursCostCents, varianceCents];
+    };
+    assert.deepEqual(hoursWith(1, 1), [1001, 0]);
+    assert.deepEqual(hoursWith(1, 12), [12_012, 2002]);
+    assert.deepEqual(hoursWith(2, 1), [1001, -1001]);
+    assert.deepEqual(hoursWith(99, 12), [12_012, 2002]);
+    assert.deepEqual(hoursWith(5, 12, { plannedHours: 0 }), [12_012, 0]);
+    assert.deepEqual(hoursWith(5, 12, { hourlyCostCents: null }), [0, 0]);
+});
+
+test('a category’s quote holds only what somebody entered', () => {
+    const [material] = economicWith([cost(500, { estimatedCents: 400 }), cost(300), order(900)]).byCategory;
+    assertFigures(material, { quotedCents: 400, withoutQuoteCents: 1200, budgetCents: null, forecastCostCents: null });
 });
 
 const amount = fc.integer({ min: 1, max: 5_000_000 });
-const anyCost = fc
-    .tuple(
-        fc.oneof(
-            fc.record({ actualCents: amount, estimatedCents: fc.oneof(amount, fc.constantFrom(null, 0)) }),
-            fc.record({ actualCents: fc.constant(0), estimatedCents: amount }),
-            fc.record({ actualCents: amount, credit: fc.constant(true) }),
-        ),
-        fc.constantFrom(...COST_CATEGORIES),
-        fc.nat(70),
-    )
-    .map(([line, category, offset]) => cost(0, { ...line, category, date: addDays('2027-02-01', offset) }));
+const anyDate = fc.nat(70).map((offset) => addDays('2027-02-01', offset));
+const anyParent = fc.oneof(
+    fc.record({ actualCents: amount, estimatedCents: fc.oneof(amount, fc.constantFrom(null, 0)) }),
+    fc.record({ actualCents: fc.constant(0), estimatedCents: amount, quotedCents: fc.option(amount) }),
+);
+const anyLinked = fc.record({ actualCents: amount, credit: fc.boolean(), date: anyDate });
 
-test('card, tile, categories, chart and the form’s preview agree to the cent', () => {
+const anyPurchase = fc
+    .tuple(
+        fc.uuid(),
+        anyParent,
+        anyDate,
+        fc.constantFrom(...COST_CATEGORIES),
+        fc.array(anyLinked, { maxLength: 3 }),
+        fc.boolean(),
+    )
+    .map(([id, parent, date, category, linked, isClosed]) => [
+        cost(0, { ...parent, id, date, category }),
+        ...linked
+            .filter(({ credit }) => credit || parent.actualCents === 0)
+            .map((line, index) =>
+                cost(0, {
+                    ...line,
+                    id: id + index,
+                    parentId: id,
+                    category,
+                    final: isClosed && !line.credit && index === 0,
+                }),
+            ),
+    ]);
+const anyLog = fc.record({
+    kind: fc.constant('log'),
+    date: anyDate,
+    units: fc.nat(9),
+    hours: fc.nat(24),
+    people: fc.constant(3),
+});
+const anyEntries = fc.array(fc.oneof(anyPurchase, anyLog), { maxLength: 8 }).map((groups) => groups.flat());
+
+const anyPlan = fc.record({
+    hourlyCostCents: fc.option(fc.nat(5000)),
+    plannedUnits: fc.nat(60),
+    plannedHours: fc.nat(900),
+    categoryBudgets: fc.constantFrom(null, { material: 700_000, labour: 300_000 }),
+});
+
+test('tile, categories, causes, chart and the form’s preview agree with the formulas, to the cent', () => {
     fc.assert(
-        fc.property(fc.array(anyCost), anyCost, anyCost, (costs, before, after) => {
-            const project = projectWith();
-            const {
-                kpis: { economic },
-                charts,
-            } = dashboardWith([...costs, after]);
-            const totals = sumOfCosts([...costs, after]);
-            assertFigures(economic, totals);
-            assert.equal(
-                economic.byCategory.reduce((sum, row) => sum + row.varianceCents, 0),
-                economic.varianceCents,
-            );
-            assert.equal(charts.margin.at(-1).actualCents, economic.marginCents);
-            assert.equal(charts.margin.at(-1).plannedCents - economic.marginCents, economic.varianceCents);
-            assert.equal(cardFiguresOf({ project, totals, today: TODAY }).marginPct, economic.marginPct);
-            assertFigures(
-                economic,
-                figuresAfter(project, economicWith([...costs, before]), { added: [after], removed: [before] }, TODAY),
-            );
+        fc.property(anyPlan, anyEntries, anyEntries, anyEntries, (plan, kept, removed, added) => {
+            const project = projectWith(plan);
+            const { kpis, charts } = dashboardWith([...kept, ...added], plan);
+            const { trend, forecastTrend, ...economic } = kpis.economic;
+            assertFigures(economic, figuresByTheBook(project, [...kept, ...added], { logsUpTo: TODAY }));
+            assert.equal(sumOf(economic.causes, ({ cents }) => -cents) + 0, economic.gapCents);
+            if (plan.categoryBudgets) {
+                assert.equal(
+                    sumOf(economic.byCategory, (row) => row.forecastCostCents),
+                    economic.forecastCostCents,
+                );
+            }
+            assertFigures(charts.margin.at(-1), {
+                plannedCents: economic.marginCents + economic.varianceCents,
+                actualCents: economic.marginCents,
+                forecastCents: economic.forecastMarginCents,
+            });
+            const before = { ...dashboardWith([...kept, ...removed], plan), project };
+            assert.deepEqual(economicAfter(before, { added, removed }), economic);
         }),
         SEEDED,
     );
@@ -140,8 +178,11 @@ test('card, tile, categories, chart and the form’s preview agree to the cent',
 
 test('taking entries out of a day, in any order, leaves no trace', () => {
     fc.assert(
-        fc.property(fc.array(anyCost), (costs) => {
-            assert.deepEqual(costs.reduce(dayWithout, costs.reduceRight(dayWith, emptyDay(TODAY))), emptyDay(TODAY));
+        fc.property(anyEntries.map(withShares), (entries) => {
+            assert.deepEqual(
+                entries.reduce(dayWithout, entries.reduceRight(dayWith, emptyDay(TODAY))),
+                emptyDay(TODAY),
+            );
         }),
         SEEDED,
     );

@@ -4,7 +4,7 @@ import { dashboardOf } from '../dashboard.js';
 import { assertFigures, cost, daysFrom, projectWith } from './support.js';
 
 const dashboardOn = (today, entries, fields) =>
-    dashboardOf({ project: projectWith(fields), days: daysFrom(entries), today });
+    dashboardOf({ changes: [], project: projectWith(fields), days: daysFrom(entries), today });
 
 const log = (date, units, hours = 8) => ({ kind: 'log', date, units, hours });
 const event = (date, type) => ({ kind: 'safety', date, type });

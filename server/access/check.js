@@ -25,7 +25,7 @@ async function enterTeam(context, id) {
     enter(context, await teamStanding(context.db, { id, userId: context.caller.id }));
 }
 
-async function enterProject(context, id, action) {
+export async function enterProject(context, id, action) {
     if (context.isWrite) await lockProject(context.db, { id });
     const standing = await projectStanding(context.db, { id, userId: context.caller.id });
     enter(context, standing);

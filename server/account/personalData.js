@@ -4,7 +4,8 @@ import { endSessionsOf } from '../auth/sessions.js';
 import { recordErasure } from '../backup/erasure.js';
 import { presentEntitlement } from '../billing/entitlement.js';
 import { deleteBy, manyRows } from '../db/queries.js';
-import { entriesByAuthor, presentEntry } from '../entries/queries.js';
+import { entriesByAuthor } from '../entries/queries.js';
+import { presentEntry } from '../entries/rows.js';
 import { Refusal } from '../errors.js';
 import { listInvites, presentInvite } from '../invites/queries.js';
 import { grantsOf, membershipsOf } from '../teams/members.js';
@@ -58,7 +59,7 @@ export async function eraseAccount(context) {
     const memberships = await membershipsOf(db, { userId: caller.id });
     if (memberships.some(({ role }) => role === 'owner')) throw new Refusal('owns_team');
     for (const { teamId } of memberships)
-        await recordActivity(context.with({ team: { id: teamId } }), 'member.left', caller.id);
+        await recordActivity({ ...context, team: { id: teamId } }, 'member.left', caller.id);
     await removeInvitesTo(db, { email: caller.email });
     await endSessionsOf(context, caller.id);
     await removeUser(db, { id: caller.id });

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { pick } from '../../domain/records.js';
 import { ALERT_KINDS } from '../../domain/vocabulary.js';
 import { withinPart } from '../access/feeds.js';
 import { credited, nameOf } from '../account/queries.js';
@@ -38,8 +39,14 @@ export const standingAlertsOf = manyRows((db, { projectId }) =>
         .where('resolved', '=', sql.lit(0)),
 );
 
-export function presentAlert({ resolved, ...row }) {
+const PUBLIC_COLUMNS = [
+    ...['id', 'teamId', 'projectId', 'projectName', 'kind', 'severity', 'message', 'category'],
+    ...['since', 'createdAt', 'resolvedAt'],
+];
+
+export function presentAlert(row) {
     const [acknowledgedBy, acknowledgedByName] = credited(row.acknowledgedBy, row.acknowledgedByName);
     const unresolvedStatus = row.acknowledgedBy ? 'acknowledged' : 'open';
-    return { ...row, status: resolved ? 'resolved' : unresolvedStatus, acknowledgedBy, acknowledgedByName };
+    const status = row.resolved ? 'resolved' : unresolvedStatus;
+    return { ...pick(row, PUBLIC_COLUMNS), status, acknowledgedBy, acknowledgedByName };
 }

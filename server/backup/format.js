@@ -7,7 +7,7 @@ import { writeWhole } from './folder.js';
 
 // A snapshot is a preamble (signature, format, key check, salt) and then records. A record is gzipped JSON, sealed with
 // its position, and the last one is `null`: none can be changed, moved or cut off unnoticed.
-const FORMAT = 1;
+const FORMAT = 2;
 const SIGNATURE = Buffer.from('WPDSNAP');
 const CHECK_AT = SIGNATURE.length + 1;
 const SALT_AT = CHECK_AT + 8;
@@ -87,6 +87,7 @@ async function readFrom(handle, file, secrets) {
     }
 
     return {
+        format: preamble[SIGNATURE.length],
         head,
         async *pages() {
             for (let page = await nextRecord(); page; page = await nextRecord()) yield page;
@@ -96,7 +97,7 @@ async function readFrom(handle, file, secrets) {
     };
 }
 
-/** Calls `work({ head, pages, replaceHead })`. Only a reading of `pages()` to its end shows that the file is whole. */
+/** Calls `work({ format, head, pages, replaceHead })`. Only a reading of `pages()` to its end shows that the file is whole. */
 export async function readSnapshot(file, secrets, work) {
     const handle = await open(file);
     return readFrom(handle, file, secrets)

@@ -1,17 +1,17 @@
-import { randomUUID } from 'node:crypto';
 import { romeDateAt } from '../../domain/dates.js';
 import { removeActivityIn } from '../activity/queries.js';
 import { openDatabase } from '../db/index.js';
+import { linkPartInvoices } from '../db/migrations/partInvoices.js';
 import { OperatorError } from '../errors.js';
 import { createDaysCache } from '../projects/days.js';
-import { findProject } from '../projects/queries.js';
-import { settleProject } from '../projects/settle.js';
+import { recountProject } from '../projects/recount.js';
 import { loadSecrets } from '../secrets.js';
 import { grantsOf, insertGrant } from '../teams/members.js';
 import { findTeam, removeProjectsOf } from '../teams/queries.js';
 import { erasedAccounts, withoutErased } from './erasure.js';
 import { readSnapshot, verifySnapshot } from './format.js';
 import { restoreAccounts, restoreTeam, withIdsToday } from './restorePeople.js';
+import { SAVED_TABLES } from './tables.js';
 import { takeSnapshot } from './take.js';
 
 /** Empties a team of its work and leaves its people. Gives today's grants, which go with the projects. */
@@ -26,17 +26,19 @@ async function clearTeam(db, teamId) {
 async function insertPages(db, pages, idsToday) {
     const projectIds = new Set();
     for await (const { table, rows } of pages) {
-        const restored = rows.map((row) => withIdsToday(row, idsToday));
-        for (const project of table === 'projects' ? restored : []) {
-            project.stamp = randomUUID();
-            projectIds.add(project.id);
-        }
-        await db.insertInto(table).values(restored).execute();
+        // Format 1 also holds day totals.
+        if (!(table in SAVED_TABLES)) continue;
+        const { rowFrom = (row) => row } = SAVED_TABLES[table];
+        if (table === 'projects') rows.forEach(({ id }) => projectIds.add(id));
+        await db
+            .insertInto(table)
+            .values(rows.map((row) => rowFrom(withIdsToday(row, idsToday))))
+            .execute();
     }
     return projectIds;
 }
 
-async function replaceTeam(context, { head, pages }, ownerEmail) {
+async function replaceTeam(context, { format, head, pages }, ownerEmail) {
     const { db, team } = context;
     const { idsToday, leftOut } = await restoreAccounts(db, head.users, ownerEmail);
     const grants = (await findTeam(db, { id: team.id }))
@@ -45,10 +47,9 @@ async function replaceTeam(context, { head, pages }, ownerEmail) {
     const projectIds = await insertPages(db, pages(), idsToday);
     for (const grant of grants.filter(({ projectId }) => projectIds.has(projectId))) await insertGrant(db, grant);
 
-    // The alerts are those of the snapshot's day.
     for (const id of projectIds) {
-        const project = await findProject(db, id);
-        if (project.status !== 'archived') await settleProject({ ...context, project });
+        if (format === 1) await linkPartInvoices(db, id);
+        await recountProject(context, id);
     }
     return leftOut;
 }
@@ -62,17 +63,23 @@ export async function restoreSnapshot({ settings, clock }, file, { ownerEmail } 
 
     const database = await openDatabase(settings, 'restorer');
     try {
-        if (ownerEmail && (await findTeam(database.db, { id: team.id }))) {
-            throw new OperatorError("The team exists and keeps today's Owner. Leave out --owner.");
+        const existing = await findTeam(database.db, { id: team.id });
+        // Clients choose a team's id, so whoever knew this one could have made a team to receive its data.
+        if (existing && existing.createdAt !== team.createdAt) {
+            throw new OperatorError(`Another team, created at ${existing.createdAt}, now has this team's id.`);
         }
+        if (existing && ownerEmail)
+            throw new OperatorError("The team exists and keeps today's Owner. Leave out --owner.");
         const savedFile = await takeSnapshot({ database, settings, clock }, team.id);
         const instant = clock();
         const context = { team, now: instant.toISOString(), today: romeDateAt(instant), daysCache: createDaysCache() };
         const cleanHead = withoutErased(head, await erasedAccounts(database.db), secrets);
-        const leftOut = await readSnapshot(file, secrets, ({ pages }) =>
+        const leftOut = await readSnapshot(file, secrets, (snapshot) =>
             database.db
                 .transaction()
-                .execute((db) => replaceTeam({ ...context, db, events: [] }, { head: cleanHead, pages }, ownerEmail)),
+                .execute((db) =>
+                    replaceTeam({ ...context, db, events: [] }, { ...snapshot, head: cleanHead }, ownerEmail),
+                ),
         );
         return { head, counts, savedFile, leftOut };
     } finally {

@@ -3,26 +3,19 @@ import { manyRows } from '../db/queries.js';
 import { findTeam } from '../teams/queries.js';
 import { newSnapshotFile } from './folder.js';
 import { writeSnapshot } from './format.js';
+import { TABLES_OF_PROJECT, TABLES_OF_TEAM } from './tables.js';
 
 // Only one page is in memory, and requests are answered between one and the next.
 const PAGE_ROWS = 500;
 
-// Each table with the columns that order it along an index. A change to these tables' columns is a new format.
-const OF_TEAM = {
-    projects: ['archived', 'createdAt', 'id'],
-    alerts: ['resolved', 'createdAt', 'id'],
-    activity: ['at', 'id'],
-};
-const OF_PROJECT = { entries: ['date', 'seq'], days: ['date'], spentIds: ['id'], exports: ['createdAt', 'id'] };
-
 const ACCESS_TABLES = ['memberships', 'grants', 'invites'];
 
-function pager(table, parentColumn, order) {
+function pager(table, parentColumn, { order, columns: saved }) {
     const columns = sql.join(order.map((name) => sql.ref(name)));
     const pageAfter = manyRows((db, { parentId, ...last }) =>
         db
             .selectFrom(table)
-            .selectAll()
+            .$call((query) => (saved ? query.select(saved) : query.selectAll()))
             .where(parentColumn, '=', parentId)
             .$if(order[0] in last, (query) => query.where(sql`(${columns}) > (${sql.join(Object.values(last))})`))
             .orderBy(columns)
@@ -39,8 +32,8 @@ function pager(table, parentColumn, order) {
     };
 }
 
-const pagersOf = (tables, parent) => Object.entries(tables).map(([table, order]) => pager(table, parent, order));
-const [teamPagers, projectPagers] = [pagersOf(OF_TEAM, 'teamId'), pagersOf(OF_PROJECT, 'projectId')];
+const pagersOf = (tables, parent) => Object.entries(tables).map(([table, saved]) => pager(table, parent, saved));
+const [teamPagers, projectPagers] = [pagersOf(TABLES_OF_TEAM, 'teamId'), pagersOf(TABLES_OF_PROJECT, 'projectId')];
 
 /** Parents come before their children. */
 async function* pagesOf(db, teamId) {

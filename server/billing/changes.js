@@ -8,7 +8,7 @@ export async function changeEntitlement(context, account, change) {
     if (!columns) return account;
     await updateUser(context.db, { id: account.id, ...columns });
     const owned = (await membershipsOf(context.db, { userId: account.id })).filter(({ role }) => role === 'owner');
-    for (const { teamId } of owned) announce(context.with({ team: { id: teamId } }), 'access.changed', null);
+    for (const { teamId } of owned) announce({ ...context, team: { id: teamId } }, 'access.changed', null);
     if (owned.length === 0) announceAccess(context, account.id, null);
     return { ...account, ...columns };
 }

@@ -4,12 +4,14 @@ import * as accounts from './migrations/001-accounts.js';
 import * as teams from './migrations/002-teams.js';
 import * as projects from './migrations/003-projects.js';
 import * as erasedAccounts from './migrations/004-erased-accounts.js';
+import * as purchases from './migrations/005-purchases.js';
 
 const MIGRATIONS = {
     '001-accounts': accounts,
     '002-teams': teams,
     '003-projects': projects,
     '004-erased-accounts': erasedAccounts,
+    '005-purchases': purchases,
 };
 
 export async function migrate(db) {

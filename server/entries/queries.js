@@ -1,71 +1,61 @@
 import { sql } from 'kysely';
-import { amountsOf, isUnforeseen, lineOf, noAmounts, varianceOf } from '../../domain/costLines.js';
-import { ENTRY_FIELDS } from '../../domain/entries.js';
-import { credited, nameOf } from '../account/queries.js';
+import { LISTED_AMOUNTS } from '../../domain/purchases.js';
+import { nameOf } from '../account/queries.js';
 import { keyset } from '../db/paging.js';
 import { command, countAs, deleteBy, insertInto, manyRows, oneRow, updateById } from '../db/queries.js';
-import { matchesSearch, searchTextOf } from '../db/search.js';
+import { matchesSearch } from '../db/search.js';
+import { ENTRY_SOURCE_COLUMNS, entryFrom } from './rows.js';
 
 const OVERRUNS_SHOWN = 5;
+const RECENT_LINES = 100;
+const OPEN_ORDERS_OFFERED = 200;
 
 export const insertEntry = insertInto('entries');
 export const updateEntry = updateById('entries');
 export const removeEntry = deleteBy('entries', 'id');
 
-export function rowOf(entry) {
-    const { id, projectId, seq, kind, date, authorId, createdAt, updatedAt, category, direction } = entry;
-    const isCost = kind === 'cost';
-    return {
-        ...{ id, projectId, seq, kind, date, authorId, createdAt, updatedAt, category, direction },
-        line: isCost ? lineOf(entry) : null,
-        unforeseen: Number(isCost && isUnforeseen(entry)),
-        ...(isCost ? amountsOf(entry) : noAmounts()),
-        varianceCents: isCost ? varianceOf(entry) : 0,
-        searchText: searchTextOf(entry.description ?? entry.notes),
-        fields: JSON.stringify(Object.fromEntries(ENTRY_FIELDS[kind].map((field) => [field, entry[field]]))),
-    };
-}
-
-/** The entry with its kind's fields beside the common ones. */
-export const entryFrom = ({ fields, ...row }) => Object.assign(row, fields && JSON.parse(fields));
-
-/** Takes a row, or an entry with its `authorName`. */
-export function presentEntry(stored) {
-    const entry = entryFrom(stored);
-    [entry.authorId, entry.authorName] = credited(entry.authorId, entry.authorName);
-    entry.seq = undefined;
-    return entry;
-}
-
-const COMMON_COLUMNS = ['id', 'projectId', 'seq', 'kind', 'date', 'authorId', 'createdAt', 'updatedAt', 'fields'];
+const SHOWN_COLUMNS = [...ENTRY_SOURCE_COLUMNS, ...LISTED_AMOUNTS, 'overrunCents', 'line'];
 
 const entries = (db) =>
     db
         .selectFrom('entries')
-        .select(COMMON_COLUMNS.map((column) => `entries.${column}`))
-        .select(nameOf('entries.authorId', 'authorName'));
+        .select(SHOWN_COLUMNS.map((column) => `entries.${column}`))
+        .select(nameOf('entries.authorId', 'authorName'))
+        .select((eb) =>
+            eb
+                .selectFrom('entries as parents')
+                .select('parents.fields')
+                .whereRef('parents.id', '=', 'entries.parentId')
+                .as('parentFields'),
+        );
 
-const findEntryRow = oneRow((db, { id, projectId }) =>
-    entries(db).where('id', '=', id).where('projectId', '=', projectId),
-);
+const entryRow = oneRow((db, { id, projectId }) => entries(db).where('id', '=', id).where('projectId', '=', projectId));
 
-export async function findEntry({ db, project }, id) {
-    const row = await findEntryRow(db, { id, projectId: project.id });
+/** Gives nothing for no id. */
+export const findEntryRow = async ({ db, project }, id) => id && entryRow(db, { id, projectId: project.id });
+
+export async function findEntry(context, id) {
+    const row = await findEntryRow(context, id);
     return row && entryFrom(row);
 }
 
-/** Every use of an id so far, in any project: by an entry, by a deleted entry or by an invoice. */
+/** The rows of the purchases whose ids are `ids`, a value or a subquery: the parents, and the lines that point to them. */
+const ofPurchases = (select, operator, ids) =>
+    select.where('id', operator, ids).unionAll(select.where('parentId', operator, ids));
+
+export const purchaseRows = manyRows((db, { id }) => ofPurchases(entries(db), '=', id));
+
+/** The purchase's lines, if it is in this project. */
+export const purchaseLinesOf = async ({ db, project }, id) =>
+    (await purchaseRows(db, { id })).filter(({ projectId }) => projectId === project.id).map(entryFrom);
+
+/** Every use of an id so far, in any project: by an entry, or by one that was deleted or moved away. */
 export const usesOfId = manyRows((db, { id }) =>
     db
         .selectFrom('spentIds')
-        .select(['projectId', 'orderId'])
+        .select('projectId')
         .where('id', '=', id)
-        .unionAll(
-            db
-                .selectFrom('entries')
-                .select(['projectId', sql`null`.as('orderId')])
-                .where('id', '=', id),
-        ),
+        .unionAll(db.selectFrom('entries').select('projectId').where('id', '=', id)),
 );
 
 export const spendId = command((db, row) =>
@@ -75,17 +65,20 @@ export const spendId = command((db, row) =>
         .onConflict((clash) => clash.doNothing()),
 );
 
-// Costs and the other kinds each have a partial index, which is used only when the query spells out its condition.
-const ofKind = (query, { kind, onlyCosts }) =>
-    onlyCosts
-        ? query.where('kind', '=', sql.lit('cost'))
-        : query.$if(Boolean(kind), (narrowed) =>
-              narrowed.where('kind', '!=', sql.lit('cost')).where('kind', '=', sql`cast(${kind} as text)`),
-          );
+// Costs, open orders and the other kinds each have a partial index, used only when the query spells out its condition.
+const ofKind = (query, { kind, onlyCosts, openOrders }) =>
+    query
+        .$if(Boolean(openOrders), (narrowed) => narrowed.where('line', '=', sql.lit('expected')))
+        .$if(Boolean(onlyCosts && !openOrders), (narrowed) => narrowed.where('kind', '=', sql.lit('cost')))
+        .$if(Boolean(kind), (narrowed) =>
+            narrowed.where('kind', '!=', sql.lit('cost')).where('kind', '=', sql`cast(${kind} as text)`),
+        );
 
-const matching = (query, { projectId, kind, onlyCosts, category, line, unforeseen, direction, from, to, pattern }) =>
-    ofKind(query, { kind, onlyCosts })
-        .where((eb) => eb.and({ projectId, category, line, unforeseen, direction }))
+const matching = (query, { projectId, category, line, unforeseen, varying, direction, from, to, pattern, ...kinds }) =>
+    ofKind(query, kinds)
+        .where((eb) => eb.and({ projectId, category, unforeseen, direction }))
+        .$if(Boolean(line), (narrowed) => narrowed.where('line', '=', sql`cast(${line} as text)`))
+        .$if(Boolean(varying), (narrowed) => narrowed.whereRef('actualCents', '!=', 'estimatedCents'))
         .$if(Boolean(from), (narrowed) => narrowed.where('date', '>=', from))
         .$if(Boolean(to), (narrowed) => narrowed.where('date', '<=', to))
         .$if(Boolean(pattern), (narrowed) => narrowed.where(matchesSearch('entries', pattern)));
@@ -96,17 +89,36 @@ export const listEntries = manyRows((db, slots) => entryPages.apply(matching(ent
 
 export const allEntries = manyRows((db, slots) => matching(entries(db), slots).orderBy('date').orderBy('seq'));
 
+/** The lines, of any date, that point to a cost of the period. */
+export const linesLinkedInto = manyRows((db, period) =>
+    db
+        .selectFrom('entries')
+        .select(ENTRY_SOURCE_COLUMNS)
+        .where('parentId', 'in', matching(db.selectFrom('entries').select('id'), { ...period, onlyCosts: true })),
+);
+
+/** Whole purchases: those of the latest cost lines, and the open orders. */
+export const recentPurchaseRows = manyRows((db, { projectId }) => {
+    const latest = (kinds, rowLimit) => {
+        const purchaseIds = db.selectFrom('entries').select((eb) => eb.fn.coalesce('parentId', 'id').as('purchaseId'));
+        const page = entryPages.apply(matching(purchaseIds, { projectId, ...kinds }), { rowLimit });
+        return db.selectFrom(page.as('page')).select('purchaseId');
+    };
+    const ids = latest({ onlyCosts: true }, RECENT_LINES).union(latest({ openOrders: true }, OPEN_ORDERS_OFFERED));
+    return ofPurchases(db.selectFrom('entries').select(ENTRY_SOURCE_COLUMNS), 'in', ids);
+});
+
 export const sumCosts = oneRow((db, slots) =>
     matching(db.selectFrom('entries'), slots)
         .select(countAs('count'))
-        .select(Object.keys(noAmounts()).map((column) => sql`coalesce(sum(${sql.ref(column)}), 0)`.as(column))),
+        .select(LISTED_AMOUNTS.map((column) => sql`coalesce(sum(${sql.ref(column)}), 0)`.as(column))),
 );
 
 export const largestOverruns = manyRows((db, { projectId }) =>
     entries(db)
         .where('projectId', '=', projectId)
-        .where('varianceCents', '>', sql.lit(0))
-        .orderBy('varianceCents', 'desc')
+        .where('overrunCents', '>', sql.lit(0))
+        .orderBy('overrunCents', 'desc')
         .orderBy('seq', 'desc')
         .limit(sql.lit(OVERRUNS_SHOWN)),
 );

@@ -1,116 +1,115 @@
-import { billOrder, isOrder } from '../../domain/costLines.js';
-import { entryDigest } from '../../domain/entries.js';
-import { checkEntry, checkInvoice } from '../../domain/schemas/entry.js';
-import { isUuid } from '../../domain/schemas/fields.js';
+import { isInvoice, isOrder } from '../../domain/costLines.js';
+import { contentOf, entryDigest } from '../../domain/entries.js';
+import { isSame, pick } from '../../domain/records.js';
+import { check } from '../../domain/schemas/check.js';
+import { checkEntry, entryChangeSchema, invoiceSchema } from '../../domain/schemas/entry.js';
 import { recordActivity } from '../activity/record.js';
-import { conflict } from '../errors.js';
-import { bodyOf, uncheckedBody } from '../http/input.js';
+import { conflict, requireVersion } from '../errors.js';
+import { versionFilter } from '../http/filters.js';
+import { bodyOf, checkedBody, queryOf, sentId } from '../http/input.js';
 import { requireUnarchived } from '../projects/life.js';
-import { settleProject } from '../projects/settle.js';
-import { announce } from '../realtime/events.js';
-import { findEntry, insertEntry, presentEntry, removeEntry, rowOf, spendId, updateEntry, usesOfId } from './queries.js';
+import { destinationOf, moveEntry } from './move.js';
+import { findEntry, findEntryRow, spendId, usesOfId } from './queries.js';
+import { entryFrom, presentEntry } from './rows.js';
+import { saveEntries } from './save.js';
 
-const ID_TAKEN = 'Questo identificativo è già usato da un’altra registrazione';
+export const usesOfSentId = (context) => usesOfId(context.db, { id: sentId(context.request) });
 
-function sentId({ request }) {
-    const { id } = uncheckedBody(request);
-    return isUuid(id) ? id.toLowerCase() : null;
+export function requireUnused(uses) {
+    if (uses.length > 0) throw conflict('Questo identificativo è già usato da un’altra registrazione');
 }
 
-export const usesOfSentId = (context) => usesOfId(context.db, { id: sentId(context) });
-
-/** The one way an entry is stored: it replaces `before` when there is one, and `created` is new. */
-async function save(context, { before, after, created }) {
-    const { db, project } = context;
-    if (after) await updateEntry(db, rowOf(after));
-    else if (before) await removeEntry(db, { id: before.id });
-    if (before) announce(context, after ? 'entry.updated' : 'entry.deleted', project.id);
-    if (created) {
-        await insertEntry(db, rowOf(created));
-        announce(context, 'entry.created', project.id);
-    }
-    await settleProject(context, {
-        removed: [before].filter(Boolean),
-        added: [after, created].filter(Boolean),
-        columns: { lastSeq: created?.seq },
-    });
+/** Gives the rows of the new entry's purchase. */
+async function create(context, fields, parent) {
+    const { caller, now } = context;
+    const authorship = { authorId: caller.id, authorName: caller.displayName, createdAt: now, updatedAt: now };
+    const entry = { ...fields, ...authorship, version: 1 };
+    const rows = await saveEntries(context, [{ after: entry }]);
+    const details = { kind: entry.kind, after: entryDigest(entry) };
+    if (parent && isInvoice(entry)) {
+        const billing = { ...details, before: entryDigest(parent), final: entry.final };
+        await recordActivity(context, 'entry.invoiced', entry.id, billing);
+    } else await recordActivity(context, 'entry.created', entry.id, details);
+    return rows;
 }
-
-const asNew = ({ project, caller, now }, fields) => ({
-    ...fields,
-    projectId: project.id,
-    seq: project.ledger.lastSeq + 1,
-    authorId: caller.id,
-    authorName: caller.displayName,
-    createdAt: now,
-    updatedAt: now,
-});
 
 export async function replayEntry(context) {
-    const { project, target: uses } = context;
+    const { project, request, target: uses } = context;
     if (!uses.some(({ projectId }) => projectId === project.id)) return null;
-    const entry = await findEntry(context, sentId(context));
-    return entry ? presentEntry(entry) : { id: sentId(context), projectId: project.id, deleted: true };
+    const row = await findEntryRow(context, sentId(request));
+    return row ? presentEntry(row) : { id: sentId(request), projectId: project.id, deleted: true };
 }
 
 export async function addEntry(context) {
     const { project, request, reply, target: uses } = context;
-    const created = asNew(context, checkEntry(bodyOf(request), { project }));
+    const parent = await findEntry(context, sentId(request, 'parentId'));
+    const fields = checkEntry(bodyOf(request), { project, parent });
     requireUnarchived(project);
-    if (uses.length > 0) throw conflict(ID_TAKEN);
-    await save(context, { created });
-    await recordActivity(context, 'entry.created', created.id, { kind: created.kind, after: entryDigest(created) });
+    requireUnused(uses);
+    const rows = await create(context, fields, parent);
     reply.code(201);
-    return presentEntry(created);
+    return presentEntry(rows.get(fields.id));
 }
 
-const changeOf = (before, after) => ({
-    kind: before.kind,
-    before: entryDigest(before),
-    after: after && entryDigest(after),
-});
+async function revise(context, before, after) {
+    if (isSame(contentOf(before), contentOf(after))) return context.target;
+    const rows = await saveEntries(context, [{ before, after }]);
+    const details = { kind: before.kind, before: entryDigest(before), after: entryDigest(after) };
+    await recordActivity(context, 'entry.updated', before.id, details);
+    return rows.get(before.id);
+}
 
 export async function editEntry(context) {
-    const { project, request, now, target: before } = context;
-    const after = { ...before, ...checkEntry(bodyOf(request), { project, stored: before }), updatedAt: now };
+    const { project, request } = context;
+    const before = entryFrom(context.target);
+    const { version, projectId = project.id } = checkedBody(request, entryChangeSchema);
+    const destination = projectId !== project.id && (await destinationOf(context, projectId));
+    const parent = await findEntry(context, sentId(request, 'parentId') ?? before.parentId);
+    const fields = checkEntry(bodyOf(request), { project: (destination || context).project, stored: before, parent });
     requireUnarchived(project);
-    await save(context, { before, after });
-    await recordActivity(context, 'entry.updated', before.id, changeOf(before, after));
-    return presentEntry(after);
+    requireVersion(version, before);
+    const row = await revise(context, before, { ...before, ...fields });
+    return presentEntry(destination ? await moveEntry(context, destination, entryFrom(row)) : row);
 }
 
 export async function dropEntry(context) {
-    const { db, project, target: before } = context;
+    const { db, project, request } = context;
+    const before = entryFrom(context.target);
+    const { version } = check(versionFilter, queryOf(request));
     requireUnarchived(project);
-    await save(context, { before });
+    requireVersion(version && Number(version), before);
+    await saveEntries(context, [{ before }]);
     await spendId(db, { id: before.id, projectId: project.id });
-    await recordActivity(context, 'entry.deleted', before.id, changeOf(before));
+    await recordActivity(context, 'entry.deleted', before.id, { kind: before.kind, before: entryDigest(before) });
 }
 
 const presentInvoice = (billed, order) => ({
     billed: billed ? presentEntry(billed) : null,
-    order: order ? presentEntry(order) : null,
+    order: order?.line === 'expected' ? presentEntry(order) : null,
 });
 
 export async function replayInvoice(context) {
-    const { project, params, target: line } = context;
-    const isThisInvoice = ({ projectId, orderId }) => projectId === project.id && orderId === params.entryId;
-    if (!(await usesOfSentId(context)).some(isThisInvoice)) return null;
-    const part = await findEntry(context, sentId(context));
-    return line && isOrder(line) ? presentInvoice(part, line) : presentInvoice(part ?? line, null);
+    const { project, request, target: order } = context;
+    if (!(await usesOfSentId(context)).some(({ projectId }) => projectId === project.id)) return null;
+    const billed = await findEntryRow(context, sentId(request));
+    return billed && order && billed.parentId !== order.id ? null : presentInvoice(billed, order);
 }
 
 export async function invoiceOrder(context) {
-    const { db, project, request, now, target: before } = context;
-    const invoice = checkInvoice(bodyOf(request), { project, order: before });
+    const { project, request, target } = context;
+    const order = entryFrom(target);
+    const body = bodyOf(request);
+    const invoice = {
+        ...pick(body, ['id', 'date', 'documentNumber']),
+        ...checkedBody(request, invoiceSchema),
+        ...{ description: body.description || order.description, supplier: body.supplier ?? order.supplier },
+        ...{ kind: 'cost', parentId: order.id, supplierVat: body.supplierVat ?? order.supplierVat },
+    };
+    if (!isOrder(order) || target.line === 'closed') throw conflict('Questa voce non è un ordine ancora da fatturare');
+    // An order left outside the range by a change of the project's dates can still be billed on its own date.
+    const fields = checkEntry(invoice, { project, parent: order, storedDate: order.date });
     requireUnarchived(project);
-    if (!isOrder(before)) throw conflict('Questa voce non è un ordine ancora da fatturare');
-    if ((await usesOfSentId(context)).length > 0) throw conflict(ID_TAKEN);
-
-    const { billed, order } = billOrder({ ...before, updatedAt: now }, invoice);
-    const created = order && asNew(context, billed);
-    await save(context, { before, after: order ?? billed, created });
-    await spendId(db, { id: invoice.id, projectId: project.id, orderId: before.id });
-    await recordActivity(context, 'entry.invoiced', billed.id, { ...changeOf(before, billed), final: invoice.final });
-    return presentInvoice(created ?? billed, order);
+    requireUnused(await usesOfSentId(context));
+    const rows = await create(context, fields, order);
+    return presentInvoice(rows.get(fields.id), rows.get(order.id));
 }

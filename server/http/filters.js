@@ -1,6 +1,6 @@
 import { object } from 'yup';
 import { LIMITS } from '../../domain/limits.js';
-import { choice, date, text } from '../../domain/schemas/fields.js';
+import { choice, crossRule, date, text } from '../../domain/schemas/fields.js';
 import { CASH_DIRECTIONS, COST_CATEGORIES, COST_LINES, ENTRY_KINDS } from '../../domain/vocabulary.js';
 
 const optionalChoice = (values) => choice(values).optional();
@@ -11,10 +11,16 @@ export const projectFilters = searchable.shape({ archived: optionalChoice(['true
 export const entryFilters = searchable.shape({
     kind: optionalChoice(ENTRY_KINDS),
     category: optionalChoice(COST_CATEGORIES),
-    line: optionalChoice([...COST_LINES, 'unforeseen']),
+    line: optionalChoice([...COST_LINES, 'closed', 'unforeseen', 'variance']),
     direction: optionalChoice(CASH_DIRECTIONS),
     from: date().optional(),
     to: date().optional(),
 });
 
 export const alertFilters = object({ status: optionalChoice(['unresolved', 'resolved']) });
+
+export const versionFilter = object({
+    version: text(1, 15)
+        .test(crossRule((version) => /\D/.test(version) && 'Deve essere un numero intero'))
+        .optional(),
+});

@@ -1,5 +1,5 @@
 import { check } from '../../domain/schemas/check.js';
-import { isStorableText } from '../../domain/schemas/fields.js';
+import { isStorableText, isUuid } from '../../domain/schemas/fields.js';
 import { invalidFields, Refusal } from '../errors.js';
 
 const MAX_DEPTH = 3;
@@ -30,6 +30,12 @@ export function keepBodiesAsText(app) {
 
 /** The body for the access check, which may look at a field but must not refuse it. */
 export const uncheckedBody = (request) => (request.json ??= parsed(request.body || '{}')) ?? {};
+
+/** An id in the unchecked body, or null. */
+export function sentId(request, field = 'id') {
+    const id = uncheckedBody(request)[field];
+    return isUuid(id) ? id.toLowerCase() : null;
+}
 
 export function bodyOf(request) {
     const body = uncheckedBody(request);

@@ -1,3 +1,4 @@
+import { pick } from '../../domain/records.js';
 import { credited, nameOf } from '../account/queries.js';
 import { keyset } from '../db/paging.js';
 import { command, insertInto, manyRows, oneRow, updateById } from '../db/queries.js';
@@ -37,7 +38,7 @@ export function presentInvite(row, now) {
     const [createdBy, invitedByName] = credited(row.createdBy, row.invitedByName);
     const projectIds = JSON.parse(row.projectIds);
     return {
-        ...row,
+        ...pick(row, ['id', 'teamId', 'teamName', 'email', 'role', 'expiresAt', 'createdAt']),
         projectIds,
         status: statusOf(row, now),
         mailFailed: Boolean(row.mailFailed),

@@ -1,11 +1,12 @@
 import { v7 as newId } from 'uuid';
+import { clientIdSchema } from '../../domain/schemas/project.js';
 import { inviteSchema } from '../../domain/schemas/team.js';
 import { needs, signedIn } from '../access/guardRoutes.js';
 import { findUser } from '../account/queries.js';
 import { recordActivity } from '../activity/record.js';
 import { PER_ADDRESS, spendAttempt } from '../auth/rateLimits.js';
 import { conflict, found, Refusal } from '../errors.js';
-import { checkedBody, queryOf } from '../http/input.js';
+import { checkedBody, queryOf, sentId } from '../http/input.js';
 import { inviteMail } from '../mail/messages.js';
 import { announceAccess } from '../realtime/events.js';
 import { checkedGrants, existingProjectIds, findMemberRow, insertMembership, replaceGrants } from '../teams/members.js';
@@ -25,7 +26,7 @@ const listing = (filterOf) => async (context) => {
 async function conclude(context, id, action, targetId = id) {
     const { db, now } = context;
     const invite = invites.presentInvite(await invites.findInvite(db, { id }), now);
-    await recordActivity(context.with({ team: { id: invite.teamId } }), action, targetId, { role: invite.role });
+    await recordActivity({ ...context, team: { id: invite.teamId } }, action, targetId, { role: invite.role });
     const addressee = await findUser(db, { email: invite.email });
     if (addressee) announceAccess(context, addressee.id, invite.teamId);
     return invite;
@@ -39,11 +40,16 @@ async function makeWayFor(context, { id, teamId, email }) {
     await invites.revokePendingTo(context.db, { teamId, email, exceptId: id });
 }
 
+async function replayInvite({ db, team, request, now }) {
+    const invite = await invites.findInvite(db, { id: sentId(request) });
+    return invite?.teamId === team.id && invites.presentInvite(invite, now);
+}
+
 async function sendInvite(context) {
     const { db, team, caller, request, reply, now } = context;
     const wanted = checkedBody(request, inviteSchema);
     const invite = {
-        id: newId(),
+        id: checkedBody(request, clientIdSchema).id ?? newId(),
         teamId: team.id,
         email: wanted.email,
         role: wanted.role,
@@ -67,6 +73,8 @@ async function mailInvite({ mailer, settings, write }, invite) {
     }
     return { ...invite, mailFailed };
 }
+
+const mailNewInvite = (context, invite) => (context.reply.statusCode === 201 ? mailInvite(context, invite) : invite);
 
 async function mailInviteAgain(context, invite) {
     const mailed = await mailInvite(context, invite);
@@ -127,7 +135,11 @@ export function inviteRoutes(app) {
         needs('team', 'member.manage'),
         listing(({ team }) => ({ teamId: team.id })),
     );
-    app.post('/teams/:teamId/invites', needs('team', 'invite.send', {}, mailing(mailInvite)), sendInvite);
+    app.post(
+        '/teams/:teamId/invites',
+        needs('team', 'invite.send', { replay: replayInvite }, mailing(mailNewInvite)),
+        sendInvite,
+    );
     app.post('/invites/:inviteId/resend', needs('team', 'invite.send', ofTeam, mailing(mailInviteAgain)), resendInvite);
     app.post('/invites/:inviteId/revoke', needs('team', 'member.manage', ofTeam), closingAs('revoked'));
 

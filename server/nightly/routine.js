@@ -43,7 +43,7 @@ function nightOf(now) {
 async function evaluateProject(context, id) {
     await lockProject(context.db, { id });
     const project = await findProject(context.db, id);
-    if (project) await settleProject(context.with({ team: { id: project.teamId }, project }));
+    if (project) await settleProject({ ...context, team: { id: project.teamId }, project });
 }
 
 export function createNightly(services) {

@@ -1,60 +1,69 @@
 import { isDeepStrictEqual } from 'node:util';
 import { v7 as newId } from 'uuid';
-import { checkProject, PROJECT_FIELDS, versionSchema } from '../../domain/schemas/project.js';
+import { coversAfter } from '../../domain/budget.js';
+import { checkProject, clientIdSchema, PROJECT_FIELDS, versionSchema } from '../../domain/schemas/project.js';
 import { PLAN_AMOUNTS } from '../../domain/vocabulary.js';
 import { removeActivityOf } from '../activity/queries.js';
 import { recordActivity } from '../activity/record.js';
-import { Refusal } from '../errors.js';
-import { bodyOf, checkedBody } from '../http/input.js';
+import { replayDeleted, retireId } from '../db/retiredIds.js';
+import { Refusal, requireVersion } from '../errors.js';
+import { bodyOf, checkedBody, sentId } from '../http/input.js';
 import { announce, announceAccess } from '../realtime/events.js';
 import { grantsOf } from '../teams/members.js';
-import { findProject, insertProject, planColumnsOf, presentProject, removeProject } from './queries.js';
+import { figuresOf } from './days.js';
+import { findProject, insertProject, newProjectRow, planColumnsOf, presentProject, removeProject } from './queries.js';
+import { COUNTED_AS } from './recount.js';
 import { settleProject } from './settle.js';
 
 export function requireUnarchived({ status }) {
     if (status === 'archived') throw new Refusal('archived');
 }
 
-async function publish(context, action, details, columns) {
-    const { id } = context.project;
-    announce(context, 'project.updated', id);
-    const settled = await settleProject(context, { columns });
-    await recordActivity(context, action, id, details);
-    return presentProject(settled);
+async function publish(context, { action, targetId = context.project.id, details, ...settlement }) {
+    announce(context, 'project.updated', context.project.id);
+    await settleProject(context, settlement);
+    await recordActivity(context, action, targetId, details);
+    return presentProject(context.project);
 }
 
-export async function openProject(context) {
+export async function replayProject(context) {
+    const { db, team, request } = context;
+    const id = sentId(request);
+    if (!id) return null;
+    const project = await findProject(db, id);
+    if (!project) return replayDeleted(context, id);
+    return project.teamId === team.id && presentProject(project);
+}
+
+export async function createProject(context) {
     const { db, team, request, reply, now } = context;
     const plan = checkProject(bodyOf(request));
-    const id = newId();
-    await insertProject(db, {
-        id,
-        teamId: team.id,
-        ...planColumnsOf(plan),
-        ...{ status: 'active', archived: 0, version: 1, health: 'on_track', alertCount: 0 },
-        ...{ actualCents: 0, estimatedCents: 0, expectedCents: 0, lastSeq: 0, stamp: id },
-        createdAt: now,
-        updatedAt: now,
-    });
+    const { id = newId() } = checkedBody(request, clientIdSchema);
+    const life = { status: 'active', archived: 0, version: 1, lastSeq: 0, createdAt: now, updatedAt: now };
+    await insertProject(db, newProjectRow({ id, teamId: team.id, ...life, plan: JSON.stringify(plan) }));
     reply.code(201);
     const { budgetCents, revenueCents } = plan;
-    const project = await findProject(db, id);
-    return publish(context.with({ project }), 'project.created', { budgetCents, revenueCents });
+    return publish(
+        { ...context, project: await findProject(db, id) },
+        { action: 'project.created', details: { budgetCents, revenueCents }, columns: { countedAs: COUNTED_AS } },
+    );
 }
 
-function revise(context, changes, action, details) {
-    const project = { ...context.project, ...changes, version: context.project.version + 1, updatedAt: context.now };
+/** Stores a new version of the project. `record` has the activity's `action`, `details` and `targetId`. */
+export function reviseProject(context, fields, record) {
+    const { project, now } = context;
+    Object.assign(project, fields, { version: project.version + 1, updatedAt: now });
     const { status, completedOn, version, updatedAt } = project;
     const life = { status, archived: Number(status === 'archived'), completedOn, version, updatedAt };
-    return publish(context.with({ project }), action, details, { ...planColumnsOf(project), ...life });
+    return publish(context, { ...record, columns: { ...planColumnsOf(project), ...life } });
 }
 
-export function editProject(context) {
+export async function editProject(context) {
     const { project, request } = context;
     const plan = checkProject(bodyOf(request), project);
     const { version } = checkedBody(request, versionSchema);
     requireUnarchived(project);
-    if (version !== project.version) throw new Refusal('stale_version');
+    requireVersion(version, project);
 
     const fields = PROJECT_FIELDS.filter((field) => !isDeepStrictEqual(plan[field], project[field]));
     if (fields.length === 0) return presentProject(project);
@@ -62,7 +71,9 @@ export function editProject(context) {
         field,
         { from: project[field], to: plan[field] },
     ]);
-    return revise(context, plan, 'project.updated', { fields, ...Object.fromEntries(amounts) });
+    const coveredOverruns = coversAfter(project, plan, (await figuresOf(context)).kpis.economic.byCategory);
+    const details = { fields, ...Object.fromEntries(amounts) };
+    return reviseProject(context, { ...plan, coveredOverruns }, { action: 'project.updated', details });
 }
 
 /** A step that finds the project already there changes nothing, so a double tap is harmless. */
@@ -70,7 +81,7 @@ const step = (action, changesOf) => (context) => {
     const changes = changesOf(context.project, context.today);
     return changes.status === context.project.status
         ? presentProject(context.project)
-        : revise(context, changes, action);
+        : reviseProject(context, changes, { action });
 };
 
 const unarchivedStep = (action, changesOf) => (context) => {
@@ -90,6 +101,7 @@ export async function eraseProject(context) {
     const projectId = project.id;
     for (const { userId } of await grantsOf(db, { projectId })) announceAccess(context, userId, team.id);
     await removeProject(db, { id: projectId });
+    await retireId(context, projectId);
     await removeActivityOf(db, { projectId });
     daysCache.delete(projectId);
     // The grants went with the project, so only those who see every project are shown this record.

@@ -5,24 +5,37 @@ import { needs } from '../access/guardRoutes.js';
 import { planChangesOf, presentActivity } from '../activity/queries.js';
 import { presentAlert, unresolvedOf } from '../alerts/queries.js';
 import { searchPatternOf } from '../db/search.js';
-import { largestOverruns, presentEntry } from '../entries/queries.js';
+import { largestOverruns } from '../entries/queries.js';
+import { presentEntry } from '../entries/rows.js';
 import { projectFilters } from '../http/filters.js';
 import { queryOf } from '../http/input.js';
 import { figuresOf } from './days.js';
-import { editProject, eraseProject, LIFE_STEPS, openProject } from './life.js';
-import { listProjects, presentProject, projectFrom, projectPages } from './queries.js';
+import { createProject, editProject, eraseProject, LIFE_STEPS, replayProject } from './life.js';
+import { latestProjects, listProjects, presentProject, projectFrom, projectPages } from './queries.js';
+
+/** The row holds a card's costs, until a post-dated log starts to count. */
+async function cardOf(context, project) {
+    const { today } = context;
+    const isOutdated = project.ledger.costsChangeOn !== null && project.ledger.costsChangeOn <= today;
+    const costs = isOutdated ? (await figuresOf({ ...context, project })).kpis.economic : project.ledger;
+    return Object.assign(presentProject(project), cardFiguresOf({ project, costs, today }));
+}
 
 async function listCards(context) {
-    const { db, request, today } = context;
+    const { db, request } = context;
     const query = queryOf(request);
     const { archived, q } = check(projectFilters, query);
     const page = projectPages.read(query);
     const [visible] = await visibleParts(context);
     const filters = { archived: Number(archived === 'true'), pattern: searchPatternOf(q) };
-    return projectPages.page(await listProjects(db, { ...visible, ...filters, ...page }), page, (row) => {
-        const project = projectFrom(row);
-        return Object.assign(presentProject(project), cardFiguresOf({ project, totals: project.ledger.totals, today }));
-    });
+    const rows = await listProjects(db, { ...visible, ...filters, ...page });
+    const { items, nextCursor } = projectPages.page(rows, page, (row) => cardOf(context, projectFrom(row)));
+    return { items: await Promise.all(items), nextCursor };
+}
+
+async function proposeProject({ db, team }) {
+    const projects = (await latestProjects(db, { teamId: team.id })).map(projectFrom);
+    return { hourlyCostCents: projects.find(({ hourlyCostCents }) => hourlyCostCents)?.hourlyCostCents ?? null };
 }
 
 async function showDashboard(context) {
@@ -41,7 +54,12 @@ export function projectRoutes(app) {
     const managing = () => needs('project', 'project.manage');
 
     app.get('/teams/:teamId/projects', needs('team', 'team.read'), listCards);
-    app.post('/teams/:teamId/projects', needs('team', 'project.create'), openProject);
+    app.post('/teams/:teamId/projects', needs('team', 'project.create', { replay: replayProject }), createProject);
+    app.get(
+        '/teams/:teamId/project-proposal',
+        needs('team', 'project.create', { isPaid: () => false }),
+        proposeProject,
+    );
     app.get('/projects/:projectId', reading(), ({ project }) => presentProject(project));
     app.get('/projects/:projectId/dashboard', reading(), showDashboard);
     app.get('/projects/:projectId/economics', reading(), showEconomics);

@@ -1,3 +1,4 @@
+import { pick } from '../../domain/records.js';
 import { credited, nameOf } from '../account/queries.js';
 import { keyset } from '../db/paging.js';
 import { insertInto, manyRows, oneRow, updateById } from '../db/queries.js';
@@ -20,5 +21,6 @@ export const listExports = manyRows((db, { projectId, ...page }) => exportPages.
 
 export function presentExport(row) {
     const [createdBy, createdByName] = credited(row.createdBy, row.createdByName);
-    return { ...row, sections: JSON.parse(row.sections), createdBy, createdByName };
+    const shown = pick(row, ['id', 'projectId', 'periodFrom', 'periodTo', 'fileUrl', 'createdAt']);
+    return { ...shown, sections: JSON.parse(row.sections), createdBy, createdByName };
 }

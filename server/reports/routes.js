@@ -1,41 +1,41 @@
 import { v7 as newId } from 'uuid';
-import { sumOfCosts } from '../../domain/kpis/economic.js';
 import { reportOf } from '../../domain/report.js';
+import { clientIdSchema } from '../../domain/schemas/project.js';
 import { exportFileSchema, exportSchema } from '../../domain/schemas/report.js';
 import { needs } from '../access/guardRoutes.js';
 import { recordActivity } from '../activity/record.js';
-import { allEntries, presentEntry } from '../entries/queries.js';
+import { costTableOf } from '../entries/costTotals.js';
 import { found, Refusal } from '../errors.js';
 import { checkedBody, queryOf } from '../http/input.js';
-import { storedDaysOf } from '../projects/days.js';
+import { historyOf } from '../projects/days.js';
 import { exportPages, findExport, insertExport, listExports, presentExport, updateExport } from './queries.js';
 
-async function costTableOf({ db, project }, from, to) {
-    const costs = (await allEntries(db, { projectId: project.id, onlyCosts: true, from, to })).map(presentEntry);
-    return { costs, costTotals: { count: costs.length, ...sumOfCosts(costs) } };
+/** An export sent again under its id stays one record, which takes the latest choice. */
+async function recordExport(context, { periodFrom, periodTo, sections }) {
+    const { db, project, caller, request, reply, now } = context;
+    const { id = newId() } = checkedBody(request, clientIdSchema);
+    const choice = { id, periodFrom, periodTo, sections: JSON.stringify(sections), fileUrl: null, createdAt: now };
+    const row = { ...choice, projectId: project.id, createdBy: caller.id };
+    const earlier = await findExport(db, { id, projectId: project.id });
+    if (earlier?.createdBy === caller.id) await updateExport(db, choice);
+    else {
+        await insertExport(db, row);
+        reply.code(201);
+    }
+    if (earlier?.periodFrom !== periodFrom || earlier.periodTo !== periodTo) {
+        await recordActivity(context, 'report.exported', id, { periodFrom, periodTo });
+    }
+    return presentExport({ ...row, createdByName: caller.displayName });
 }
 
 async function exportReport(context) {
-    const { db, team, project, caller, request, reply, now, today } = context;
-    const { periodFrom, periodTo, sections } = checkedBody(request, exportSchema);
-    const row = {
-        id: newId(),
-        projectId: project.id,
-        periodFrom,
-        periodTo,
-        sections: JSON.stringify(sections),
-        fileUrl: null,
-        createdBy: caller.id,
-        createdAt: now,
-    };
-    await insertExport(db, row);
-    await recordActivity(context, 'report.exported', row.id, { periodFrom, periodTo });
-    reply.code(201);
+    const choice = checkedBody(context.request, exportSchema);
+    const { periodFrom: from, periodTo: to, sections } = choice;
     return {
-        ...presentExport({ ...row, createdByName: caller.displayName }),
-        ...reportOf({ project, days: await storedDaysOf(context), today, periodTo, sections }),
-        teamName: team.name,
-        ...(sections.includes('costTable') && (await costTableOf(context, periodFrom, periodTo))),
+        ...(await recordExport(context, choice)),
+        ...reportOf(await historyOf(context), choice),
+        teamName: context.team.name,
+        ...(sections.includes('costTable') && (await costTableOf(context, { from, to }))),
     };
 }
 

@@ -1,9 +1,10 @@
 import { mayManageMember, seesProject, widensAccess } from '../../domain/permissions.js';
+import { optionalVersionSchema } from '../../domain/schemas/project.js';
 import { membershipSchema } from '../../domain/schemas/team.js';
 import { needs } from '../access/guardRoutes.js';
 import { recordActivity } from '../activity/record.js';
 import { canKeepTeamWritable } from '../billing/entitlement.js';
-import { found, Refusal } from '../errors.js';
+import { found, Refusal, requireVersion } from '../errors.js';
 import { checkedBody, queryOf, uncheckedBody } from '../http/input.js';
 import { announceAccess } from '../realtime/events.js';
 import * as members from './members.js';
@@ -13,6 +14,7 @@ const presentMember = (member, { role, now }) => ({
     userId: member.userId,
     role: member.role,
     projectIds: member.projectIds,
+    version: member.version,
     joinedAt: member.joinedAt,
     displayName: member.displayName,
     email: member.email,
@@ -46,12 +48,13 @@ async function editMember(context) {
     const { db, team, request, target: member } = context;
     const wanted = checkedBody(request, membershipSchema, { base: member });
     const edited = { ...member, role: wanted.role, projectIds: await members.checkedGrants(context, wanted) };
+    requireVersion(checkedBody(request, optionalVersionSchema).version, member);
     const { userId, role } = edited;
     await members.setRole(db, { teamId: team.id, userId, role });
     await members.replaceGrants(db, edited);
     await recordActivity(context, 'member.updated', userId, { role });
     announceAccess(context, userId, team.id);
-    return presentMember(edited, context);
+    return presentMember({ ...edited, version: member.version + 1 }, context);
 }
 
 const isLeaving = ({ caller, target: member }) => member.userId === caller.id;

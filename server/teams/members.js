@@ -9,7 +9,11 @@ export const insertGrant = insertInto('grants');
 const removeGrants = deleteBy('grants', 'teamId', 'userId');
 
 export const setRole = command((db, { teamId, userId, role }) =>
-    db.updateTable('memberships').set({ role }).where('teamId', '=', teamId).where('userId', '=', userId),
+    db
+        .updateTable('memberships')
+        .set((eb) => ({ role, version: eb('version', '+', 1) }))
+        .where('teamId', '=', teamId)
+        .where('userId', '=', userId),
 );
 
 export const membershipsOf = manyRows((db, { userId }) =>

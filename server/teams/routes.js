@@ -1,17 +1,19 @@
 import { v7 as newId } from 'uuid';
 import { mayBecomeOwner } from '../../domain/permissions.js';
+import { clientIdSchema } from '../../domain/schemas/project.js';
 import { teamSchema, transferSchema } from '../../domain/schemas/team.js';
 import { needs, signedIn } from '../access/guardRoutes.js';
 import { lockedUser } from '../account/queries.js';
 import { recordActivity } from '../activity/record.js';
 import { changeEntitlement } from '../billing/changes.js';
 import { trialStarted } from '../billing/entitlement.js';
+import { replayDeleted, retireId } from '../db/retiredIds.js';
 import { found, invalidFields, Refusal } from '../errors.js';
-import { checkedBody, queryOf } from '../http/input.js';
+import { checkedBody, queryOf, sentId } from '../http/input.js';
 import { announce, announceAccess } from '../realtime/events.js';
 import { memberRoutes } from './memberRoutes.js';
 import { audienceOf, findMemberRow, grantsOf, insertMembership, setRole } from './members.js';
-import { insertTeam, presentTeam, removeTeam, teamPages, teamsOf, updateTeam } from './queries.js';
+import { findTeam, insertTeam, presentTeam, removeTeam, teamPages, teamsOf, updateTeam } from './queries.js';
 
 async function listTeams({ db, caller, request, now }) {
     const page = teamPages.read(queryOf(request));
@@ -26,23 +28,43 @@ async function showTeam({ db, caller, team, now }) {
     return presentTeam(found(row), await grantsOf(db, membership), now);
 }
 
+async function replayTeam(context) {
+    const { db, caller, request } = context;
+    const id = sentId(request);
+    if (!id) return null;
+    if (!(await findTeam(db, { id }))) return replayDeleted(context, id);
+    return (await findMemberRow(db, { teamId: id, userId: caller.id })) && showTeam({ ...context, team: { id } });
+}
+
 async function createTeam(context) {
     const { db, caller, request, reply, now } = context;
-    const team = { id: newId(), ...checkedBody(request, teamSchema), ownerId: caller.id, createdAt: now };
+    const { id = newId() } = checkedBody(request, clientIdSchema);
+    const team = { id, ...checkedBody(request, teamSchema), ownerId: caller.id, createdAt: now };
     await changeEntitlement(context, caller, trialStarted);
     await insertTeam(db, team);
     await insertMembership(db, { teamId: team.id, userId: caller.id, role: 'owner', joinedAt: now });
-    const inTeam = context.with({ team });
+    const inTeam = { ...context, team };
     await recordActivity(inTeam, 'team.created', team.id);
     announceAccess(context, caller.id, team.id);
     reply.code(201);
     return showTeam(inTeam);
 }
 
+async function renameTeam(context) {
+    const { db, team, request } = context;
+    const { name } = checkedBody(request, teamSchema, { base: team });
+    if (name !== team.name) {
+        await updateTeam(db, { id: team.id, name });
+        await recordActivity(context, 'team.renamed', team.id);
+    }
+    return showTeam(context);
+}
+
 async function dissolveTeam(context) {
     const { db, team } = context;
     for (const userId of await audienceOf(db, team.id, null)) announceAccess(context, userId, team.id);
     await removeTeam(db, team.id);
+    await retireId(context, team.id);
 }
 
 async function transferTeam(context) {
@@ -65,8 +87,9 @@ async function transferTeam(context) {
 
 export function teamRoutes(app) {
     app.get('/teams', signedIn(), listTeams);
-    app.post('/teams', signedIn({ isPaid: ({ caller }) => caller.trialUsed }), createTeam);
+    app.post('/teams', signedIn({ replay: replayTeam, isPaid: ({ caller }) => caller.trialUsed }), createTeam);
     app.get('/teams/:teamId', needs('team', 'team.read'), showTeam);
+    app.patch('/teams/:teamId', needs('team', 'team.rename'), renameTeam);
     app.delete('/teams/:teamId', needs('team', 'team.delete'), dissolveTeam);
     app.post('/teams/:teamId/transfer', needs('team', 'team.transfer'), transferTeam);
     memberRoutes(app);

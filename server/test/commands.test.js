@@ -27,7 +27,7 @@ test('the operator makes, lists and verifies snapshots beside the server, and re
         snapshot('restore', file),
     ]);
     assert.ok(listed.output.startsWith(`${file}  "Cantiere Nord" at `));
-    assert.match(verified.output, /intact: "Cantiere Nord" .*projects: 2, entries: 4/);
+    assert.match(verified.output, /intact: "Cantiere Nord" .*projects: 2, entries: 6/);
     assertFailed(refused, /is in use/);
 
     await server.app.close();

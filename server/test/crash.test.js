@@ -53,7 +53,7 @@ async function assertNothingLost({ owner, project, projectUrl, entriesUrl }, ack
         [],
     );
     const { today, kpis } = await owner.get(`${projectUrl}/dashboard`);
-    assert.deepEqual(kpis.economic, dashboardOf({ project, days: daysOf(entries), today }).kpis.economic);
+    assert.deepEqual(kpis.economic, dashboardOf({ project, days: daysOf(entries), changes: [], today }).kpis.economic);
     const { totals } = await owner.get(`${entriesUrl}?kind=cost`);
     assert.deepEqual([totals.count, totals.actualCents], [entries.length, kpis.economic.actualCents]);
 }

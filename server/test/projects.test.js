@@ -31,7 +31,10 @@ test('costs raise a budget warning, then a critical alert, and deleting one take
     const second = await owner.post(entriesUrl, cost(60_000));
     const over = await dashboard();
     assert.deepEqual(severitiesOf(over.alerts), { budget: 'critical' });
-    assert.equal(over.alerts[0].message, 'Budget superato di € 100,00 (101%)');
+    assert.equal(
+        over.alerts[0].message,
+        'Budget superato di € 100,00 (101%). Voce più pesante: Materiali, € 10.100,00',
+    );
     const [card] = await owner.list(`${teamUrl}/projects`);
     assert.deepEqual([card.health, card.alertCount, card.version], ['critical', 1, 1]);
 
@@ -103,7 +106,7 @@ test('a bad project is refused field by field, and nothing is saved', async (t) 
 test('archiving resolves alerts and freezes the project, and restoring brings back its status', async (t) => {
     const server = await startServer(t);
     const { owner, teamUrl, projectUrl, entriesUrl } = await openFirm(server);
-    const saved = await owner.post(entriesUrl, cost(950_000));
+    const saved = await owner.post(entriesUrl, cost(1_050_000));
     server.advance(2 * DAY);
     assert.equal((await owner.post(`${projectUrl}/complete`)).completedOn, '2027-03-03');
 
@@ -123,7 +126,7 @@ test('archiving resolves alerts and freezes the project, and restoring brings ba
     assertRefused(await owner.send('POST', entriesUrl, cost(-1)), 400, 'invalid');
 
     const restored = await owner.post(`${projectUrl}/restore`);
-    assert.deepEqual([restored.status, restored.health], ['completed', 'at_risk']);
+    assert.deepEqual([restored.status, restored.health], ['completed', 'critical']);
     const reopened = await owner.post(`${projectUrl}/reopen`);
     assert.deepEqual([reopened.status, reopened.completedOn], ['active', null]);
 });

@@ -4,6 +4,7 @@ import { readdir, readFile, rm, stat, utimes, writeFile } from 'node:fs/promises
 import { test } from 'node:test';
 import { snapshotsDir } from '../backup/folder.js';
 import { verifySnapshot } from '../backup/format.js';
+import { SAVED_TABLES } from '../backup/tables.js';
 import { DAY, HOUR, SECOND } from '../time.js';
 import { cost, openFirm } from './support/people.js';
 import { busyFirm, contentsOf, filesOf, restoreOn, snapshotOf, startKeyed, viewOf } from './support/snapshots.js';
@@ -77,19 +78,33 @@ test('a snapshot of many pages is of one instant, while saves go on', async (t) 
     );
     const file = await snapshotOf(server, team);
     const { projects, entries, activity } = await contentsOf(file);
-    assert.deepEqual([projects[0].actualCents, new Set(entries.map(({ id }) => id)).size], [550, 550]);
+    assert.deepEqual([projects[0].lastSeq, new Set(entries.map(({ id }) => id)).size], [550, 550]);
     assert.deepEqual([entries.length, activity.length], [550, 552]);
     await restoreOn(server, file);
     assert.deepEqual(await viewOf(owner, team.id), before);
 });
 
-test('every table is in a snapshot, or is known to belong to no team', async (t) => {
+test('every table is in a snapshot, or is recounted, or belongs to no team', async (t) => {
     const server = await startKeyed(t);
     const { takenAt, team, ...saved } = await contentsOf(await snapshotOf(server, (await busyFirm(server)).team));
-    const { teams, sessions, signInCodes, attempts, nightlyRuns, erasedAccounts, keyCheck, ...tables } =
-        await server.dump();
-    const asDumped = ([table, rows]) => [table, rows.map((row) => JSON.stringify(row)).sort()];
-    assert.deepEqual(Object.fromEntries(Object.entries(saved).map(asDumped)), tables);
+    const {
+        teams,
+        sessions,
+        signInCodes,
+        attempts,
+        nightlyRuns,
+        erasedAccounts,
+        retiredIds,
+        keyCheck,
+        days,
+        ...tables
+    } = await server.dump();
+    assert.deepEqual(Object.keys(saved).sort(), Object.keys(tables));
+    for (const [table, rows] of Object.entries(saved)) {
+        const columns = SAVED_TABLES[table]?.columns ?? Object.keys(JSON.parse(tables[table][0]));
+        const asText = (row) => JSON.stringify(row, columns);
+        assert.deepEqual(rows.map(asText).sort(), tables[table].map((row) => asText(JSON.parse(row))).sort());
+    }
     assert.ok(Object.values(tables).every((rows) => rows.length > 0));
 });
 

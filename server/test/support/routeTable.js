@@ -24,7 +24,15 @@ const invoice = () => ({
     actualCents: 100,
     final: false,
     description: 'Acconto',
+    supplier: 'Neri',
+    documentNumber: '1',
 });
+const change = () => ({
+    ...{ id: randomUUID(), date: '2027-03-01', description: 'Variante', reduces: false, covers: true },
+    ...{ revenueCents: 2, budgetCents: 1, categoryBudgets: { other: 1 }, plannedUnits: 1, plannedHours: 1 },
+});
+const links = { parentId: null, final: false, quotedCents: null, supplier: '', supplierVat: '', documentNumber: '' };
+const options = { categoryBudgets: null, hourlyCostCents: 1, entriesUntil: null };
 
 /** Each route: who gets what, a valid body, and whether it needs the Owner's subscription. */
 export const ROUTE_TABLE = {
@@ -57,8 +65,9 @@ export const ROUTE_TABLE = {
     'POST /me/entitlement/cancel': [SIGNED_IN],
     'POST /me/entitlement/restore': [SIGNED_IN],
     'GET /teams': [SIGNED_IN],
-    'POST /teams': [SIGNED_IN, () => ({ name: 'Cantiere Sud' }), PAID],
+    'POST /teams': [SIGNED_IN, () => ({ id: randomUUID(), name: 'Cantiere Sud' }), PAID],
     'GET /teams/:teamId': [MEMBERS],
+    'PATCH /teams/:teamId': [ADMINS, () => ({ name: 'Cantiere Est' }), PAID],
     'DELETE /teams/:teamId': [OWNER],
     'POST /teams/:teamId/transfer': [OWNER, ({ admin }) => ({ userId: admin.id })],
     'GET /teams/:teamId/members': [MEMBERS],
@@ -82,11 +91,11 @@ export const ROUTE_TABLE = {
     'GET /teams/:teamId/projects': [MEMBERS],
     'POST /teams/:teamId/projects': [
         ADMINS,
-        () => ({ ...PROJECT, holidays: [], thresholds: {}, plannedHours: 1 }),
+        () => ({ ...PROJECT, ...options, id: randomUUID(), holidays: [], thresholds: {}, plannedHours: 1 }),
         PAID,
     ],
     'GET /projects/:projectId': [READERS],
-    'PATCH /projects/:projectId': [ADMINS, () => ({ version: 1, budgetCents: 5, installStartDate: null }), PAID],
+    'PATCH /projects/:projectId': [ADMINS, () => ({ version: 2, budgetCents: 5, installStartDate: null }), PAID],
     'DELETE /projects/:projectId': [ADMINS, undefined, PAID],
     'POST /projects/:projectId/complete': [ADMINS, undefined, PAID],
     'POST /projects/:projectId/reopen': [ADMINS, undefined, PAID],
@@ -94,16 +103,28 @@ export const ROUTE_TABLE = {
     'POST /projects/:projectId/restore': [ADMINS, undefined, PAID],
     'GET /projects/:projectId/dashboard': [READERS],
     'GET /projects/:projectId/economics': [READERS],
+    'GET /teams/:teamId/project-proposal': [ADMINS],
+    'GET /projects/:projectId/changes': [READERS],
+    'POST /projects/:projectId/changes': [ADMINS, change, PAID],
+    'DELETE /projects/:projectId/changes/:changeId': [ADMINS, undefined, PAID],
+    'GET /projects/:projectId/recent-purchases': [READERS],
+    'GET /projects/:projectId/entries/:entryId/purchase': [READERS],
     'GET /projects/:projectId/entries': [READERS],
     'POST /projects/:projectId/entries': [
         WRITERS,
-        () => cost(100, { estimatedCents: 1, credit: false, description: '' }),
+        () => cost(100, { estimatedCents: 1, credit: false, description: '', ...links }),
         PAID,
     ],
     'GET /projects/:projectId/entries/:entryId': [READERS],
     'PATCH /projects/:projectId/entries/:entryId': [
         WRITERS,
-        () => ({ description: 'Vetri', date: '2027-03-02' }),
+        ({ ids }) => ({
+            description: 'Vetri',
+            date: '2027-03-02',
+            version: 1,
+            projectId: ids.projectId,
+            parentId: null,
+        }),
         PAID,
     ],
     'DELETE /projects/:projectId/entries/:entryId': [WRITERS, undefined, PAID],
@@ -139,6 +160,7 @@ export async function populate(server) {
         userId: (await hire('Bice', 'viewer')).id,
         inviteId: (await owner.post(`${teamUrl}/invites`, { email: rival.email, role: 'viewer' })).id,
         entryId: (await world.editor.post(entriesUrl, cost(0, { estimatedCents: 5_000_000 }))).id,
+        changeId: (await owner.post(`${projectUrl}/changes`, change())).id,
         alertId: (await owner.list('/alerts'))[0].id,
         exportId: (await world.viewer.post(`${projectUrl}/export`, period)).id,
     };

@@ -34,13 +34,17 @@ export const signInTo = async (server, { email }) =>
 
 /** A firm with something in every table that a snapshot holds, and a former member. */
 export async function busyFirm(server) {
-    const firm = await openFirm(server, { project: { plannedUnits: 40, plannedHours: 300 } });
+    const firm = await openFirm(server, { project: { plannedUnits: 40, plannedHours: 300, hourlyCostCents: 2500 } });
     const { owner, teamUrl, project, projectUrl, entriesUrl, addProject, hire } = firm;
     const [elio, former] = [await hire('Elio', 'editor', [project.id]), await hire('Franca', 'admin')];
     await former.post(entriesUrl, cost(950_000, { estimatedCents: 900_000, description: 'Telai più vetri 😀' }));
     await former.post(`/alerts/${(await former.list('/alerts'))[0].id}/acknowledge`);
     await owner.delete(`${teamUrl}/members/${former.id}`);
-    await elio.post(entriesUrl, entry('log', { units: 3, hours: 7.5 }));
+    const order = await owner.post(entriesUrl, cost(0, { estimatedCents: 9000, quotedCents: 8000, supplier: 'Neri' }));
+    await elio.post(entriesUrl, cost(3000, { parentId: order.id, documentNumber: '12/A', date: '2027-02-27' }));
+    const change = { date: '2027-03-01', description: 'Zanzariere', revenueCents: 900, budgetCents: 700, covers: true };
+    await owner.post(`${projectUrl}/changes`, change);
+    await elio.post(entriesUrl, entry('log', { units: 3, hours: 7.5, people: 2 }));
     await elio.post(entriesUrl, entry('cash', { direction: 'in', amountCents: 99_999_999_999 }));
     await elio.post(entriesUrl, entry('safety', { type: 'near_miss' }));
     await elio.delete(`${entriesUrl}/${(await elio.post(entriesUrl, cost(5))).id}`);
@@ -58,7 +62,9 @@ export async function viewOf(owner, teamId) {
     const urls = [
         ...[team, `${team}/members`, `${team}/invites`, ...lists],
         ...['alerts', 'activity'].map((feed) => `/${feed}?teamId=${teamId}`),
-        ...projects.flatMap(({ id }) => ['dashboard', 'entries', 'exports'].map((part) => `/projects/${id}/${part}`)),
+        ...projects.flatMap(({ id }) =>
+            ['dashboard', 'entries', 'exports', 'changes'].map((part) => `/projects/${id}/${part}`),
+        ),
     ];
     return Object.fromEntries(await Promise.all(urls.map(async (url) => [url, await owner.get(url)])));
 }

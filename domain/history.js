@@ -1,0 +1,52 @@
+// A project's history is `{ project, days, changes, today }`: all that its figures are computed from.
+import { projectAsOf } from './changeOrders.js';
+import { addDays } from './dates.js';
+import { hoursCostOf } from './kpis/hours.js';
+import { workOf } from './kpis/productivity.js';
+import { daysAfter, daysUpTo, sumNamed, totalOf } from './totals.js';
+
+/** The history as it stood at the end of `date`. From today on it is the present one, where costs count at once. */
+export const historyAsOf = (history, date) => {
+    const { project, days, changes, today } = history;
+    if (date >= today) return history;
+    return {
+        project: projectAsOf(project, changes, date),
+        days: daysUpTo(days, date),
+        changes: changes.filter((change) => change.date <= date),
+        today: date,
+    };
+};
+
+const hoursUpTo = (history, date) => {
+    const { project, days, today } = historyAsOf(history, date);
+    const work = workOf(totalOf(days, today));
+    return { ...work, ...hoursCostOf(project, work) };
+};
+
+/**
+ * The computed line that hours add to a period's costs, or null: `{ hours, hourlyCostCents, actualCents, varianceCents }`.
+ * It is the difference of two running totals, so that periods add up to the cent.
+ */
+export const hoursLineOf = (history, { from, to = history.today }) => {
+    const { hourlyCostCents } = history.project;
+    if (!hourlyCostCents) return null;
+    const [before, after] = [hoursUpTo(history, from ? addDays(from, -1) : ''), hoursUpTo(history, to)];
+    const [seconds, actualCents, varianceCents] = ['seconds', 'actualCents', 'varianceCents'].map(
+        (name) => after[name] - before[name],
+    );
+    return seconds || varianceCents ? { hours: seconds / 3600, hourlyCostCents, actualCents, varianceCents } : null;
+};
+
+/** The totals of a list of costs, with its hours. */
+export const withHoursLine = (totals, hoursLine) =>
+    hoursLine
+        ? {
+              ...totals,
+              actualCents: totals.actualCents + hoursLine.actualCents,
+              estimatedCents: totals.estimatedCents + hoursLine.actualCents - hoursLine.varianceCents,
+          }
+        : totals;
+
+/** The day on which the costs next change without a write, because a post-dated log starts to count; or null. */
+export const nextCostChangeOf = ({ project, days, today }) =>
+    (project.hourlyCostCents && daysAfter(days, today).find(sumNamed('log'))?.date) || null;

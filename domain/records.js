@@ -1,0 +1,13 @@
+export const pick = (source, names) => Object.fromEntries(names.map((name) => [name, source[name]]));
+
+export const sumOf = (items, valueOf = (item) => item) => items.reduce((sum, item) => sum + valueOf(item), 0);
+
+/** The first item with the highest value. */
+export const largestOf = (items, valueOf) =>
+    items.reduce((largest, item) => (valueOf(item) > valueOf(largest) ? item : largest), items[0]);
+
+export const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+
+/** The fields of `after` that differ from `before`. */
+export const changesBetween = (before, after) =>
+    Object.fromEntries(Object.entries(after).filter(([name, value]) => !isSame(value, before[name])));

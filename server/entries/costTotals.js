@@ -1,0 +1,51 @@
+// The totals under a list of costs, on screen and on paper.
+import { hoursLineOf, withHoursLine } from '../../domain/history.js';
+import { LISTED_AMOUNTS, purchasesIn, withShares } from '../../domain/purchases.js';
+import { pick, sumOf } from '../../domain/records.js';
+import { figuresOf, historyOf } from '../projects/days.js';
+import { allEntries, linesLinkedInto, sumCosts } from './queries.js';
+import { derivedColumnsOf, entryFrom, presentEntry } from './rows.js';
+
+/** Hours are a labour cost with no document, so they match no search and no sort of line. */
+async function hoursLineUnder(
+    context,
+    { category = 'labour', line, openOrders, unforeseen, varying, pattern, from, to },
+) {
+    if (category !== 'labour' || line || openOrders || unforeseen || pattern) return null;
+    const hoursLine = hoursLineOf(await historyOf(context), { from, to });
+    return varying && !hoursLine?.varianceCents ? null : hoursLine;
+}
+
+/** With no filter but the kind, the project's own totals spare a pass over every cost. */
+export async function costTotalsOf(context, filters) {
+    const { db, project } = context;
+    const hoursLine = await hoursLineUnder(context, filters);
+    if (Object.entries(filters).some(([name, value]) => name !== 'onlyCosts' && value)) {
+        return {
+            totals: withHoursLine(await sumCosts(db, { projectId: project.id, ...filters }), hoursLine),
+            hoursLine,
+        };
+    }
+    const { entryCounts, kpis } = await figuresOf(context);
+    return { totals: { count: entryCounts.cost, ...pick(kpis.economic, LISTED_AMOUNTS) }, hoursLine };
+}
+
+/** A period's costs as they stood at its end: an order billed since is still open there. */
+export async function costTableOf(context, { from, to }) {
+    const { db, project, today } = context;
+    const period = { projectId: project.id, from, to };
+    const linked = purchasesIn((await linesLinkedInto(db, period)).map(entryFrom));
+    const asOfEnd = (row) => {
+        if (to >= today || !linked.has(row.id)) return row;
+        const lines = withShares([entryFrom(row), ...linked.get(row.id).filter(({ date }) => date <= to)]);
+        return { ...row, ...derivedColumnsOf(lines.find(({ id }) => id === row.id)) };
+    };
+    const rows = (await allEntries(db, { ...period, onlyCosts: true })).map(asOfEnd);
+    const totals = Object.fromEntries(LISTED_AMOUNTS.map((name) => [name, sumOf(rows, (row) => row[name])]));
+    const hoursLine = await hoursLineUnder(context, period);
+    return {
+        costs: rows.map(presentEntry),
+        hoursLine,
+        costTotals: withHoursLine({ count: rows.length, ...totals }, hoursLine),
+    };
+}

@@ -1,0 +1,66 @@
+// Day totals, an entry's derived columns and a card's figures all follow from the entries. This rebuilds them.
+import { createHash } from 'node:crypto';
+import { withShares } from '../../domain/purchases.js';
+import { changesBetween } from '../../domain/records.js';
+import { countInto, SUM_NAMES } from '../../domain/totals.js';
+import { standingAlertsOf } from '../alerts/queries.js';
+import { manyRows } from '../db/queries.js';
+import { entryPages, updateEntry } from '../entries/queries.js';
+import { derivedColumnsOf, entryFrom } from '../entries/rows.js';
+import { replaceDays } from './days.js';
+import { findProject, lockProject } from './queries.js';
+import { settleProject } from './settle.js';
+
+// Raise this when a stored figure keeps its name and changes its meaning. A new sum needs nothing.
+const RULES_REVISION = 1;
+
+/** Names the rules by which a project was counted. One counted by others is recounted at start-up. */
+export const COUNTED_AS = createHash('sha256').update(`${RULES_REVISION} ${SUM_NAMES}`).digest('hex').slice(0, 12);
+
+const PAGE_ROWS = 500;
+
+const unlinkedPage = manyRows((db, { projectId, ...page }) =>
+    entryPages.apply(
+        db.selectFrom('entries').selectAll().where('projectId', '=', projectId).where('parentId', 'is', null),
+        page,
+    ),
+);
+
+/** Pages of whole purchases, so that memory does not grow with the project. */
+async function* rowPagesOf(db, projectId) {
+    let parents = await unlinkedPage(db, { projectId, rowLimit: PAGE_ROWS });
+    while (parents.length > 0) {
+        const ids = parents.map(({ id }) => id);
+        yield [...parents, ...(await db.selectFrom('entries').selectAll().where('parentId', 'in', ids).execute())];
+        const { date, seq } = parents.at(-1);
+        parents = await unlinkedPage(db, { projectId, rowLimit: PAGE_ROWS, beforeMajor: date, beforeMinor: seq });
+    }
+}
+
+/** Locks the project, recounts it and brings its alerts up to date. */
+export async function recountProject(outer, id) {
+    const { db } = outer;
+    await lockProject(db, { id });
+    const project = await findProject(db, id);
+    if (!project) return;
+    const days = new Map();
+    for await (const rows of rowPagesOf(db, id)) {
+        const stored = new Map(rows.map((row) => [row.id, row]));
+        const entries = withShares(rows.map(entryFrom));
+        countInto(days, entries);
+        for (const entry of entries) {
+            const stale = changesBetween(stored.get(entry.id), derivedColumnsOf(entry));
+            if (Object.keys(stale).length > 0) await updateEntry(db, { id: entry.id, ...stale });
+        }
+    }
+    const context = { ...outer, team: { id: project.teamId }, project };
+    await replaceDays(context, days.values());
+    project.alertCount = (await standingAlertsOf(db, { projectId: id })).length;
+    await settleProject(context, { columns: { countedAs: COUNTED_AS } });
+}
+
+/** Each project commits by itself, so a start that is interrupted goes on from where it stopped. */
+export async function recountOutdated({ db, write }) {
+    const outdated = await db.selectFrom('projects').select('id').where('countedAs', '!=', COUNTED_AS).execute();
+    for (const { id } of outdated) await write((context) => recountProject(context, id));
+}
