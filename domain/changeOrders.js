@@ -1,6 +1,7 @@
 // A project's own fields hold the present contract. A change order records one step to it, which can be taken back.
 import { coversAfter, poolsOf, sumOfParts, takenFromLargest, withoutEmpty } from './budget.js';
 import { largestOf, pick } from './records.js';
+import { PLAN_AMOUNTS } from './vocabulary.js';
 
 export const CHANGE_AMOUNTS = ['revenueCents', 'budgetCents', 'plannedUnits', 'plannedHours'];
 export const CHANGE_FIELDS = ['date', 'description', ...CHANGE_AMOUNTS, 'categoryBudgets', 'reduces', 'covers'];
@@ -65,4 +66,7 @@ export const projectAsOf = (project, changes, date) => {
     return later.length === 0 ? project : neverNegative(later.reduceRight(withoutChange, project));
 };
 
-export const originalContractOf = (project, changes) => pick(projectAsOf(project, changes, ''), CHANGE_AMOUNTS);
+export const originalContractOf = (project, changes) => {
+    const takenBack = changes.reduceRight((contract, change) => moved(contract, change, -signOf(change)), project);
+    return pick(neverNegative(takenBack), PLAN_AMOUNTS);
+};

@@ -3,7 +3,7 @@ import { dashboardOf } from './dashboard.js';
 import { historyAsOf } from './history.js';
 import { isCompletedBy } from './kpis/time.js';
 import { pick } from './records.js';
-import { KPI_NAMES, PLAN_AMOUNTS, REPORT_SECTIONS } from './vocabulary.js';
+import { KPI_NAMES, REPORT_SECTIONS } from './vocabulary.js';
 
 export const AUDIENCE_SECTIONS = { internal: REPORT_SECTIONS, client: ['time', 'safety'] };
 
@@ -40,7 +40,7 @@ export const reportOf = (history, { periodTo, sections }) => {
         },
         ...(has('economic') && {
             progressPct: kpis.time.progressPct,
-            originalContract: pick(originalContractOf(project, changes), PLAN_AMOUNTS),
+            originalContract: originalContractOf(project, changes),
             changeOrders: changes.map((change) => pick(change, ['id', ...CHANGE_FIELDS])),
         }),
         kpis: pick(kpis, KPI_NAMES.filter(has)),

@@ -19,7 +19,7 @@ test('check 8: a daily log on one device reaches the feed and the KPIs of anothe
     const elio = await job.hire('Elio', 'editor', [job.project.id]);
     const watcher = await openDevice(job.dashboard);
     const fitter = await openDevice({ ...job.dashboard, as: elio });
-    const log = (units) => addEntry(fitter, { kind: 'Posa', 'Pezzi posati': units, 'Ore lavorate': '8' });
+    const log = (units) => addEntry(fitter, { kind: 'Posa', 'Pezzi posati': units, 'Ore a persona': '8' });
 
     await expect(kpiTile(watcher, 'Produttività')).toContainText('—');
     await log('4');

@@ -45,7 +45,7 @@ test('check 11: an archived project moves to Archiviati and is read-only until r
     openDevice,
 }) => {
     const job = await openJob(server);
-    await job.owner.post(job.entriesUrl, cost(950_000, { description: 'Profili' }));
+    await job.owner.post(job.entriesUrl, cost(1_050_000, { description: 'Profili' }));
     const page = await openDevice(job.dashboard);
     await projectAction(page, 'Completa');
     await button(dialog(page), 'Archivia').click();

@@ -1,8 +1,8 @@
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { sumOfCosts } from '../../domain/kpis/economic';
+import { withEntryDefaults } from '../../domain/entries';
 import { AUDIENCE_SECTIONS, reportOf } from '../../domain/report';
-import { checkProject } from '../../domain/schemas/project';
+import { checkProject, withProjectDefaults } from '../../domain/schemas/project';
 import condominium from '../../domain/test/condominium.json';
 import { daysOf } from '../../domain/totals';
 import { REPORT_SECTIONS } from '../../domain/vocabulary';
@@ -22,8 +22,10 @@ jest.mock('../src/api/exports');
 jest.mock('../src/api/projects', () => ({ readEconomics: async () => ({ changes: [] }) }));
 
 const today = '2027-05-19';
-const project = { id: 'p1', completedOn: null, ...checkProject(condominium.project) };
-const entries = condominium.entries.map((entry, seq) => ({ description: '', ...entry, seq }));
+const project = { id: 'p1', completedOn: null, ...withProjectDefaults(checkProject(condominium.project)) };
+const entries = condominium.entries.map((entry, seq) =>
+    withEntryDefaults({ description: '', varianceCents: 0, openCents: 0, ...entry, seq }),
+);
 const APRIL = { periodFrom: '2027-04-01', periodTo: '2027-04-30' };
 const STORED = 'file:///cache/reports/e1/Report_Condominio-Aurora_2027-04-01_2027-04-30_Uso-interno.pdf';
 
@@ -32,8 +34,14 @@ const answerTo = ({ periodFrom, periodTo, sections }, changes) => {
     return {
         ...{ id: 'e1', projectId: 'p1', createdBy: 'anna', createdByName: 'Anna', createdAt: `${today}T08:00:00Z` },
         ...{ teamName: 'Cantiere Nord', periodFrom, periodTo, sections },
-        ...reportOf({ project: { ...project, ...changes }, days: daysOf(entries), today, periodTo, sections }),
-        ...(sections.includes('costTable') && { costs, costTotals: { count: costs.length, ...sumOfCosts(costs) } }),
+        ...reportOf(
+            { project: { ...project, ...changes }, days: daysOf(entries), changes: [], today },
+            { periodTo, sections },
+        ),
+        ...(sections.includes('costTable') && {
+            costs,
+            costTotals: { actualCents: 0, estimatedCents: 0, expectedCents: 0 },
+        }),
     };
 };
 

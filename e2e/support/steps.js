@@ -11,7 +11,9 @@ export const heading = (page, name) => page.getByRole('heading', { name, exact: 
 
 export const tab = (page, name) => page.getByRole('tab', { name });
 
-export const choose = (scope, name) => scope.getByRole('radio', { name, exact: true }).click();
+export const radio = (scope, name) => scope.getByRole('radio', { name, exact: true });
+
+export const choose = (scope, name) => radio(scope, name).click();
 
 export const dialog = (page) => page.getByRole('dialog').last();
 
@@ -26,6 +28,7 @@ export const fill = async (page, values) => {
 };
 
 export const COST_AMOUNT = 'Importo fatturato, IVA esclusa';
+export const ORDER_AMOUNT = 'Importo ordinato, IVA esclusa';
 
 export const startEntry = async (page, kind) => {
     await button(page, 'Aggiungi registrazione').click();

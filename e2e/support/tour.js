@@ -1,10 +1,36 @@
 // Every screen and sheet of the app, on a firm with long names and the largest amounts.
 import { LIMITS } from '../../domain/limits.js';
+import { creditNote, deposit, editProject, invoice, order, SPLIT_JOB } from '../../server/test/support/money.js';
 import { cost, entry, openFirm } from '../../server/test/support/people.js';
 import { openCondominium } from './jobs.js';
 import { button, choose, COST_AMOUNT, fill, projectAction, saveForm, tab } from './steps.js';
 
 const LONG_NAME = 'Riqualificazione energetica del complesso residenziale “Le Terrazze sull’Adda”, lotti A, B e C';
+
+/** A job with a split budget, priced hours, a partly billed order and a change order. */
+const openSplitJob = async ({ owner, addProject }, name) => {
+    const project = await addProject({ ...SPLIT_JOB, name });
+    const url = `/projects/${project.id}`;
+    const fields = { description: 'Serramenti in PVC', supplier: 'Infissi Brambilla S.r.l.', date: '2027-04-06' };
+    const frames = await owner.post(`${url}/entries`, order(46_000, { ...fields, quotedCents: 4_300_000 }));
+    for (const body of [
+        deposit(frames, 13_800, { ...fields, documentNumber: 'FT 118/2027' }),
+        creditNote(420, { parentId: frames.id, description: 'Due ante rigate', date: '2027-04-20' }),
+        order(1800, { category: 'transport', description: 'Autoscala' }),
+        entry('log', { date: '2027-05-10', units: 30, people: 15, hours: 20 }),
+        invoice(6200, { category: 'subcontract', description: 'Opere murarie', date: '2027-05-12' }),
+    ]) {
+        await owner.post(`${url}/entries`, body);
+    }
+    const change = {
+        date: '2027-05-03',
+        description: 'Tapparelle motorizzate',
+        revenueCents: 320_000,
+        plannedHours: 12,
+    };
+    await owner.post(`${url}/changes`, { ...change, categoryBudgets: { material: 210_000 } });
+    return { ...project, frames };
+};
 
 export const openTourFirm = async (server) => {
     const job = await openCondominium(server, '2027-05-19');
@@ -35,7 +61,9 @@ export const openTourFirm = async (server) => {
     });
     const rival = await openFirm(server, { ownerName: 'Rita' });
     await rival.owner.post(`${rival.teamUrl}/invites`, { email: job.owner.email, role: 'viewer' });
-    return { ...job, extreme, member };
+    const [split, completed] = [await openSplitJob(job, 'Residenza Po'), await openSplitJob(job, 'Villa Adda')];
+    await job.owner.post(`/projects/${completed.id}/complete`);
+    return { ...job, extreme, split, completed, member };
 };
 
 const queueOffline = async (page) => {
@@ -46,15 +74,25 @@ const queueOffline = async (page) => {
 };
 
 /** `[name, path, what to do there]`. */
-export const stopsOf = ({ team, member, project, extreme, entries }) => {
+export const stopsOf = ({ owner, team, member, project, extreme, split, completed }) => {
     const at = (path = '', { id } = project) => `progetto/${id}${path}`;
-    const order = entries.find(({ kind, actualCents }) => kind === 'cost' && actualCents === 0);
     const segment = (name) => (page) => tab(page, name).click();
     const press =
         (...names) =>
         async (page) => {
             for (const name of names) await button(page, name).click();
         };
+    const clash = async (page) => {
+        await fill(page, { 'Ricavo a contratto': '122.000' });
+        await editProject(owner, `/projects/${project.id}`, { revenueCents: 12_150_000, holidays: ['2027-05-28'] });
+        await button(page, 'Salva').click();
+        await button(page, 'Conferma e salva').waitFor();
+    };
+    const billUnlinked = async (page) => {
+        await fill(page, { [COST_AMOUNT]: '20.000' });
+        await page.getByRole('radio', { name: /^Serramenti/ }).waitFor();
+        await button(page, 'Salva').click();
+    };
     return [
         ['teams', 'team'],
         ['team-form', 'team/nuovo', press('Crea team')],
@@ -62,14 +100,20 @@ export const stopsOf = ({ team, member, project, extreme, entries }) => {
         ['projects-archived', 'progetti', segment('Archiviati')],
         ['project-form', 'scheda-progetto', press('Crea progetto')],
         ['project-form-open', `scheda-progetto/${project.id}`, press(/^Festività/, /^Soglie/)],
+        ['project-form-split', `scheda-progetto/${split.id}`, press(/^Date ammesse/)],
+        ['conflict', `scheda-progetto/${project.id}`, clash],
         ['dashboard', at()],
+        ['dashboard-split', at('', split)],
         ['dashboard-extreme', at('', extreme)],
         ['dashboard-menu', at(), press('Azioni sul progetto')],
         ['dashboard-delete', at(), (page) => projectAction(page, 'Elimina progetto')],
         ['economic', at('/economia')],
+        ['economic-split', at('/economia', split)],
+        ['economic-completed', at('/economia', completed)],
+        ['change-form', at('/variante', split), (page) => fill(page, { 'Ricavo in più': '1.500', Materiali: '900' })],
         ['economic-extreme', at('/economia', extreme)],
-        ['economic-explained', at('/economia'), press(/^Margine a finire/)],
-        ['costs', at('/costi')],
+        ['economic-explained', at('/economia'), press(/^Margine a finire \d/)],
+        ['costs', at('/costi', split)],
         ['costs-extreme', at('/costi', extreme)],
         ['costs-filter', at('/costi'), press(/^Categoria:/)],
         ...['time', 'productivity', 'safety', 'cash'].map((kpi) => [kpi, at(`/indicatore/${kpi}`, extreme)]),
@@ -79,8 +123,10 @@ export const stopsOf = ({ team, member, project, extreme, entries }) => {
             at('/registrazione'),
             segment(name),
         ]),
-        ['cost-edit', at(`/registrazione/${order.id}`)],
-        ['invoice', at(`/fattura/${order.id}`), (page) => choose(page, 'Acconto')],
+        ['cost-edit', at(`/registrazione/${split.frames.id}`, split)],
+        ['cost-question', at('/registrazione', split), billUnlinked],
+        ['order', at(`/acquisto/${split.frames.id}`, split)],
+        ['invoice', at(`/acquisto/${split.frames.id}`, split), press('Registra fattura')],
         ['export', at('/esporta'), (page) => choose(page, 'Uso interno')],
         ['project-activity', at('/attivita', extreme)],
         ['alerts', 'avvisi'],
@@ -94,7 +140,7 @@ export const stopsOf = ({ team, member, project, extreme, entries }) => {
         ['member-form', `team/${team.id}/membri/${member.id}`],
         ['invite-form', `team/${team.id}/invito`],
         ['paywall', 'abbonamento'],
-        ['gone', at('', { id: order.id })],
+        ['gone', at('', { id: split.frames.id })],
         ['queue', 'da-inviare'],
         ['offline', at(), queueOffline],
     ];

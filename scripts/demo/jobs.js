@@ -1,18 +1,26 @@
-// The demo's jobs. Days count from today, amounts are in euros, and `pace` is the fitting's speed against its plan.
+// The demo's jobs. Days count from today, amounts are in euros, `pace` is the fitting's speed against its plan,
+// and `people` the size of the crew where it is not the two that were planned.
 const cents = (euros) => Math.round(euros * 100);
 
 const plan = (revenue, budget) => ({ revenueCents: cents(revenue), budgetCents: cents(budget) });
 
-const invoice = (category, description, estimate, actual) => ({
+const split = (budgets) => Object.fromEntries(Object.entries(budgets).map(([name, euros]) => [name, cents(euros)]));
+
+const invoice = (category, description, estimate, actual, more) => ({
     kind: 'cost',
     category,
     description,
-    estimatedCents: cents(estimate),
+    estimatedCents: estimate === null ? null : cents(estimate),
     actualCents: cents(actual),
+    ...more,
 });
-const order = (category, description, amount) => invoice(category, description, amount, 0);
+const order = (category, description, amount, more) => invoice(category, description, amount, 0, more);
 const unforeseen = (category, description, amount) => invoice(category, description, 0, amount);
-const creditNote = (category, description, amount) => ({ ...invoice(category, description, 0, amount), credit: true });
+
+// `under` is the description of the line that this one points to.
+const linked = (fields) => (under, description, amount, documentNumber) =>
+    invoice(undefined, description, null, amount, { under, documentNumber, ...fields });
+const [deposit, finalInvoice, creditNote] = [{}, { final: true }, { credit: true }].map(linked);
 
 const movement = (direction) => (description, amount) => ({
     kind: 'cash',
@@ -32,6 +40,7 @@ const healthy = {
         siteType: 'renovation',
         plannedUnits: 38,
         ...plan(58_400, 42_000),
+        hourlyCostCents: cents(24),
     },
     days: { start: -75, fitting: -18, due: 24 },
     pace: 1.06,
@@ -46,7 +55,6 @@ const healthy = {
         [-22, payment('Saldo finestre e vetri', 16_262.99)],
         [-20, invoice('transport', 'Consegna in cantiere', 750, 720)],
         [-12, safety('inspection_ok', 'Ponteggio e DPI in ordine')],
-        [-6, invoice('labour', 'Posa del piano terra', 4_200, 3_980)],
         [-4, order('material', 'Persiane e ferramenta', 4_300)],
         [-3, payment('Squadra di posa', 3_980)],
     ],
@@ -73,10 +81,11 @@ const overrunning = {
         [-62, receipt('Primo stato di avanzamento', 49_280)],
         [-58, invoice('transport', 'Trasporto e autoscala', 2_200, 2_640)],
         [-50, payment('Serramenti, scala B', 33_453.01)],
-        [-47, creditNote('material', 'Reso di quattro ante fuori misura', 1_260)],
+        [-47, creditNote('Serramenti in PVC, scala B', 'Reso di quattro ante fuori misura', 1_260, 'NC 14')],
         [-41, unforeseen('subcontract', 'Ripristino di spallette ammalorate', 4_850)],
         [-38, safety('near_miss', 'Anta scivolata dal carrello, nessun ferito')],
-        [-33, { changes: plan(136_500, 104_000) }],
+        [-33, { change: { description: 'Tapparelle motorizzate', ...plan(8_500, 6_000) } }],
+        [-32, { change: { description: 'Spallette ammalorate', ...plan(2_000, 1_500), covers: true } }],
         [-30, invoice('labour', 'Posa della scala A', 11_000, 12_150)],
         [-26, payment('Squadra di posa e muratore', 18_067)],
         [-19, invoice('material', 'Variante: tapparelle motorizzate', 6_000, 6_000)],
@@ -85,6 +94,56 @@ const overrunning = {
         [-9, order('subcontract', 'Smaltimento dei vecchi infissi', 3_200)],
         [-5, invoice('labour', 'Posa della scala B, primi piani', 7_500, 8_320)],
         [-2, invoice('subcontract', 'Cappotto attorno ai vani', 6_800, 7_150)],
+    ],
+};
+
+// By the margin of today this is the firm's best job. Its orders and its hours say otherwise.
+const fading = {
+    project: {
+        name: 'Residenza Le Magnolie',
+        client: 'Immobiliare Ticino',
+        category: 'aluminium',
+        siteType: 'residential',
+        plannedUnits: 60,
+        ...plan(96_000, 72_000),
+        categoryBudgets: split({
+            material: 46_000,
+            labour: 17_000,
+            subcontract: 5_000,
+            transport: 2_000,
+            other: 2_000,
+        }),
+        hourlyCostCents: cents(28),
+    },
+    days: { start: -80, fitting: -20, due: 32, entriesUntil: 120 },
+    pace: 1.02,
+    people: 3,
+    sharedWith: ['editor'],
+    events: [
+        [-78, receipt('Acconto 30% alla firma', 31_680)],
+        [-74, invoice('other', 'Rilievo e disegni', 1_400, 1_400, { supplier: 'Studio Tecnico Riva' })],
+        [
+            -62,
+            order('material', 'Serramenti in alluminio', 39_500, {
+                quotedCents: cents(36_000),
+                supplier: 'Alluminio Nord',
+            }),
+        ],
+        [-55, deposit('Serramenti in alluminio', 'Acconto 30%', 11_850, 'FT 212')],
+        [-50, payment('Acconto sui serramenti', 14_457)],
+        [-40, order('transport', 'Trasporto e autoscala', 1_900, { supplier: 'Trasporti Sala' })],
+        [
+            -28,
+            {
+                change: {
+                    description: 'Zanzariere al piano terra',
+                    revenueCents: cents(3_200),
+                    categoryBudgets: split({ material: 2_100 }),
+                },
+            },
+        ],
+        [-21, finalInvoice('Trasporto e autoscala', 'Trasporto e autoscala', 2_050, '88/T')],
+        [-4, order('material', 'Vetri acustici', 10_800, { quotedCents: cents(9_600), supplier: 'Vetreria Lariana' })],
     ],
 };
 
@@ -124,8 +183,10 @@ const archived = {
         siteType: 'industrial',
         plannedUnits: 12,
         ...plan(36_500, 27_000),
+        categoryBudgets: split({ material: 17_500, labour: 5_400, subcontract: 2_800, transport: 1_300 }),
+        hourlyCostCents: cents(24),
     },
-    days: { start: -160, fitting: -115, due: -98 },
+    days: { start: -160, fitting: -115, due: -98, entriesUntil: -30 },
     pace: 1.1,
     sharedWith: ['editor'],
     events: [
@@ -134,12 +195,11 @@ const archived = {
         [-120, payment('Portoni e cancello', 20_959.6)],
         [-116, invoice('transport', 'Trasporto con gru', 1_300, 1_420)],
         [-102, invoice('subcontract', 'Automazioni e collaudo', 2_800, 2_800)],
-        [-99, invoice('labour', 'Montaggio', 4_600, 4_350)],
         [-98, { move: 'complete' }],
-        [-80, receipt('Saldo a collaudo', 22_265)],
-        [-76, payment('Montaggio, gru ed elettricista', 9_498.4)],
-        [-70, { move: 'archive' }],
+        [-38, receipt('Saldo a 60 giorni', 22_265)],
+        [-37, payment('Montaggio, gru ed elettricista', 9_498.4)],
+        [-35, { move: 'archive' }],
     ],
 };
 
-export const JOBS = [healthy, overrunning, lateAndShortOfCash, archived];
+export const JOBS = [healthy, overrunning, fading, lateAndShortOfCash, archived];

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { countWorkingDays, nationalHolidaysBetween } from '../../domain/calendar.js';
 import { addDays, datesFromTo } from '../../domain/dates.js';
 
-const CREW_HOURS_A_DAY = 16;
+const [PLANNED_PEOPLE, HOURS_A_DAY] = [2, 8];
 const WORK_DAYS = [1, 2, 3, 4, 5];
 
 const isWorkingDay = (date) =>
@@ -19,18 +19,19 @@ function projectOf({ project, days }, today) {
     );
     const holidays = nationalHolidaysBetween(startDate, dueDate);
     const dated = { ...project, startDate, installStartDate, dueDate, holidays, workDays: WORK_DAYS };
-    return { ...dated, plannedHours: fittingDatesOf(dated).length * CREW_HOURS_A_DAY };
+    const entriesUntil = days.entriesUntil ? addDays(today, days.entriesUntil) : null;
+    return { ...dated, entriesUntil, plannedHours: fittingDatesOf(dated).length * PLANNED_PEOPLE * HOURS_A_DAY };
 }
 
 // Counted in working days, so that a pace of 1 or more is never late whatever holidays fall in the job.
-function logsOf(project, pace, today) {
+function logsOf(project, { pace, people = PLANNED_PEOPLE }, today) {
     const { plannedUnits } = project;
     const dates = fittingDatesOf(project);
     const fittedAfter = (days) => Math.min(plannedUnits, Math.ceil((pace * plannedUnits * days) / dates.length));
     return dates
         .map((date, index) => ({ kind: 'log', date, units: fittedAfter(index + 1) - fittedAfter(index) }))
         .filter(({ date }, index) => date < today && fittedAfter(index) < plannedUnits)
-        .map((log) => ({ ...log, hours: CREW_HOURS_A_DAY }));
+        .map((log) => ({ ...log, people, hours: HOURS_A_DAY }));
 }
 
 export function stepsOf(job, today) {
@@ -49,19 +50,27 @@ export function stepsOf(job, today) {
     }
 
     // The office keeps the money, and the site manager everything else.
-    const record = (entry) => (firm) =>
-        firm[entry.kind === 'cash' ? 'owner' : 'editor'].call('POST', `${url}/entries`, { id: randomUUID(), ...entry });
+    const saved = new Map();
+    const record =
+        ({ under, ...entry }) =>
+        async (firm) => {
+            const parent = under && saved.get(under);
+            const body = { id: randomUUID(), parentId: parent?.id, supplier: parent?.supplier, ...entry };
+            saved.set(
+                entry.description,
+                await firm[entry.kind === 'cash' ? 'owner' : 'editor'].call('POST', `${url}/entries`, body),
+            );
+        };
 
-    function takerOf({ changes, move, ...entry }) {
+    function takerOf({ change, move, ...entry }) {
         if (move) return ({ owner }) => owner.call('POST', `${url}/${move}`);
-        if (!changes) return record(entry);
-        return async ({ owner }) =>
-            owner.call('PATCH', url, { ...changes, version: (await owner.call('GET', url)).version });
+        if (change) return ({ owner }) => owner.call('POST', `${url}/changes`, { ...change, date: entry.date });
+        return record(entry);
     }
 
     const events = job.events.map(([day, event]) => ({ date: workingDayBy(addDays(today, day)), ...event }));
     return [
         { date: fields.startDate, take: create },
-        ...[...logsOf(fields, job.pace, today), ...events].map((event) => ({ date: event.date, take: takerOf(event) })),
+        ...[...logsOf(fields, job, today), ...events].map((event) => ({ date: event.date, take: takerOf(event) })),
     ];
 }

@@ -38,7 +38,8 @@ for (const [when, instant] of Object.entries(INSTANTS)) {
         }
         assert.deepEqual(standings, {
             'Villa Moretti': ['on_track', [], false],
-            'Condominio Aurora': ['at_risk', ['budget'], true],
+            'Condominio Aurora': ['critical', ['budget', 'forecast'], true],
+            'Residenza Le Magnolie': ['critical', ['forecast'], true],
             'Scuola primaria Rodari': ['critical', ['cash', 'delay'], false],
         });
         assert.equal(team.writable, true);

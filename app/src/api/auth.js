@@ -10,7 +10,18 @@ const enter = async (url, data) => {
     return answer;
 };
 
-export const signUp = (account) => enter('/auth/signup', account);
+let unansweredSignUp = null;
+
+/** If the address is taken by this device's own earlier try, whose reply was lost, that account is signed in to. */
+export const signUp = (account) =>
+    enter('/auth/signup', account).catch((error) => {
+        if (error.isPassing) unansweredSignUp = account.email;
+        if (error.code !== 'email_taken' || unansweredSignUp !== account.email) throw error;
+        return signIn(account).then(
+            () => api.patch('/me', { displayName: account.displayName }),
+            () => Promise.reject(error),
+        );
+    });
 
 export const signIn = (credentials) => enter('/auth/login', credentials);
 

@@ -73,7 +73,7 @@ export const api = {
     post: (url, data = {}) => request({ method: 'post', url, data }),
     put: (url, data) => request({ method: 'put', url, data }),
     patch: (url, data) => request({ method: 'patch', url, data }),
-    delete: (url) => request({ method: 'delete', url }),
+    delete: (url, params) => request({ method: 'delete', url, params }),
 };
 
 /** Every item of a list that is short by nature, such as a team's members. */

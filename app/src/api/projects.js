@@ -4,6 +4,10 @@ export const listProjects = (teamId, params) => api.get(`/teams/${teamId}/projec
 
 export const addProject = (teamId, project) => api.post(`/teams/${teamId}/projects`, project);
 
+export const readProject = (projectId) => api.get(`/projects/${projectId}`);
+
+export const readProjectProposal = (teamId) => api.get(`/teams/${teamId}/project-proposal`);
+
 export const reviseProject = (projectId, changes) => api.patch(`/projects/${projectId}`, changes);
 
 export const removeProject = (projectId) => api.delete(`/projects/${projectId}`);

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { partialMatchKey, QueryCache, QueryClient } from '@tanstack/react-query';
+import { CACHE_FORMAT, upgradedCache } from './cacheFormat';
 import { onAccountChange, signedInAccountId } from './session';
 
 // Android's AsyncStorage holds about 2 MB a key and 6 MB in all, and the queue must always fit.
@@ -27,14 +28,15 @@ const storable = (query) => ({
     },
 });
 
-// Long lists are the first to go: what must open without signal is teams, projects and dashboards.
-const isExpendable = ({ queryKey }) => ['entries', 'entry', 'activity'].includes(queryKey[2]);
+// What must open without signal is teams, projects and dashboards. Then come the orders to bill, and last the long lists.
+const EXPENDABILITY = { recentPurchases: 1, entries: 2, purchase: 2, activity: 2 };
+const expendabilityOf = ({ queryKey }) => EXPENDABILITY[queryKey[2]] ?? 0;
 
 export const serializeWithinLimit = (stored) => {
     let room = MAX_STORED_CHARACTERS;
     const queries = stored.clientState.queries
         .map(storable)
-        .sort((a, b) => isExpendable(a) - isExpendable(b) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+        .sort((a, b) => expendabilityOf(a) - expendabilityOf(b) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
         .filter((query) => (room -= JSON.stringify(query).length) >= 0);
     return JSON.stringify({ ...stored, clientState: { queries, mutations: [] } });
 };
@@ -59,7 +61,7 @@ export const createAccountCache = (accountId) => ({
     }),
     persistOptions: {
         maxAge: Infinity,
-        buster: '1',
+        buster: CACHE_FORMAT,
         dehydrateOptions: {
             shouldDehydrateQuery: (query) => query.state.data !== undefined,
             shouldDehydrateMutation: () => false,
@@ -67,6 +69,7 @@ export const createAccountCache = (accountId) => ({
         persister: createAsyncStoragePersister({
             key: storageKeyOf(accountId),
             serialize: serializeWithinLimit,
+            deserialize: (text) => upgradedCache(JSON.parse(text)),
             storage: {
                 getItem: (key) => AsyncStorage.getItem(key),
                 removeItem: (key) => AsyncStorage.removeItem(key),

@@ -9,11 +9,14 @@ export const keys = {
     invites: (teamId) => ['team', teamId, 'invites'],
     alerts: (teamId) => ['team', teamId, 'alerts'],
     activity: (teamId) => ['team', teamId, 'activity'],
+    everyProject: ['project'],
     project: (projectId) => ['project', projectId],
     dashboard: (projectId) => ['project', projectId, 'dashboard'],
     economics: (projectId) => ['project', projectId, 'economics'],
     entries: (projectId) => ['project', projectId, 'entries'],
-    entry: (projectId, entryId) => ['project', projectId, 'entry', entryId],
+    purchase: (projectId, entryId) => ['project', projectId, 'purchase', entryId],
+    recentPurchases: (projectId) => ['project', projectId, 'recentPurchases'],
+    changeOrders: (projectId) => ['project', projectId, 'changeOrders'],
     exports: (projectId) => ['project', projectId, 'exports'],
 };
 

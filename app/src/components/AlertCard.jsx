@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { KPI_OF_ALERT_KIND } from '../../../domain/alerts/health';
 import { showInstant } from '../../../domain/display';
-import { COST_CATEGORY_NAMES } from '../../../domain/vocabulary';
 import { acknowledgeAlert } from '../api/alerts';
 import { keysStaleAfter } from '../api/queryKeys';
 import { HEALTH_LOOK, SEVERITY_LOOK } from '../constants/appearance';
 import { useAccess } from '../hooks/useAccess';
 import { useAction } from '../hooks/useAction';
 import { t } from '../locales';
-import { joinDetails } from '../utils/entryText';
+import { categoryNameOf, joinDetails } from '../utils/entryText';
 import AppText from './AppText';
 import Button from './Button';
 import Card from './Card';
@@ -20,6 +19,7 @@ import Touchable from './Touchable';
 
 const detailRouteOf = ({ kind, projectId }) => {
     const kpi = KPI_OF_ALERT_KIND[kind];
+    if (!kpi) return ['Dashboard', { projectId }];
     return kpi === 'economic' ? ['Economic', { projectId }] : ['Kpi', { projectId, kpi }];
 };
 
@@ -33,7 +33,7 @@ const AlertCard = ({ alert, onOpenProject }) => {
         stale: keysStaleAfter({ type: 'alert.changed', teamId, projectId }),
     });
     const isResolved = status === 'resolved';
-    const look = isResolved ? HEALTH_LOOK.on_track : SEVERITY_LOOK[alert.severity];
+    const look = isResolved ? HEALTH_LOOK.on_track : (SEVERITY_LOOK[alert.severity] ?? SEVERITY_LOOK.warning);
     const showsCategory = Boolean(category) && !isResolved;
     const canAcknowledge = status === 'open' && can('alert.acknowledge');
 
@@ -73,7 +73,7 @@ const AlertCard = ({ alert, onOpenProject }) => {
                             small
                             grow
                             variant="secondary"
-                            label={t('alert.seeCategory', { category: COST_CATEGORY_NAMES[category] })}
+                            label={t('alert.seeCategory', { category: categoryNameOf(category) })}
                             onPress={() => navigation.navigate('Costs', { projectId, category })}
                         />
                     )}

@@ -6,8 +6,8 @@ import Icon from './Icon';
 import Row from './Row';
 import Touchable from './Touchable';
 
-/** A label and its figure. With `onPress` it carries an "i": tapping explains it. */
-const FactRow = ({ label, caption, value, tone, onPress }) => {
+/** A label and its figure. With `onPress` it carries an `icon`: by default an "i", as tapping explains it. */
+const FactRow = ({ label, caption, value, tone, icon = 'info', onPress }) => {
     const Container = onPress ? Touchable : View;
     return (
         <Container onPress={onPress} style={styles.row}>
@@ -23,7 +23,7 @@ const FactRow = ({ label, caption, value, tone, onPress }) => {
                 <AppText variant="strong" tone={tone}>
                     {value}
                 </AppText>
-                {onPress && <Icon name="info" size={16} tone="muted" />}
+                {onPress && <Icon name={icon} size={16} tone="muted" />}
             </Row>
         </Container>
     );

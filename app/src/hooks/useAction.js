@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { refetchUnder } from '../api/queryCache';
 import { keys } from '../api/queryKeys';
+import { Abandoned } from '../utils/conflicts';
 import { feelSuccess } from '../utils/haptics';
 import { useFeedback } from './useFeedback';
 
@@ -34,6 +35,7 @@ export const useAction = (write, { teamId, stale = [], done, onDone } = {}) => {
             return refetch(stale);
         },
         onError: (error) => {
+            if (error instanceof Abandoned) return;
             if (error.status !== 402) toast(error.message);
             onRefusal(error);
         },

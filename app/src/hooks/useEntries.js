@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { listEntries, readEntry } from '../api/entries';
+import { isOrder } from '../../../domain/costLines';
+import { ENTRY_KINDS } from '../../../domain/vocabulary';
+import { listEntries, readPurchase } from '../api/entries';
 import { keys } from '../api/queryKeys';
 import { useAccess } from './useAccess';
 import { usePagedQuery } from './usePagedQuery';
@@ -8,31 +10,47 @@ import { usePagedQuery } from './usePagedQuery';
 export const useEntries = (projectId, filter) =>
     usePagedQuery(keys.entries(projectId), filter, (params) => listEntries(projectId, params));
 
-export const useEntry = (projectId, entryId) =>
+/** `{ lines }`: an entry and those that share its purchase. `isPartial` while only the entry itself is known. */
+export const usePurchase = (projectId, id) =>
     useQuery({
-        queryKey: keys.entry(projectId, entryId),
-        queryFn: () => readEntry(projectId, entryId),
+        queryKey: keys.purchase(projectId, id),
+        queryFn: () => readPurchase({ projectId, id }),
+        staleTime: 0,
         gcTime: 60_000,
     });
 
-/** The ways into a project's entry forms. `add` is undefined for those who may not add. */
+/** The ways into a project's entry screens. `add` and `addUnder` are undefined for those who may not add. */
 export const useEntryLinks = (project) => {
     const navigation = useNavigation();
     const queryClient = useQueryClient();
     const access = useAccess(project.teamId);
     const isOpen = project.status !== 'archived';
+    const canAdd = isOpen && access.can('entry.create');
 
-    const openWith = (route, entry) => {
-        queryClient.setQueryData(keys.entry(project.id, entry.id), entry);
-        navigation.navigate(route, { projectId: project.id, entryId: entry.id });
+    const show = (route, entryId) => navigation.navigate(route, { projectId: project.id, entryId });
+    // The screen opens on what the list shows, also without signal.
+    const seed = (entry) =>
+        queryClient.setQueryData(keys.purchase(project.id, entry.id), (purchase) => ({
+            isPartial: true,
+            lines: [entry, ...(purchase?.lines ?? []).filter(({ id }) => id !== entry.id)],
+        }));
+    const showWith = (route, entry) => {
+        seed(entry);
+        show(route, entry.id);
     };
     const add = (preset) =>
         access.paid('entry.create', () => navigation.navigate('EntryForm', { projectId: project.id, ...preset }))();
+    const addUnder = (parent, line) => {
+        seed(parent);
+        add({ parentId: parent.id, line });
+    };
 
     return {
-        add: isOpen && access.can('entry.create') ? add : undefined,
-        open: (entry) => openWith('EntryForm', entry),
-        canChange: (entry) => isOpen && access.canChange(entry),
-        invoice: (entry) => access.paid('entry.changeOwn', () => openWith('Invoice', entry))(),
+        add: canAdd ? add : undefined,
+        addUnder: canAdd ? addUnder : undefined,
+        open: (entry) => showWith(isOrder(entry) ? 'Purchase' : 'EntryForm', entry),
+        edit: (entry) => showWith('EntryForm', entry),
+        openPurchase: (entryId) => navigation.navigate('Purchase', { projectId: project.id, entryId }, { pop: true }),
+        canChange: (entry) => isOpen && ENTRY_KINDS.includes(entry.kind) && access.canChange(entry),
     };
 };

@@ -5,6 +5,7 @@ import { t } from '../locales';
 import { questionFrom } from '../utils/questions';
 import { useAccess } from './useAccess';
 import { useAction } from './useAction';
+import { useChangeOrderActions } from './useChangeOrders';
 import { useConfirmedAction } from './useConfirmedAction';
 import { useFeedback } from './useFeedback';
 
@@ -20,6 +21,7 @@ export const useProjectActions = ({ project, entryCounts }, onDeleted) => {
     const navigation = useNavigation();
     const { confirm } = useFeedback();
     const { can, paid, offlineReason } = useAccess(teamId);
+    const { add: addChangeOrder } = useChangeOrderActions(project);
 
     const offerArchiving = async () => {
         const asked = { title: t('life.completed'), message: t('life.archiveNow'), icon: 'archive' };
@@ -54,6 +56,12 @@ export const useProjectActions = ({ project, entryCounts }, onDeleted) => {
     });
     const managingActions = [
         status !== 'archived' && managing('edit-2', 'edit', () => navigation.navigate('ProjectForm', { projectId })),
+        addChangeOrder && {
+            icon: 'file-plus',
+            title: t('contract.add'),
+            disabledReason: offlineReason,
+            onPress: addChangeOrder,
+        },
         status === 'active' && managing('check-circle', 'complete'),
         status === 'completed' && managing('rotate-ccw', 'reopen'),
         status === 'archived' ? managing('rotate-ccw', 'restore') : managing('archive', 'archive'),

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useQueryClient } from '@tanstack/react-query';
 import { listProjects } from '../api/projects';
 import { keys } from '../api/queryKeys';
+import { recentPurchasesQueryOf } from './useKnownCosts';
 import { usePagedQuery } from './usePagedQuery';
 import { dashboardQueryOf } from './useProject';
 
@@ -12,14 +13,16 @@ export const useProjects = (teamId, { archived, q }) =>
         listProjects(teamId, params),
     );
 
-/** Reads the first dashboards ahead, so that a job opens on site even if it was not opened before. */
+/** Reads the first dashboards ahead, then their open orders, so that a job works on site even if it was never opened. */
 export const useDashboardsAhead = (projects, listedAt) => {
     const queryClient = useQueryClient();
     useEffect(() => {
         let isCurrent = true;
         const readOneByOne = async () => {
-            for (const { id } of projects.slice(0, KEPT_FOR_OFFLINE)) {
-                if (isCurrent) await queryClient.prefetchQuery({ ...dashboardQueryOf(id), staleTime: Infinity });
+            for (const queryOf of [dashboardQueryOf, recentPurchasesQueryOf]) {
+                for (const { id } of projects.slice(0, KEPT_FOR_OFFLINE)) {
+                    if (isCurrent) await queryClient.prefetchQuery({ ...queryOf(id), staleTime: Infinity });
+                }
             }
         };
         readOneByOne();

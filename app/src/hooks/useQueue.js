@@ -38,7 +38,7 @@ export const useQueueEntry = (project) => {
     const dispatch = useDispatch();
     return async (entry, { isCorrection }) => {
         const { id: projectId, teamId, name: projectName } = project;
-        if (!(await enqueue({ accountId, teamId, projectId, projectName, entry }))) {
+        if (!(await enqueue({ accountId, teamId, projectId, projectName, entry, isCorrection }))) {
             throw new ApiError({ status: 0, code: 'device_storage', message: t('queue.deviceFull') });
         }
         const item = await itemAfterFirstTry(entry.id);

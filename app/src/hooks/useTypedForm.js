@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { t } from '../locales';
+import { Abandoned } from '../utils/conflicts';
 import { feelSuccess } from '../utils/haptics';
 import { cleanTyped, formFieldOf } from '../utils/typedValues';
 import { useRefusal } from './useAction';
@@ -42,6 +43,7 @@ export const useTypedForm = ({ defaultValues, rulesFor, teamId }) => {
                     await save(value);
                     feelSuccess();
                 } catch (error) {
+                    if (error instanceof Abandoned) return;
                     const isOurs = error.fields || error.status !== undefined;
                     const message = isOurs ? error.message : t('errors.unexpected');
                     // The Paywall says it, and the message would outlive the subscribing.

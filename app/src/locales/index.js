@@ -7,6 +7,13 @@ const i18n = new I18n({ it }, { defaultLocale: 'it', enableFallback: true, local
 // One pass, so that a project named "%{name}" stays as typed.
 i18n.interpolate = (_, message, values) => message.replace(/%\{(\w+)\}/g, (__, name) => values[name]);
 
+// A newer server may name a kind that this app lacks. A group of strings with an `unknown` one then shows that.
+i18n.missingTranslation.register('unknownOfGroup', (_, key, values) => {
+    const fallback = key.replace(/[^.]*$/, 'unknown');
+    return i18n.get(fallback) ? i18n.t(fallback, values) : `[missing ${key}]`;
+});
+i18n.missingBehavior = 'unknownOfGroup';
+
 export const t = (key, values) => i18n.t(key, values);
 
 /** `[{ value, label }]` for chips, segments and sheets, labelled from one group of strings. */

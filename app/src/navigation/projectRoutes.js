@@ -1,11 +1,12 @@
+import ChangeOrderFormScreen from '../screens/ChangeOrderFormScreen';
 import CostsScreen from '../screens/CostsScreen';
 import DashboardScreen from '../screens/DashboardScreen';
 import EconomicScreen from '../screens/EconomicScreen';
 import EntryFormScreen from '../screens/EntryFormScreen';
 import ExportScreen from '../screens/ExportScreen';
-import InvoiceScreen from '../screens/InvoiceScreen';
 import KpiScreen from '../screens/KpiScreen';
 import ProjectFormScreen from '../screens/ProjectFormScreen';
+import PurchaseScreen from '../screens/PurchaseScreen';
 import QueueScreen from '../screens/QueueScreen';
 import Tabs, { TAB_PATHS } from './Tabs';
 
@@ -17,7 +18,8 @@ export const PROJECT_ROUTES = [
     { name: 'Costs', component: CostsScreen, path: 'progetto/:projectId/costi' },
     { name: 'Kpi', component: KpiScreen, path: 'progetto/:projectId/indicatore/:kpi' },
     { name: 'EntryForm', component: EntryFormScreen, path: 'progetto/:projectId/registrazione/:entryId?' },
-    { name: 'Invoice', component: InvoiceScreen, path: 'progetto/:projectId/fattura/:entryId' },
+    { name: 'Purchase', component: PurchaseScreen, path: 'progetto/:projectId/acquisto/:entryId' },
+    { name: 'ChangeOrderForm', component: ChangeOrderFormScreen, path: 'progetto/:projectId/variante' },
     { name: 'Export', component: ExportScreen, path: 'progetto/:projectId/esporta' },
     { name: 'Queue', component: QueueScreen, path: 'da-inviare' },
 ];

@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { showEuro, showMonth, showNumber } from '../../../domain/display';
+import { showEuro, showMonth, showNumber, withSign } from '../../../domain/display';
 import { COST_LINES } from '../../../domain/vocabulary';
 import Card from '../components/Card';
-import { CATEGORY_OPTIONS } from '../components/entries/CostFields';
+import { CATEGORY_OPTIONS } from '../components/costs/CostFields';
 import EntryList from '../components/entries/EntryList';
 import QueuedEntries from '../components/entries/QueuedEntries';
+import SummaryLine from '../components/entries/SummaryLine';
 import Figure from '../components/Figure';
 import FilterChip from '../components/FilterChip';
 import MessageCard from '../components/MessageCard';
@@ -15,12 +16,16 @@ import WithDashboard from '../components/WithDashboard';
 import { useDebounced } from '../hooks/useDebounced';
 import { useEntries } from '../hooks/useEntries';
 import { optionsFrom, t } from '../locales';
+import { overrunMarkOf, overrunToneOf } from '../utils/economic/text';
+import { hoursSummaryOf } from '../utils/entryText';
 import { monthPeriod, PERIODS } from '../utils/periods';
 
 const periodOptionsOf = ({ today, charts }) => [
     { value: 'last30Days', label: t('periods.last30Days'), ...PERIODS.last30Days(today) },
     ...charts.margin.map(({ month }) => ({ value: month, label: showMonth(month), ...monthPeriod(month) })).reverse(),
 ];
+
+const LINE_FILTERS = [...COST_LINES, 'closed', 'unforeseen', 'variance'];
 
 const CostList = ({ dashboard, initialFilter }) => {
     const { project } = dashboard;
@@ -31,7 +36,8 @@ const CostList = ({ dashboard, initialFilter }) => {
     const periods = periodOptionsOf(dashboard);
     const { from, to } = periods.find((option) => option.value === period) ?? {};
     const list = useEntries(project.id, { kind: 'cost', category, line, from, to, q });
-    const totals = list.firstPage?.totals;
+    const { totals, hoursLine } = list.firstPage ?? {};
+    const varianceCents = totals ? totals.actualCents - totals.estimatedCents : null;
     const emptyCase = category || line || period || q ? 'filtered' : 'none';
 
     const header = (
@@ -55,25 +61,43 @@ const CostList = ({ dashboard, initialFilter }) => {
                     <FilterChip
                         label={t('costs.line')}
                         allLabel={t('costs.allLines')}
-                        options={optionsFrom([...COST_LINES, 'unforeseen'], 'costs.lines')}
+                        options={optionsFrom(LINE_FILTERS, 'costs.lines')}
                         value={line}
                         onChange={filterBy('line')}
                     />
                 </Row>
                 <Row wrap role="status">
-                    <Figure
-                        label={t('costs.total')}
-                        value={showEuro(totals?.actualCents ?? null)}
-                        variant="value"
-                        tone="primary"
-                    />
+                    {line === 'variance' ? (
+                        <Figure
+                            label={t('economic.variance')}
+                            value={withSign(varianceCents, showEuro)}
+                            variant="value"
+                            tone={overrunToneOf(varianceCents)}
+                        />
+                    ) : (
+                        <Figure
+                            label={t('costs.total')}
+                            value={showEuro(totals?.actualCents ?? null)}
+                            variant="value"
+                            tone="primary"
+                        />
+                    )}
                     {totals?.expectedCents > 0 && (
                         <Figure label={t('economic.expected')} value={showEuro(totals.expectedCents)} variant="value" />
                     )}
-                    <Figure label={t('costs.count')} value={showNumber(totals?.count ?? null)} variant="value" />
+                    <Figure
+                        label={t('costs.count')}
+                        value={showNumber(totals ? totals.count + Number(Boolean(hoursLine)) : null)}
+                        variant="value"
+                    />
                 </Row>
             </Card>
             <QueuedEntries projectId={project.id} kind="cost" />
+            {hoursLine && (
+                <Card role="article">
+                    <SummaryLine {...hoursSummaryOf(hoursLine)} marks={[overrunMarkOf(hoursLine.varianceCents)]} />
+                </Card>
+            )}
         </>
     );
 
@@ -90,11 +114,13 @@ const CostList = ({ dashboard, initialFilter }) => {
                 preset={{ kind: 'cost', category }}
                 header={header}
                 empty={
-                    <MessageCard
-                        icon="file-text"
-                        title={t(`costs.empty.${emptyCase}`)}
-                        hint={t(`costs.emptyHints.${emptyCase}`)}
-                    />
+                    hoursLine ? null : (
+                        <MessageCard
+                            icon="file-text"
+                            title={t(`costs.empty.${emptyCase}`)}
+                            hint={t(`costs.emptyHints.${emptyCase}`)}
+                        />
+                    )
                 }
             />
         </Screen>

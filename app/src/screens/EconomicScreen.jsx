@@ -1,22 +1,21 @@
 import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
-import { showHours } from '../../../domain/display';
 import { keys } from '../api/queryKeys';
 import AddButton from '../components/AddButton';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
 import Card from '../components/Card';
+import Contract from '../components/changes/Contract';
 import MarginChart from '../components/charts/MarginChart';
 import Column from '../components/Column';
 import CategoryBreakdown from '../components/economic/CategoryBreakdown';
-import ContractChanges from '../components/economic/ContractChanges';
-import EarlyNotice from '../components/economic/EarlyNotice';
+import Causes from '../components/economic/Causes';
 import Explanation from '../components/economic/Explanation';
-import Margins from '../components/economic/Margins';
+import Outcome from '../components/economic/Outcome';
+import Outlook from '../components/economic/Outlook';
+import UnpricedHours from '../components/economic/UnpricedHours';
 import EntryLine from '../components/entries/EntryLine';
 import FactRow from '../components/FactRow';
-import NoDataYet from '../components/NoDataYet';
-import Notice from '../components/Notice';
 import Screen from '../components/Screen';
 import ScrollBody from '../components/ScrollBody';
 import Touchable from '../components/Touchable';
@@ -25,14 +24,15 @@ import { useRefetch } from '../hooks/useAction';
 import { useEntryLinks } from '../hooks/useEntries';
 import { useEconomics } from '../hooks/useProject';
 import { t } from '../locales';
-import { economicFiguresOf } from '../utils/economicText';
+import { economicFiguresOf } from '../utils/economic/figures';
+import { overrunMarkOf } from '../utils/economic/text';
 
 const LISTED_FIGURES = [
     'revenue',
     'budget',
     'actual',
     'expected',
-    'budgetLeft',
+    'available',
     'variance',
     'forecastCost',
     'costPerformance',
@@ -42,7 +42,7 @@ const EconomicDetail = ({ query }) => {
     const dashboard = query.data;
     const {
         project,
-        kpis: { economic, productivity },
+        kpis: { economic },
     } = dashboard;
     const navigation = useNavigation();
     const refetch = useRefetch();
@@ -50,28 +50,22 @@ const EconomicDetail = ({ query }) => {
     const links = useEntryLinks(project);
     const [explained, setExplained] = useState(null);
     const figures = economicFiguresOf(dashboard);
+    const Categories = economic.perUnit ? Outcome : CategoryBreakdown;
     const openCosts = (filter) => navigation.navigate('Costs', { projectId: project.id, ...filter });
 
     return (
         <Screen title={t('kpi.names.economic')} subtitle={project.name} dataAt={query.dataUpdatedAt}>
             <ScrollBody onRefresh={() => refetch([keys.project(project.id)])} hasAddButton={Boolean(links.add)}>
                 <Card>
-                    <Margins figures={figures} onPress={setExplained} />
-                    <EarlyNotice project={project} economic={economic} />
-                    {economic.labourMissing && (
-                        <Notice
-                            tone="warn"
-                            message={t('economic.labourMissing', { hours: showHours(productivity.hours) })}
-                        />
-                    )}
+                    <Outlook figures={figures} trend={economic.forecastTrend} onPress={setExplained} />
+                    <UnpricedHours dashboard={dashboard} />
+                </Card>
+                <Causes economic={economic} onOpenCosts={openCosts} />
+                <Categories economic={economic} onOpenCosts={openCosts} />
+                <Card title={t('economic.figures')}>
                     <Column>
                         {LISTED_FIGURES.map((name) => (
-                            <FactRow
-                                key={name}
-                                {...figures[name]}
-
-                                onPress={() => setExplained(name)}
-                            />
+                            <FactRow key={name} {...figures[name]} onPress={() => setExplained(name)} />
                         ))}
                     </Column>
                     <AppText variant="caption" tone="muted">
@@ -79,24 +73,19 @@ const EconomicDetail = ({ query }) => {
                     </AppText>
                     <Button small variant="secondary" icon="list" label={t('dashboard.allCosts')} onPress={openCosts} />
                 </Card>
-                <CategoryBreakdown economic={economic} onOpenCosts={openCosts} />
                 {economics.data?.overruns.length > 0 && (
                     <Card title={t('economic.overruns')}>
                         {economics.data.overruns.map((entry) => (
                             <Touchable key={entry.id} onPress={() => links.open(entry)}>
-                                <EntryLine entry={entry} />
+                                <EntryLine entry={entry} mark={overrunMarkOf(entry.overrunCents)} />
                             </Touchable>
                         ))}
                     </Card>
                 )}
-                <MarginChart dashboard={dashboard} />
-                {economics.data ? (
-                    <ContractChanges changes={economics.data.changes} />
-                ) : (
-                    <NoDataYet query={economics} count={1} />
-                )}
+                <MarginChart dashboard={dashboard} firstView="forecast" />
+                <Contract project={project} edits={economics.data?.changes ?? []} />
             </ScrollBody>
-            {links.add && <AddButton label={t('entryForm.add')} onPress={links.add} />}
+            {links.add && <AddButton label={t('entryForm.add')} onPress={() => links.add({ kind: 'cost' })} />}
             {explained && (
                 <Explanation figure={figures[explained]} onOpenCosts={openCosts} onClose={() => setExplained(null)} />
             )}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { showAmount } from '../../../domain/display';
 import { COST_CATEGORIES, ENTRY_KINDS } from '../../../domain/vocabulary';
 import EntryDetails from '../components/entries/EntryDetails';
 import EntryEditor from '../components/entries/EntryEditor';
@@ -7,12 +8,13 @@ import WithDashboard from '../components/WithDashboard';
 import { useEntryLinks } from '../hooks/useEntries';
 import { useQueue } from '../hooks/useQueue';
 import { t } from '../locales';
+import { typedUnder } from '../utils/costForm';
 
-const SavedEntry = ({ dashboard, entry }) =>
-    useEntryLinks(dashboard.project).canChange(entry) ? (
-        <EntryEditor dashboard={dashboard} saved={entry} />
+const SavedEntry = ({ entry, ...purchase }) =>
+    useEntryLinks(purchase.dashboard.project).canChange(entry) ? (
+        <EntryEditor saved={entry} {...purchase} />
     ) : (
-        <EntryDetails dashboard={dashboard} entry={entry} />
+        <EntryDetails entry={entry} {...purchase} />
     );
 
 const presetOf = ({ kind, category }) => ({
@@ -20,17 +22,29 @@ const presetOf = ({ kind, category }) => ({
     ...(COST_CATEGORIES.includes(category) && { category }),
 });
 
+const presetUnder = (parent, line) => ({
+    kind: 'cost',
+    ...typedUnder(parent, {}),
+    ...(line === 'credit' ? { line } : { actualCents: parent.openCents ? showAmount(parent.openCents) : '' }),
+});
+
 const EntryFormScreen = ({ route: { params } }) => {
-    const { projectId, entryId, rejectedId } = params;
+    const { projectId, entryId, parentId, rejectedId } = params;
     const queue = useQueue();
     // Kept from the first render: saving takes the entry out of the queue.
     const [rejected] = useState(queue.find((item) => item.entry.id === rejectedId && item.rejection)?.entry);
     const title = t('entryForm.title');
 
-    if (entryId) {
+    if (entryId || parentId) {
         return (
-            <WithEntry projectId={projectId} entryId={entryId} title={title}>
-                {(dashboard, entry) => <SavedEntry dashboard={dashboard} entry={entry} />}
+            <WithEntry projectId={projectId} entryId={entryId ?? parentId} title={title}>
+                {({ entry, ...purchase }) =>
+                    entryId ? (
+                        <SavedEntry entry={entry} {...purchase} />
+                    ) : (
+                        <EntryEditor preset={presetUnder(entry, params.line)} {...purchase} />
+                    )
+                }
             </WithEntry>
         );
     }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { AUDIENCE_SECTIONS, moneySectionsOf } from '../../../domain/report';
 import { keys } from '../api/queryKeys';
@@ -13,6 +14,7 @@ import { useAccess } from '../hooks/useAccess';
 import { useRefetch } from '../hooks/useAction';
 import { useTypedForm } from '../hooks/useTypedForm';
 import { t } from '../locales';
+import { newId } from '../utils/ids';
 import { blankChoiceOf, choiceRulesOf, sectionsText } from '../utils/report/choice';
 import { exportReport } from '../utils/report/exporting';
 
@@ -36,8 +38,11 @@ const ExportForm = ({ dashboard }) => {
         form.setValue('sections', AUDIENCE_SECTIONS[chosen]);
         form.clearErrors(['audience', 'sections', 'root']);
     };
+    // Renewed only by a success, so that trying again records no second export.
+    const [id, setId] = useState(newId);
     const create = submitWith(async (choice) => {
-        await exportReport(project.id, choice);
+        await exportReport(project.id, { ...choice, id });
+        setId(newId());
         refetch([keys.exports(project.id)]);
     });
 

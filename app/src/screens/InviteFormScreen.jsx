@@ -1,13 +1,15 @@
+import { seesEveryProject } from '../../../domain/permissions';
 import { InvalidInput } from '../../../domain/schemas/check';
 import { inviteSchema } from '../../../domain/schemas/team';
 import { keys } from '../api/queryKeys';
-import { sendInvite } from '../api/teams';
+import { moveInvite, sendInvite } from '../api/teams';
 import FormScreen from '../components/form/FormScreen';
 import TextField from '../components/form/TextField';
 import AccessFields from '../components/teams/AccessFields';
 import AccessSummary from '../components/teams/AccessSummary';
 import { useAccess } from '../hooks/useAccess';
 import { useRefetch } from '../hooks/useAction';
+import { useCreation } from '../hooks/useCreation';
 import { useFeedback } from '../hooks/useFeedback';
 import { useSchemaForm } from '../hooks/useSchemaForm';
 import { t } from '../locales';
@@ -21,9 +23,14 @@ const InviteFormScreen = ({ route, navigation }) => {
     const { team, offlineReason } = useAccess(teamId);
     const { toast } = useFeedback();
     const refetch = useRefetch();
+    const create = useCreation();
     const { form, submitWith } = useSchemaForm(inviteSchema, { email: '', role: 'editor', projectIds: [] }, teamId);
     const send = submitWith(async (invite) => {
-        const { mailFailed } = await sendInvite(teamId, invite).catch(underEmailField);
+        const wanted = { ...invite, projectIds: seesEveryProject(invite.role) ? [] : invite.projectIds };
+        const { mailFailed } = await create(wanted, {
+            send: (body) => sendInvite(teamId, body).catch(underEmailField),
+            undo: ({ id, status }) => status === 'pending' && moveInvite(id, 'revoke'),
+        });
         refetch([keys.invites(teamId)]);
         toast(t(mailFailed ? 'invites.savedWithoutMail' : 'invites.sent'));
         navigation.goBack();

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { membershipSchema } from '../../../domain/schemas/team';
 import { keys } from '../api/queryKeys';
-import { reviseMember } from '../api/teams';
+import { listMembers, reviseMember } from '../api/teams';
 import FormScreen from '../components/form/FormScreen';
 import MessageCard from '../components/MessageCard';
 import NoDataYet from '../components/NoDataYet';
@@ -12,21 +12,35 @@ import AccessSummary from '../components/teams/AccessSummary';
 import { useAccess } from '../hooks/useAccess';
 import { useRefetch } from '../hooks/useAction';
 import { useFeedback } from '../hooks/useFeedback';
-import { useMembers } from '../hooks/useMembers';
+import { useMembers, useProjectNames } from '../hooks/useMembers';
+import { useRevision } from '../hooks/useRevision';
 import { useSchemaForm } from '../hooks/useSchemaForm';
 import { t } from '../locales';
-import { changesBetween } from '../utils/typedValues';
+import { recordField, setField } from '../utils/conflicts';
+
+const accessFieldsOf = (projects = []) => [
+    recordField(t('access.role'), ['role'], ({ role }) => t(`roles.${role}`)),
+    setField(t('access.projects'), 'projectIds', (ids) =>
+        ids.map((id) => projects.find((project) => project.id === id)?.name ?? t('errors.gone')).join(', '),
+    ),
+];
 
 const MemberForm = ({ member, onSaved }) => {
     const { teamId, role, projectIds } = member;
     const { offlineReason } = useAccess(teamId);
     const { toast } = useFeedback();
     const refetch = useRefetch();
-    const [opened] = useState({ role, projectIds });
-    const { form, submitWith } = useSchemaForm(membershipSchema, opened, teamId);
+    const revise = useRevision();
+    const fields = accessFieldsOf(useProjectNames(teamId).data);
+    const [opened] = useState(member);
+    const { form, submitWith } = useSchemaForm(membershipSchema, { role, projectIds }, teamId);
     const save = submitWith(async (access) => {
-        const changes = changesBetween(opened, access);
-        if (Object.keys(changes).length > 0) await reviseMember(member, changes);
+        await revise(opened, access, {
+            fields,
+            readLatest: async () =>
+                (await listMembers(teamId)).find(({ userId }) => userId === opened.userId) ?? opened,
+            write: (changes) => reviseMember(opened, changes),
+        });
         refetch([keys.members(teamId)]);
         toast(t('members.saved'));
         onSaved();

@@ -6,7 +6,7 @@ import { useProjectForm } from '../hooks/useProjectForm';
 import { useCurrentTeam } from '../hooks/useTeams';
 import { t } from '../locales';
 
-const ProjectEditor = ({ teamId, project }) => {
+const ProjectEditor = ({ teamId, project, focus }) => {
     const { form, save } = useProjectForm({ teamId, project });
     const { offlineReason } = useAccess(teamId);
     return (
@@ -16,7 +16,7 @@ const ProjectEditor = ({ teamId, project }) => {
             submit={{ label: t(project ? 'common.save' : 'projects.create'), onPress: save }}
             disabledReason={project?.status === 'archived' ? t('life.readOnly') : offlineReason}
         >
-            <ProjectFields isNew={!project} />
+            <ProjectFields isNew={!project} focus={focus} />
         </FormScreen>
     );
 };
@@ -27,7 +27,9 @@ const ProjectFormScreen = ({ route }) => {
     if (!projectId) return <ProjectEditor teamId={team?.id} />;
     return (
         <WithDashboard projectId={projectId} title={t('life.edit')}>
-            {({ data: { project } }) => <ProjectEditor teamId={project.teamId} project={project} />}
+            {({ data: { project } }) => (
+                <ProjectEditor teamId={project.teamId} project={project} focus={route.params.focus} />
+            )}
         </WithDashboard>
     );
 };

@@ -1,10 +1,11 @@
 import { teamSchema } from '../../../domain/schemas/team';
 import { keys } from '../api/queryKeys';
-import { addTeam } from '../api/teams';
+import { addTeam, reviseTeam } from '../api/teams';
 import FormScreen from '../components/form/FormScreen';
 import TextField from '../components/form/TextField';
 import { useAccess } from '../hooks/useAccess';
 import { useRefetch } from '../hooks/useAction';
+import { useCreation } from '../hooks/useCreation';
 import { useOpenTeam } from '../hooks/useOpenTeam';
 import { useSchemaForm } from '../hooks/useSchemaForm';
 import { t } from '../locales';
@@ -12,10 +13,11 @@ import { t } from '../locales';
 const TeamFormScreen = () => {
     const refetch = useRefetch();
     const openTeam = useOpenTeam();
+    const create = useCreation();
     const { offlineReason } = useAccess();
     const { form, submitWith } = useSchemaForm(teamSchema, { name: '' });
     const save = submitWith(async (team) => {
-        const { id } = await addTeam(team);
+        const { id } = await create(team, { send: addTeam, amend: (stored) => reviseTeam(stored.id, team) });
         await refetch([keys.teams, keys.entitlement]);
         openTeam(id);
     });

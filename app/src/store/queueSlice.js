@@ -1,6 +1,6 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 
-/** `items` by entry id: `{ accountId, teamId, projectId, projectName, entry, position, rejection }`. */
+/** `items` by entry id: `{ accountId, teamId, projectId, projectName, entry, isCorrection, position, rejection }`. */
 const queueSlice = createSlice({
     name: 'queue',
     initialState: { items: {} },

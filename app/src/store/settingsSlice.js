@@ -10,6 +10,8 @@ const settingsSlice = createSlice({
         // The `[route, params]` to open over the first screen after signing in.
         greeting: null,
         hasAskedToNotify: false,
+        // By account: the kind of entry on which the form opens.
+        lastEntryKinds: {},
     },
     reducers: {
         themeChosen: {
@@ -20,10 +22,13 @@ const settingsSlice = createSlice({
             settings.theme === payload ? { ...settings, themeOwedTo: null } : settings,
         teamChosen: (settings, { payload }) => ({ ...settings, teamId: payload }),
         greetingSet: (settings, { payload }) => ({ ...settings, greeting: payload }),
+        entryKindUsed: ({ lastEntryKinds }, { payload: { accountId, kind } }) => {
+            lastEntryKinds[accountId] = kind;
+        },
         askedToNotify: (settings) => ({ ...settings, hasAskedToNotify: true }),
     },
 });
 
-export const { themeChosen, themeSaved, teamChosen, greetingSet, askedToNotify } = settingsSlice.actions;
+export const { themeChosen, themeSaved, teamChosen, greetingSet, entryKindUsed, askedToNotify } = settingsSlice.actions;
 
 export default settingsSlice.reducer;

@@ -1,14 +1,17 @@
-import { ALERT_SUBJECTS } from '../../../domain/alerts/notice';
+import { alertSubjectOf } from '../../../domain/alerts/notice';
 import { lineOf } from '../../../domain/costLines';
-import { NO_VALUE, showDate, showEuro, showHours, showNumber } from '../../../domain/display';
-import { COST_CATEGORY_NAMES, PLAN_AMOUNTS } from '../../../domain/vocabulary';
+import { showDate, showEuro } from '../../../domain/display';
+import { withEntryDefaults } from '../../../domain/entries';
+import { changesBetween } from '../../../domain/records';
+import { PLAN_AMOUNTS } from '../../../domain/vocabulary';
 import { t } from '../locales';
-import { planAmountLines } from './economicText';
+import { changeAmountsText, planAmountLines } from './economic/text';
+import { SHOW_ENTRY_FIELD } from './entryFields';
 import { describeEntry } from './entryText';
-import { changesBetween } from './typedValues';
 
 const LOOKS = {
     'team.created': ['users'],
+    'team.renamed': ['edit-2'],
     'team.transferred': ['award'],
     'member.joined': ['user-check', 'good'],
     'member.updated': ['key'],
@@ -29,32 +32,34 @@ const LOOKS = {
     'entry.updated': ['edit-2', 'warn'],
     'entry.deleted': ['trash-2', 'bad'],
     'entry.invoiced': ['file-text'],
+    'entry.movedOut': ['corner-up-right', 'warn'],
+    'entry.movedIn': ['corner-down-right'],
+    'change.created': ['file-plus'],
+    'change.deleted': ['trash-2', 'bad'],
     'alert.acknowledged': ['bell'],
     'report.exported': ['share'],
 };
 
-const SHOW_FIELD = {
-    date: showDate,
-    category: (category) => COST_CATEGORY_NAMES[category],
-    estimatedCents: showEuro,
-    actualCents: showEuro,
-    amountCents: showEuro,
-    credit: (isCredit) => t(isCredit ? 'costLines.credit' : 'entryKinds.cost'),
-    description: (description) => (description ? `“${description}”` : NO_VALUE),
-    units: showNumber,
-    hours: showHours,
-    direction: (direction) => t(`directions.${direction}`),
-    type: (type) => t(`safetyTypes.${type}`),
+const fieldChange = (name, before, after) => {
+    if (name === 'parentId') return t(after ? 'activity.linked' : 'activity.unlinked');
+    const show = SHOW_ENTRY_FIELD[name];
+    if (!show) return t('activity.otherField');
+    return t('activity.fieldChanged', { field: t(`activity.fields.${name}`), from: show(before), to: show(after) });
 };
 
-const fieldChanges = (before, after) =>
-    Object.keys(changesBetween(before, after)).map((name) =>
-        t('activity.fieldChanged', {
-            field: t(`activity.fields.${name}`),
-            from: SHOW_FIELD[name](before[name]),
-            to: SHOW_FIELD[name](after[name]),
-        }),
-    );
+const fieldChanges = (kind, before, after) => {
+    const was = withEntryDefaults({ kind, ...before });
+    return [
+        ...new Set(Object.keys(changesBetween(was, after)).map((name) => fieldChange(name, was[name], after[name]))),
+    ];
+};
+
+const moveFacts = ({ kind, before, after, linkedLines }) => [
+    describeEntry({ kind, ...(before ?? after) }),
+    ...(linkedLines > 0 ? [t('activity.withLinked', { count: linkedLines })] : []),
+];
+
+const changeFacts = ({ change }) => [change.description, changeAmountsText(change)];
 
 const planChanges = (details) => {
     const others = details.fields.filter((name) => !PLAN_AMOUNTS.includes(name));
@@ -65,12 +70,19 @@ const FACTS = {
     'project.created': planAmountLines,
     'project.updated': planChanges,
     'entry.created': ({ kind, after }) => [describeEntry({ kind, ...after })],
-    'entry.updated': ({ kind, before, after }) => [describeEntry({ kind, ...after }), ...fieldChanges(before, after)],
+    'entry.updated': ({ kind, before, after }) => [
+        describeEntry({ kind, ...after }),
+        ...fieldChanges(kind, before, after),
+    ],
     'entry.deleted': ({ kind, before }) => [describeEntry({ kind, ...before })],
     'entry.invoiced': ({ kind, before, after }) => [
         describeEntry({ kind, ...after }),
         t('activity.ofOrder', { amount: showEuro(before.estimatedCents) }),
     ],
+    'entry.movedOut': moveFacts,
+    'entry.movedIn': moveFacts,
+    'change.created': changeFacts,
+    'change.deleted': changeFacts,
     'report.exported': ({ periodFrom, periodTo }) => [
         t('activity.period', { from: showDate(periodFrom), to: showDate(periodTo) }),
     ],
@@ -82,13 +94,13 @@ const wordsOf = ({ memberName, role, kind, before, after, final }) => {
         member: memberName,
         role: role && t(`roles.${role}`),
         entry: entry && t(`activity.entries.${kind === 'cost' ? lineOf(entry) : kind}`),
-        alert: !entry && kind && ALERT_SUBJECTS[kind],
+        alert: !entry && kind && alertSubjectOf(kind),
         invoice: t(`activity.invoices.${final ? 'final' : 'part'}`),
     };
 };
 
 /** An activity record as `{ icon, tone, sentence, facts }`. An action from a newer server gets a general sentence. */
-export const activityTextOf = ({ action, actorName, details }) => {
+export const activityTextOf = ({ action, actorName, details = {} }) => {
     const [icon, tone] = LOOKS[action] ?? ['activity'];
     const deed = t(LOOKS[action] ? `activity.actions.${action}` : 'activity.otherAction', wordsOf(details));
     return {

@@ -1,7 +1,8 @@
-import { isUnforeseen, lineOf } from '../../../domain/costLines';
 import { showAmount, showDate, showHours } from '../../../domain/display';
+import { withEntryDefaults } from '../../../domain/entries';
 import { checkEntry } from '../../../domain/schemas/entry';
-import { readAmount, readCostAmount, readDate, readHours, readWholeNumber } from '../../../domain/typed';
+import { readAmount, readDate, readHours, readWholeNumber } from '../../../domain/typed';
+import { BLANK_COST, costRules, typedCostOf } from './costForm';
 
 // One form holds all four kinds, so that changing segment loses nothing.
 export const blankTypedEntry = (date) => ({
@@ -9,31 +10,23 @@ export const blankTypedEntry = (date) => ({
     date: showDate(date),
     description: '',
     notes: '',
-    line: 'billed',
-    category: 'material',
-    actualCents: '',
-    estimatedCents: '',
-    unforeseen: false,
-    units: '',
+    ...BLANK_COST,
+    units: '0',
     hours: '',
+    people: '1',
     direction: 'in',
     amountCents: '',
     type: 'near_miss',
 });
 
-// The amount field is `actualCents` for an order too: its sum moves to the estimate on saving.
-const typedCostOf = (cost) => ({
-    line: lineOf(cost),
-    category: cost.category,
-    description: cost.description,
-    actualCents: showAmount(cost.actualCents || cost.estimatedCents),
-    estimatedCents: cost.estimatedCents ? showAmount(cost.estimatedCents) : '',
-    unforeseen: isUnforeseen(cost),
-});
-
 const TYPED_BY_KIND = {
     cost: typedCostOf,
-    log: ({ units, hours, notes }) => ({ units: String(units), hours: showHours(hours), notes }),
+    log: ({ units, hours, people, notes }) => ({
+        units: String(units),
+        hours: showHours(hours),
+        people: String(people),
+        notes,
+    }),
     cash: ({ direction, amountCents, description }) => ({
         direction,
         amountCents: showAmount(amountCents),
@@ -42,35 +35,24 @@ const TYPED_BY_KIND = {
     safety: ({ type, notes }) => ({ type, notes }),
 };
 
+// One queued by an earlier release lacks the later fields.
 export const typedEntryOf = (entry) => ({
     ...blankTypedEntry(entry.date),
     id: entry.id,
     kind: entry.kind,
-    ...TYPED_BY_KIND[entry.kind](entry),
+    ...TYPED_BY_KIND[entry.kind](withEntryDefaults(entry)),
 });
 
-const costRules = ({ line, unforeseen }, check) => {
-    const hasEstimateField = line === 'billed' && !unforeseen;
-    return {
-        readers: {
-            date: readDate,
-            actualCents: line === 'credit' ? readAmount : readCostAmount,
-            estimatedCents: hasEstimateField ? readAmount : () => (line === 'billed' ? 0 : null),
-        },
-        validate: (read) => {
-            const cost = check({ ...read, credit: line === 'credit' });
-            return line === 'expected' ? { ...cost, estimatedCents: cost.actualCents, actualCents: 0 } : cost;
-        },
-    };
-};
+const wholeNumberOr = (blank) => (typed) => readWholeNumber(typed) ?? blank;
 
 const READERS = {
-    log: { date: readDate, units: readWholeNumber, hours: readHours },
+    log: { date: readDate, units: wholeNumberOr(0), hours: readHours, people: wholeNumberOr(1) },
     cash: { date: readDate, amountCents: readAmount },
     safety: { date: readDate },
 };
 
-export const entryRules = (typed, context) => {
-    const validate = (read) => checkEntry(read, context);
-    return typed.kind === 'cost' ? costRules(typed, validate) : { readers: READERS[typed.kind], validate };
-};
+/** `context` is `{ project, stored, known }`, where `known` are the job's other cost lines. */
+export const entryRules = (typed, context) =>
+    typed.kind === 'cost'
+        ? costRules(typed, context)
+        : { readers: READERS[typed.kind], validate: (read) => checkEntry(read, context) };

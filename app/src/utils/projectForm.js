@@ -1,3 +1,4 @@
+import { sumOfParts } from '../../../domain/budget';
 import { addDays, datesFromTo, daysBetween } from '../../../domain/dates';
 import { showAmount, showDate, showHours, showNumber } from '../../../domain/display';
 import { LIMITS } from '../../../domain/limits';
@@ -5,6 +6,7 @@ import { InvalidInput } from '../../../domain/schemas/check';
 import { checkProject, PROJECT_DEFAULTS } from '../../../domain/schemas/project';
 import { readAmount, readDate, readHours, readWholeNumber } from '../../../domain/typed';
 import { t } from '../locales';
+import { CATEGORY_READERS, categoryAmountsIn, typedCategoriesOf } from './categoryAmounts';
 
 const USUAL_JOB_DAYS = 60;
 
@@ -36,6 +38,10 @@ export const typedProjectOf = ({ name, client, category, siteType, workDays, hol
     dueDate: showDate(project.dueDate),
     installStartDate: shownUnless(null, project.installStartDate, showDate),
     budgetCents: shownUnless(null, project.budgetCents, showAmount),
+    isSplit: Boolean(project.categoryBudgets),
+    ...typedCategoriesOf(project.categoryBudgets ?? {}),
+    hourlyCostCents: shownUnless(null, project.hourlyCostCents, showAmount),
+    entriesUntil: shownUnless(null, project.entriesUntil, showDate),
     revenueCents: shownUnless(null, project.revenueCents, showAmount),
     plannedUnits: shownUnless(0, project.plannedUnits, showNumber),
     plannedHours: shownUnless(0, project.plannedHours, showHours),
@@ -56,14 +62,23 @@ export const closureRules = {
     },
 };
 
-export const projectRules = {
+const budgetIn = (read) => {
+    if (!read.isSplit) return { categoryBudgets: null };
+    const categoryBudgets = categoryAmountsIn(read);
+    return { categoryBudgets, budgetCents: read.budgetCents ?? (sumOfParts(categoryBudgets) || null) };
+};
+
+export const projectRules = ({ isSplit }) => ({
     readers: {
         ...closureRules.readers,
         startDate: readDate,
         dueDate: readDate,
         installStartDate: readDate,
         budgetCents: readAmount,
+        ...(isSplit && CATEGORY_READERS),
         revenueCents: readAmount,
+        hourlyCostCents: readAmount,
+        entriesUntil: readDate,
         plannedUnits: readWholeNumber,
         plannedHours: readHours,
         ...Object.fromEntries(THRESHOLD_NAMES.map((name) => [name, readWholeNumber])),
@@ -72,13 +87,14 @@ export const projectRules = {
     validate: (read) =>
         checkProject({
             ...read,
+            ...budgetIn(read),
             // A closure that was typed but not yet added with its button is meant too.
             holidays: [...read.holidays, ...closureRules.validate(read)],
             plannedUnits: read.plannedUnits ?? 0,
             plannedHours: read.plannedHours ?? 0,
             thresholds: read,
         }),
-};
+});
 
 /** Sorted dates as `{ from, to }` runs, so that the August closure is one chip. */
 export const runsOf = (dates) =>
@@ -88,3 +104,5 @@ export const runsOf = (dates) =>
         else runs.push({ from: date, to: date });
         return runs;
     }, []);
+
+export const runTextOf = ({ from, to }) => (from === to ? showDate(from) : `${showDate(from)} – ${showDate(to)}`);

@@ -1,5 +1,6 @@
 import { InvalidInput } from '../../../domain/schemas/check';
 import { TypingError } from '../../../domain/typed';
+import { CATEGORY_FIELDS } from './categoryAmounts';
 
 /**
  * Turns what a form holds into a clean value: `readers` read the typed fields, then `validate` applies the schema
@@ -26,14 +27,8 @@ export const cleanTyped = (typed, { readers = {}, validate }) => {
     }
 };
 
-/** Forms are flat: the server's `thresholds.budgetPct` is the form's `budgetPct`. */
-export const formFieldOf = (path) => path.split('.').at(-1);
-
-/** Only what the user changed, so that saving does not undo someone else's edit of another field. */
-export const changesBetween = (before, after) =>
-    Object.fromEntries(
-        Object.entries(after).filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name])),
-    );
+/** Forms are flat: the server's `thresholds.budgetPct` is the form's `budgetPct`, and its categories are a field each. */
+export const formFieldOf = (path) => (path === 'categoryBudgets' ? CATEGORY_FIELDS[0] : path.split('.').at(-1));
 
 /** For previews while typing, where half a value is no error yet. */
 export const readOrNull = (reader, text) =>

@@ -15,12 +15,18 @@ import LegendRow from './LegendRow';
 const HEIGHT = 200;
 
 /** A chart of `utils/charts/content.js`. Its legend gives the values of the point that was tapped or stepped to. */
-const ChartCard = ({ chart, hint }) => {
+const ChartCard = ({ chart, hint, children }) => {
     const [width, onLayout] = useMeasuredWidth();
     const [tapped, setTapped] = useState(Infinity);
-    const { title, points, lines, guides } = chart;
+    const { title, points, lines } = chart;
     const hintText = hint && <AppText tone="muted">{hint}</AppText>;
-    if (points.length === 0) return <Card title={title}>{hintText}</Card>;
+    if (points.length === 0)
+        return (
+            <Card title={title}>
+                {children}
+                {hintText}
+            </Card>
+        );
 
     const size = { width, height: HEIGHT };
     const geometry = width > 0 && chartGeometryOf(chart, size);
@@ -34,6 +40,7 @@ const ChartCard = ({ chart, hint }) => {
 
     return (
         <Card title={title} gap="sm">
+            {children}
             {hintText}
             <View onLayout={onLayout}>
                 <Pressable
@@ -73,8 +80,8 @@ const ChartCard = ({ chart, hint }) => {
                 />
             </Row>
             <Column gap="xs">
-                {[...lines.map((line) => ({ ...line, value: line.values[selected] })), ...guides].map((row) => (
-                    <LegendRow key={row.name} {...row} />
+                {lines.map((line) => (
+                    <LegendRow key={line.name} {...line} value={line.values[selected]} />
                 ))}
             </Column>
         </Card>

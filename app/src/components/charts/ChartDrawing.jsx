@@ -3,7 +3,7 @@ import { TYPEFACES } from '../../constants/typography';
 import { useColors } from '../../hooks/useTheme';
 import { AXIS_FONT_SIZE } from '../../utils/charts/geometry';
 
-const ChartDrawing = ({ geometry: { plot, band, xOf, ticks, labels, lines, guides }, size, selected }) => {
+const ChartDrawing = ({ geometry: { plot, band, xOf, ticks, labels, lines }, size, selected }) => {
     const colors = useColors();
     const axisText = { fontFamily: TYPEFACES.regular, fontSize: AXIS_FONT_SIZE, fill: colors.muted };
     const across = (y) => ({ x1: plot.left, x2: plot.right, y1: y, y2: y });
@@ -31,12 +31,9 @@ const ChartDrawing = ({ geometry: { plot, band, xOf, ticks, labels, lines, guide
                     {label}
                 </Text>
             ))}
-            {guides.map(({ name, y, color, dash }) => (
-                <Line key={name} {...across(y)} stroke={colors[color]} strokeWidth={2} strokeDasharray={dash} />
-            ))}
-            {lines.map(({ name, path, dots, places, color, thickness }) => (
+            {lines.map(({ name, path, dots, places, color, thickness, dash }) => (
                 <G key={name} stroke={colors[color]} strokeWidth={thickness}>
-                    <Path d={path} fill="none" strokeLinejoin="round" strokeLinecap="round" />
+                    <Path d={path} fill="none" strokeDasharray={dash} strokeLinejoin="round" strokeLinecap="round" />
                     {dots.map(({ x, y }) => (
                         <Circle key={x} cx={x} cy={y} r={2} fill={colors[color]} />
                     ))}

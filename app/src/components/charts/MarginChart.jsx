@@ -1,13 +1,23 @@
-import { marginGuidesOf } from '../../../../domain/series';
-import { t } from '../../locales';
-import { marginChartOf } from '../../utils/charts/content';
+import { useState } from 'react';
+import { optionsFrom, t } from '../../locales';
+import { MARGIN_CHARTS } from '../../utils/charts/content';
+import Chips from '../Chips';
 import ChartCard from './ChartCard';
 
-const MarginChart = ({ dashboard: { charts, kpis, entryCounts } }) => (
-    <ChartCard
-        chart={marginChartOf(charts.margin, marginGuidesOf(kpis.economic))}
-        hint={entryCounts.cost === 0 ? t('charts.noCosts') : undefined}
-    />
-);
+const MarginChart = ({ dashboard: { charts, entryCounts, kpis }, firstView = 'booked' }) => {
+    const [view, setView] = useState(firstView);
+    const isBlank = view === 'booked' && entryCounts.cost === 0 && kpis.economic.actualCents === 0;
+    return (
+        <ChartCard chart={MARGIN_CHARTS[view](charts.margin)} hint={isBlank ? t('charts.noCosts') : undefined}>
+            <Chips
+                compact
+                label={t('charts.view')}
+                options={optionsFrom(Object.keys(MARGIN_CHARTS), 'charts.views')}
+                value={view}
+                onChange={setView}
+            />
+        </ChartCard>
+    );
+};
 
 export default MarginChart;

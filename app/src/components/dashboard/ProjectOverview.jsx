@@ -2,6 +2,7 @@ import { useDeferredValue, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { showDate } from '../../../../domain/display';
 import { useEntryLinks } from '../../hooks/useEntries';
+import { usePurchasesAhead } from '../../hooks/useKnownCosts';
 import { useProjectActions } from '../../hooks/useProjectActions';
 import { t } from '../../locales';
 import ActionSheet from '../ActionSheet';
@@ -28,6 +29,7 @@ const ProjectOverview = ({ query, onDeleted, left }) => {
     const [isMenuOpen, setIsMenuOpen] = useState(false);
     const { reading, managing } = useProjectActions(dashboard, onDeleted);
     const { add } = useEntryLinks(project);
+    usePurchasesAhead(project.id, query.dataUpdatedAt, Boolean(add));
     // What starts below the fold is drawn a moment later, so that the figures show sooner.
     const later = useDeferredValue(dashboard, null);
     const scroller = useRef(null);

@@ -6,25 +6,25 @@ import { SEVERITY_LOOK } from '../../constants/appearance';
 import { RADIUS, SPACE } from '../../constants/layout';
 import { themedStyles, useColors } from '../../hooks/useTheme';
 import { t } from '../../locales';
-import { budgetBarOf } from '../../utils/budgetBar';
+import { budgetBarOf } from '../../utils/economic/budgetBar';
 import AppText from '../AppText';
 import Column from '../Column';
 import Figure from '../Figure';
 import Row from '../Row';
 
-const RING_SIZE = 68;
+const RING_SIZE = 64;
 const RING_SHOWS_UP_TO_PCT = 999;
 
 /** The ring, the bar with its two alert marks, and the three figures that open the costs behind them. */
 const BudgetGauge = ({ project, economic, onOpenCosts }) => {
     const styles = useStyles();
     const colors = useColors();
-    const { budgetUsedPct, budgetLeftCents } = economic;
+    const { budgetUsedPct, availableCents } = economic;
     const tone = SEVERITY_LOOK[budgetSeverityOf(project, economic.actualCents)]?.tone ?? 'primary';
     const fill = colors[`${tone}Fill`];
     const { spent, ordered, marks } = budgetBarOf(project, economic);
     const used = budgetUsedPct > RING_SHOWS_UP_TO_PCT ? `>${RING_SHOWS_UP_TO_PCT}%` : showPercent(budgetUsedPct);
-    const isOver = budgetLeftCents < 0;
+    const isOver = availableCents < 0;
 
     return (
         <Column gap="sm">
@@ -56,16 +56,6 @@ const BudgetGauge = ({ project, economic, onOpenCosts }) => {
                             <View key={severity} style={[styles.mark, styles[severity], { left: `${at}%` }]} />
                         ))}
                     </View>
-                    <Row wrap>
-                        {marks.map(({ severity, pct }) => (
-                            <Row key={severity} gap="xs">
-                                <View style={[styles.markKey, styles[severity]]} />
-                                <AppText variant="caption" tone="muted">
-                                    {t(`economic.marks.${severity}`, { share: showPercent(pct) })}
-                                </AppText>
-                            </Row>
-                        ))}
-                    </Row>
                 </Column>
             </Row>
             <Row wrap>
@@ -82,8 +72,8 @@ const BudgetGauge = ({ project, economic, onOpenCosts }) => {
                     onPress={() => onOpenCosts({ line: 'expected' })}
                 />
                 <Figure
-                    label={t(isOver ? 'economic.exceeded' : 'economic.left')}
-                    value={showEuro(Math.abs(budgetLeftCents))}
+                    label={t(isOver ? 'economic.exceeded' : 'economic.available')}
+                    value={showEuro(Math.abs(availableCents))}
                     tone={isOver ? 'bad' : 'text'}
                     swatch={isOver ? undefined : 'border'}
                     onPress={() => onOpenCosts({})}
@@ -115,7 +105,6 @@ const useStyles = themedStyles((colors) => ({
         borderWidth: 1,
         borderColor: colors.card,
     },
-    markKey: { width: 3, height: 12, borderRadius: 2 },
     warning: { backgroundColor: colors.warnFill },
     critical: { backgroundColor: colors.badFill },
 }));

@@ -1,91 +1,84 @@
 import { View } from 'react-native';
-import { showEuro } from '../../../../domain/display';
-import { COST_CATEGORY_NAMES } from '../../../../domain/vocabulary';
 import { CATEGORY_ICONS } from '../../constants/appearance';
 import { RADIUS, SPACE } from '../../constants/layout';
 import { themedStyles } from '../../hooks/useTheme';
 import { t } from '../../locales';
-import { categoryRowsOf } from '../../utils/categoryBars';
-import { coverageText, varianceText } from '../../utils/economicText';
+import { categoryTableOf, isSplit } from '../../utils/economic/categories';
+import { coverageText } from '../../utils/economic/text';
 import AppText from '../AppText';
 import Card from '../Card';
 import Column from '../Column';
 import Icon from '../Icon';
-import IconBadge from '../IconBadge';
 import Notice from '../Notice';
 import Row from '../Row';
 import Touchable from '../Touchable';
+import FigureGrid from './FigureGrid';
 
-const VARIANCE_TONES = { '-1': 'good', 0: 'muted', 1: 'bad' };
-
-const CategoryRow = ({
-    row: { category, actualCents, estimatedCents, expectedCents, varianceCents, bars },
-    onPress,
-}) => {
+const Bars = ({ bars: { spent, ordered, plan } }) => {
     const styles = useStyles();
     return (
-        <Touchable onPress={onPress} style={styles.row}>
-            <IconBadge name={CATEGORY_ICONS[category]} size={36} />
-            <Column fill gap="xs">
-                <Row wrap spread>
-                    <AppText variant="strong">{COST_CATEGORY_NAMES[category]}</AppText>
-                    <AppText variant="strong">{showEuro(actualCents)}</AppText>
-                </Row>
-                <View style={styles.bars}>
-                    <View style={styles.actual}>
-                        <View style={[styles.within, { width: `${bars.within}%` }]} />
-                        <View style={[styles.over, { width: `${bars.over}%` }]} />
-                    </View>
-                    <View style={[styles.estimate, { width: `${bars.estimate}%` }]} />
-                </View>
-                <Column>
-                    <Row wrap spread>
-                        <AppText variant="caption" tone="muted">
-                            {t('economic.estimateOf', { amount: showEuro(estimatedCents) })}
-                        </AppText>
-                        {expectedCents > 0 && (
-                            <AppText variant="caption" tone="muted">
-                                {t('economic.orderedOf', { amount: showEuro(expectedCents) })}
-                            </AppText>
-                        )}
-                    </Row>
-                    <AppText variant="captionStrong" tone={VARIANCE_TONES[Math.sign(varianceCents)]}>
-                        {varianceText(varianceCents)}
-                    </AppText>
-                </Column>
-            </Column>
-            <Icon name="chevron-right" tone="muted" size={18} />
-        </Touchable>
+        <View style={styles.bars}>
+            <View style={styles.track}>
+                <View style={[styles.spent, { width: `${spent}%` }]} />
+                <View style={[styles.ordered, { width: `${ordered}%` }]} />
+            </View>
+            <View style={[styles.plan, { width: `${plan}%` }]} />
+        </View>
     );
 };
 
-const CategoryBreakdown = ({ economic, onOpenCosts }) => (
-    <Card title={t('economic.byCategory')}>
-        {categoryRowsOf(economic).map((row) => (
-            <CategoryRow
-                key={row.category}
-                row={row}
+const CategoryRow = ({ row: { category, name, figures, verdict, bars }, onPress }) => {
+    const styles = useStyles();
+    const Container = onPress ? Touchable : View;
+    return (
+        <Container onPress={onPress} style={styles.row}>
+            <Row>
+                {category && <Icon name={CATEGORY_ICONS[category] ?? CATEGORY_ICONS.other} size={18} />}
+                <Row wrap spread style={styles.heading}>
+                    <AppText variant="strong">{name}</AppText>
+                    {verdict && (
+                        <AppText variant="captionStrong" tone={verdict.tone}>
+                            {verdict.text}
+                        </AppText>
+                    )}
+                </Row>
+                {onPress && <Icon name="chevron-right" tone="muted" size={18} />}
+            </Row>
+            {bars && <Bars bars={bars} />}
+            <FigureGrid figures={figures} />
+        </Container>
+    );
+};
 
-                onPress={() => onOpenCosts({ category: row.category })}
-            />
-        ))}
-        <Notice message={coverageText(economic)} />
-    </Card>
-);
+const CategoryBreakdown = ({ economic, onOpenCosts }) => {
+    const { rows, total } = categoryTableOf(economic);
+    return (
+        <Card title={t('economic.byCategory')} role="region" aria-label={t('economic.byCategory')}>
+            <Column>
+                {rows.map((row) => (
+                    <CategoryRow key={row.category} row={row} onPress={() => onOpenCosts({ category: row.category })} />
+                ))}
+                {rows.length > 1 && <CategoryRow row={total} />}
+            </Column>
+            {!isSplit(economic) && <Notice message={`${coverageText(economic)} ${t('economic.splitHint')}`} />}
+        </Card>
+    );
+};
 
 const useStyles = themedStyles((colors) => ({
-    row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm + 2, paddingVertical: SPACE.xs },
+    row: { gap: SPACE.sm, paddingVertical: SPACE.md, borderTopWidth: 1, borderTopColor: colors.border },
+    heading: { flex: 1 },
     bars: { gap: 2 },
-    actual: {
+    track: {
         height: 8,
         flexDirection: 'row',
         overflow: 'hidden',
         borderRadius: RADIUS.sm,
         backgroundColor: colors.sunken,
     },
-    within: { backgroundColor: colors.primaryFill },
-    over: { backgroundColor: colors.badFill },
-    estimate: { height: 3, borderRadius: RADIUS.sm, backgroundColor: colors.outline },
+    spent: { backgroundColor: colors.primaryFill },
+    ordered: { backgroundColor: colors.outline },
+    plan: { height: 3, borderRadius: RADIUS.sm, backgroundColor: colors.goodFill },
 }));
 
 export default CategoryBreakdown;

@@ -3,23 +3,23 @@ import { StyleSheet } from 'react-native';
 import { KPI_OF_ALERT_KIND, kpiHealthOf } from '../../../../domain/alerts/health';
 import { SPACE } from '../../constants/layout';
 import { t } from '../../locales';
-import { economicFiguresOf } from '../../utils/economicText';
+import { economicFiguresOf } from '../../utils/economic/figures';
 import AppText from '../AppText';
 import Card from '../Card';
-import Column from '../Column';
-import Trend from '../dashboard/Trend';
 import HealthPill from '../HealthPill';
 import Icon from '../Icon';
 import Row from '../Row';
 import Touchable from '../Touchable';
 import BudgetGauge from './BudgetGauge';
-import EarlyNotice from './EarlyNotice';
-import Margins from './Margins';
+import Outlook from './Outlook';
+import UnpricedHours from './UnpricedHours';
 
 const verdictOf = ({ alerts, kpis: { economic } }) => {
     const kinds = alerts.map((alert) => alert.kind).filter((kind) => KPI_OF_ALERT_KIND[kind] === 'economic');
+    if (kinds.length === 0) return 'noAlerts';
+    if (economic.forecastMarginCents < 0) return 'loss';
     if (kinds.includes('budget')) return economic.budgetLeftCents < 0 ? 'over' : 'nearLimit';
-    return kinds.length > 0 ? 'thinMargin' : 'noAlerts';
+    return kinds.includes('forecast') ? 'atRisk' : 'thinMargin';
 };
 
 const EconomicTile = ({ dashboard }) => {
@@ -41,16 +41,13 @@ const EconomicTile = ({ dashboard }) => {
                 </Row>
                 <Icon name="chevron-right" tone="muted" />
             </Touchable>
-            <Column gap="xs">
-                <Margins figures={economicFiguresOf(dashboard)} onPress={openDetail} />
-                <Trend name="economic" trend={economic.trend} />
-            </Column>
+            <Outlook figures={economicFiguresOf(dashboard)} trend={economic.forecastTrend} onPress={openDetail} />
             <BudgetGauge
                 project={project}
                 economic={economic}
                 onOpenCosts={(filter) => navigation.navigate('Costs', { projectId: project.id, ...filter })}
             />
-            <EarlyNotice project={project} economic={economic} />
+            <UnpricedHours dashboard={dashboard} />
         </Card>
     );
 };

@@ -6,11 +6,11 @@ import AppText from '../AppText';
 import Notice from '../Notice';
 
 /** What the surrounding form would do to the budget, as soon as it holds a valid value. */
-const CostEffect = ({ dashboard, rulesFor, changeOf, subject }) => {
+const CostEffect = ({ dashboard, rulesFor, before, known, subject }) => {
     const typed = useWatch();
     const isCramped = useIsCramped();
     const { value } = cleanTyped(typed, rulesFor(typed));
-    const effect = value && costEffectOf(dashboard, changeOf(value), subject);
+    const effect = value && costEffectOf(dashboard, { before, after: value }, { known, subject });
     if (!effect) return null;
     return isCramped ? (
         <AppText role="status" variant="captionStrong" tone={effect.tone}>

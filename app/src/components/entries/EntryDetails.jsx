@@ -4,13 +4,15 @@ import Notice from '../Notice';
 import Screen from '../Screen';
 import ScrollBody from '../ScrollBody';
 import EntryLine from './EntryLine';
+import PurchaseRow from './PurchaseRow';
 
 /** An entry for those who may not change it, with the reason. */
-const EntryDetails = ({ dashboard: { project, today }, entry }) => (
+const EntryDetails = ({ dashboard: { project, today }, entry, lines }) => (
     <Screen title={t(`entryForm.readTitles.${entry.kind}`)} subtitle={project.name}>
         <ScrollBody>
             <Card>
                 <EntryLine entry={entry} today={today} isWhole />
+                <PurchaseRow project={project} entry={entry} lines={lines} />
                 <Notice
                     icon="lock"
                     message={t(project.status === 'archived' ? 'life.readOnly' : 'entryForm.notYours')}

@@ -1,58 +1,77 @@
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
+import { isOrder } from '../../../../domain/costLines';
 import { ENTRY_KINDS } from '../../../../domain/vocabulary';
 import { useAccess } from '../../hooks/useAccess';
+import { useEntryActions } from '../../hooks/useEntryActions';
 import { useEntryForm } from '../../hooks/useEntryForm';
 import { optionsFrom, t } from '../../locales';
+import Column from '../Column';
+import Divider from '../Divider';
 import FormScreen from '../form/FormScreen';
 import RoundButton from '../RoundButton';
 import Segmented from '../Segmented';
 import CostEffect from './CostEffect';
 import EntryFields from './EntryFields';
+import MoveEntryRow from './MoveEntryRow';
+import PurchaseRow from './PurchaseRow';
 
-const EntryEditor = ({ dashboard, preset, saved, rejected }) => {
+const titleOf = ({ isNew, preset, kind, line }) => {
+    if (!isNew) return t(`entryForm.editTitles.${kind === 'cost' && line === 'expected' ? 'order' : kind}`);
+    if (!preset.parentId) return t('entryForm.newTitle');
+    return t(preset.line === 'credit' ? 'costLines.credit' : 'purchase.bill');
+};
+
+const EntryEditor = ({ dashboard, preset, saved, lines, isPartial, rejected }) => {
     const { project } = dashboard;
-    const { form, rulesFor, save, saveAndAddAnother, askToDelete, isDeleting } = useEntryForm({
+    const { form, rulesFor, known, save, saveAndAddAnother } = useEntryForm({
         project,
         preset,
         saved,
+        lines,
         rejected,
     });
+    const { askToDelete, askToMove, isBusy } = useEntryActions(project, saved);
     const { offlineReason } = useAccess(project.teamId);
     const [id, kind, line] = useWatch({ control: form.control, name: ['id', 'kind', 'line'] });
+    const { isDirty, isSubmitting } = useFormState({ control: form.control });
     const isNew = !saved && !rejected;
+    const isFree = isNew && !preset.parentId;
+    // An order has these on its own screen.
+    const hasActions = saved && !isOrder(saved);
     const disabledReason = saved && offlineReason;
 
     const changeKind = (next) => {
         form.clearErrors();
         form.reset({ ...form.getValues(), kind: next }, { keepDefaultValues: true, keepDirty: true });
     };
-    const effect = kind === 'cost' && (
+    const effect = (kind === 'cost' || kind === 'log') && !(saved && isPartial) && (
         <CostEffect
             dashboard={dashboard}
             rulesFor={rulesFor}
-            changeOf={(cost) => ({ added: [cost], removed: saved ? [saved] : [] })}
-            subject={t(`effect.subjects.${saved ? 'change' : line}`)}
+            before={saved}
+            known={known}
+            subject={t(`effect.subjects.${saved ? 'change' : kind === 'log' ? kind : line}`)}
         />
     );
 
     return (
         <FormScreen
             form={form}
-            title={t(isNew ? 'entryForm.newTitle' : `entryForm.editTitles.${kind}`)}
+            title={titleOf({ isNew, preset, kind, line })}
             subtitle={project.name}
             right={
-                saved && (
+                hasActions && (
                     <RoundButton
                         glass
                         icon="trash-2"
                         label={t('entryForm.delete')}
-                        disabled={Boolean(disabledReason) || isDeleting}
+                        disabled={Boolean(disabledReason) || isBusy}
                         onPress={askToDelete}
                     />
                 )
             }
             below={
-                isNew && (
+                isFree && (
                     <Segmented
                         label={t('entryForm.kind')}
                         options={optionsFrom(ENTRY_KINDS, 'entryKinds')}
@@ -62,12 +81,28 @@ const EntryEditor = ({ dashboard, preset, saved, rejected }) => {
                 )
             }
             submit={{ label: t('common.save'), onPress: save }}
-            secondary={isNew && { label: t('entryForm.saveAndAdd'), onPress: saveAndAddAnother }}
-            summary={!form.formState.isSubmitting && effect}
+            secondary={isFree && { label: t('entryForm.saveAndAdd'), onPress: saveAndAddAnother }}
+            summary={!isSubmitting && effect}
             disabledReason={disabledReason}
-            asksBeforeLeaving={!isDeleting}
+            asksBeforeLeaving={!isBusy}
         >
-            <EntryFields key={id} kind={kind} autoFocus={isNew} />
+            <EntryFields key={id} kind={kind} project={project} known={known} autoFocus={isNew} />
+            {hasActions && (
+                <Column gap="xs">
+                    <Divider />
+                    <PurchaseRow
+                        project={project}
+                        entry={saved}
+                        lines={lines}
+                        disabledReason={isDirty ? t('move.saveFirst') : undefined}
+                    />
+                    <MoveEntryRow
+                        project={project}
+                        disabledReason={isDirty ? t('move.saveFirst') : offlineReason}
+                        onChoose={askToMove}
+                    />
+                </Column>
+            )}
         </FormScreen>
     );
 };

@@ -1,29 +1,31 @@
 import { CASH_DIRECTIONS, SAFETY_TYPES } from '../../../../domain/vocabulary';
 import { optionsFrom, t } from '../../locales';
+import CostFields from '../costs/CostFields';
 import ChoiceField from '../form/ChoiceField';
-import DateField from '../form/DateField';
 import FieldPair from '../form/FieldPair';
 import TextField from '../form/TextField';
-import CostFields from './CostFields';
+import EntryDateField from './EntryDateField';
 
-const LogFields = ({ autoFocus }) => (
+const LogFields = ({ project, autoFocus }) => (
     <>
-        <FieldPair>
-            <TextField name="units" type="whole" large autoFocus={autoFocus} label={t('entryForm.units')} />
+        <FieldPair minWidth={130}>
+            <TextField name="people" type="whole" large selectTextOnFocus label={t('entryForm.people')} />
             <TextField
                 name="hours"
                 keyboardType="numbers-and-punctuation"
                 large
+                autoFocus={autoFocus}
                 label={t('entryForm.hours')}
                 hint={t('entryForm.hoursHint')}
             />
         </FieldPair>
-        <DateField name="date" label={t('entryForm.date')} hint={t('entryForm.severalLogs')} />
+        <TextField name="units" type="whole" large selectTextOnFocus label={t('entryForm.units')} />
+        <EntryDateField project={project} />
         <TextField name="notes" multiline label={t('entryForm.notes')} placeholder={t('form.optional')} />
     </>
 );
 
-const CashFields = ({ autoFocus }) => (
+const CashFields = ({ project, autoFocus }) => (
     <>
         <TextField
             name="amountCents"
@@ -39,14 +41,14 @@ const CashFields = ({ autoFocus }) => (
             options={optionsFrom(CASH_DIRECTIONS, 'directions')}
         />
         <TextField name="description" label={t('entryForm.description')} placeholder={t('entryForm.cashPlaceholder')} />
-        <DateField name="date" label={t('entryForm.date')} hint={t('entryForm.futureHint')} />
+        <EntryDateField project={project} hint={t('entryForm.futureHint')} />
     </>
 );
 
-const SafetyFields = () => (
+const SafetyFields = ({ project }) => (
     <>
         <ChoiceField name="type" label={t('entryForm.safetyType')} options={optionsFrom(SAFETY_TYPES, 'safetyTypes')} />
-        <DateField name="date" label={t('entryForm.date')} />
+        <EntryDateField project={project} />
         <TextField
             name="notes"
             multiline
@@ -59,9 +61,9 @@ const SafetyFields = () => (
 
 const FIELDS_BY_KIND = { cost: CostFields, log: LogFields, cash: CashFields, safety: SafetyFields };
 
-const EntryFields = ({ kind, autoFocus }) => {
+const EntryFields = ({ kind, ...fieldsProps }) => {
     const Fields = FIELDS_BY_KIND[kind];
-    return <Fields autoFocus={autoFocus} />;
+    return <Fields {...fieldsProps} />;
 };
 
 export default EntryFields;

@@ -1,58 +1,55 @@
-import { StyleSheet } from 'react-native';
-import { isUnforeseen, lineOf, varianceOf } from '../../../../domain/costLines';
-import { showDate } from '../../../../domain/display';
+import { isUnforeseen, lineOf } from '../../../../domain/costLines';
+import { showDate, showEuro } from '../../../../domain/display';
 import { isUpcoming } from '../../../../domain/entries';
 import { t } from '../../locales';
-import { varianceText } from '../../utils/economicText';
+import { overrunMarkOf } from '../../utils/economic/text';
+import { linkTextOf } from '../../utils/entryFields';
 import { entrySummaryOf, joinDetails } from '../../utils/entryText';
 import AppText from '../AppText';
-import Column from '../Column';
-import IconBadge from '../IconBadge';
-import Pill from '../Pill';
-import Row from '../Row';
+import SummaryLine from './SummaryLine';
 
-const costMarkOf = (cost) => {
+const orderMarkOf = ({ closed, openCents, estimatedCents }) => {
+    if (closed) return { label: t('costMarks.closed'), icon: 'check' };
+    const isPartlyBilled = openCents < estimatedCents;
+    const label = isPartlyBilled ? t('costMarks.open', { amount: showEuro(openCents) }) : t('costMarks.expected');
+    return { label, tone: 'primary' };
+};
+
+const costMarksOf = (cost) => {
     const line = lineOf(cost);
-    if (line !== 'billed') return { label: t(`costMarks.${line}`), tone: line === 'credit' ? 'good' : 'primary' };
-    if (isUnforeseen(cost)) return { label: t('costMarks.unforeseen'), tone: 'bad' };
-    const variance = varianceOf(cost);
-    return variance !== 0 && { label: varianceText(variance), tone: variance > 0 ? 'bad' : 'good' };
+    if (isUnforeseen(cost)) return [{ label: t('costMarks.unforeseen'), tone: 'bad' }];
+    // An open order shows how far it is from its quote; any other variance is on the line that caused it.
+    const quoteCents = line === 'expected' && !cost.closed && cost.quotedCents;
+    return [
+        line === 'expected' && orderMarkOf(cost),
+        line === 'credit' && !cost.parentId && { label: t('costMarks.credit'), tone: 'good' },
+        overrunMarkOf((cost.varianceCents ?? 0) + (quoteCents ? cost.estimatedCents - quoteCents : 0)),
+    ];
 };
 
-const markOf = (entry, today) => {
-    if (entry.kind === 'cost') return costMarkOf(entry);
-    return isUpcoming(entry, today) && { label: t('entries.upcoming'), icon: 'clock', tone: 'primary' };
+const marksOf = (entry, today) => {
+    if (entry.kind === 'cost') return costMarksOf(entry);
+    return [isUpcoming(entry, today) && { label: t('entries.upcoming'), icon: 'clock', tone: 'primary' }];
 };
 
-/** What an entry is, how much, when and by whom. `mark` replaces the entry's own pill. */
-const EntryLine = ({ entry, today, isWhole, mark = markOf(entry, today) }) => {
-    const { icon, tone, title, detail, figure } = entrySummaryOf(entry);
+/** What an entry is, how much, when and by whom. `mark` replaces the entry's own pills, and null leaves them out. */
+const EntryLine = ({ entry, today, isWhole, mark }) => {
+    const { detail, ...summary } = entrySummaryOf(entry);
     return (
-        <Row top gap="md">
-            <IconBadge name={icon} tone={tone} size={36} />
-            <Column fill gap="xs">
-                <Column>
-                    <Row wrap top>
-                        <AppText variant="label" numberOfLines={isWhole ? undefined : 3} style={styles.title}>
-                            {title}
-                        </AppText>
-                        <AppText variant="strong">{figure}</AppText>
-                    </Row>
-                    <AppText variant="caption" tone="muted">
-                        {joinDetails([showDate(entry.date), detail, entry.authorName])}
-                    </AppText>
-                </Column>
-                {entry.notes ? <AppText numberOfLines={isWhole ? undefined : 2}>{entry.notes}</AppText> : null}
-                {mark && (
-                    <Row>
-                        <Pill {...mark} />
-                    </Row>
-                )}
-            </Column>
-        </Row>
+        <SummaryLine
+            {...summary}
+            detail={joinDetails([showDate(entry.date), detail, entry.authorName])}
+            marks={mark === undefined ? marksOf(entry, today) : [mark]}
+            isWhole={isWhole}
+        >
+            {entry.parentId ? (
+                <AppText variant="captionStrong" tone="primary" numberOfLines={isWhole ? undefined : 2}>
+                    {linkTextOf(entry, entry.parent)}
+                </AppText>
+            ) : null}
+            {entry.notes ? <AppText numberOfLines={isWhole ? undefined : 2}>{entry.notes}</AppText> : null}
+        </SummaryLine>
     );
 };
-
-const styles = StyleSheet.create({ title: { flexGrow: 1, flexBasis: 120 } });
 
 export default EntryLine;

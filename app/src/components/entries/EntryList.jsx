@@ -22,8 +22,8 @@ const EntryCard = memo(function EntryCard({ entry, today, canInvoice, follow }) 
                     small
                     variant="secondary"
                     icon="check-square"
-                    label={t('invoice.title')}
-                    onPress={() => follow('invoice', entry)}
+                    label={t('purchase.bill')}
+                    onPress={() => follow('addUnder', entry)}
                 />
             )}
         </Card>
@@ -48,7 +48,7 @@ const EntryList = ({ dashboard: { project, today }, preset, ...listProps }) => {
                     <EntryCard
                         entry={entry}
                         today={today}
-                        canInvoice={isOrder(entry) && links.canChange(entry)}
+                        canInvoice={isOrder(entry) && !entry.closed && Boolean(links.addUnder)}
                         follow={follow}
                     />
                 )}

@@ -8,10 +8,11 @@ import QueuedEntry from './QueuedEntry';
 
 const SHOWN_IN_PLACE = 3;
 
-/** A project's unsent entries, of one `kind` or all: apart from the saved ones, and in no total. */
-const QueuedEntries = ({ projectId, kind }) => {
+/** A project's unsent entries, all or those of one `kind` or `parentId`: apart from the saved ones, and in no total. */
+const QueuedEntries = ({ projectId, kind, parentId }) => {
     const navigation = useNavigation();
-    const items = useQueue().filter((item) => item.projectId === projectId && (!kind || item.entry.kind === kind));
+    const matches = (entry) => (!kind || entry.kind === kind) && (!parentId || entry.parentId === parentId);
+    const items = useQueue().filter((item) => item.projectId === projectId && matches(item.entry));
     if (items.length === 0) return null;
     return (
         <Card title={t('queue.title')} role="region" aria-label={t('queue.title')}>

@@ -1,13 +1,20 @@
-import { useEntry } from '../../hooks/useEntries';
+import { usePurchase } from '../../hooks/useEntries';
 import PendingScreen from '../PendingScreen';
 import WithDashboard from '../WithDashboard';
 
-/** Gives `children` the project's dashboard and one of its saved entries, once both are there. */
+/** Gives `children` `{ dashboard, entry, lines, isPartial, query }`: a saved entry and its purchase, once they are there. */
 const WithEntry = ({ projectId, entryId, title, children }) => {
-    const entry = useEntry(projectId, entryId);
+    const purchase = usePurchase(projectId, entryId);
+    const entry = purchase.data?.lines.find(({ id }) => id === entryId);
     return (
         <WithDashboard projectId={projectId} title={title}>
-            {(query) => (entry.data ? children(query.data, entry.data) : <PendingScreen query={entry} title={title} />)}
+            {({ data: dashboard }) =>
+                entry ? (
+                    children({ dashboard, entry, query: purchase, ...purchase.data })
+                ) : (
+                    <PendingScreen query={purchase} title={title} />
+                )
+            }
         </WithDashboard>
     );
 };

@@ -1,10 +1,9 @@
 import { useController, useFormContext } from 'react-hook-form';
 import { nationalHolidaysBetween, sortedUnique } from '../../../../domain/calendar';
-import { showDate } from '../../../../domain/display';
 import { readDate } from '../../../../domain/typed';
 import { useFeedback } from '../../hooks/useFeedback';
 import { t } from '../../locales';
-import { closureRules, runsOf } from '../../utils/projectForm';
+import { closureRules, runsOf, runTextOf } from '../../utils/projectForm';
 import { cleanTyped, readOrNull } from '../../utils/typedValues';
 import Button from '../Button';
 import Chip from '../Chip';
@@ -13,8 +12,6 @@ import DateField from '../form/DateField';
 import FieldPair from '../form/FieldPair';
 import Notice from '../Notice';
 import Row from '../Row';
-
-const runTextOf = ({ from, to }) => (from === to ? showDate(from) : `${showDate(from)} – ${showDate(to)}`);
 
 const HolidaysField = ({ hasErrors }) => {
     const form = useFormContext();

@@ -1,19 +1,15 @@
-import { useFormState, useWatch } from 'react-hook-form';
-import { showEuro } from '../../../../domain/display';
-import { percent } from '../../../../domain/kpis/ratio';
-import { readAmount } from '../../../../domain/typed';
+import { useFormState } from 'react-hook-form';
 import { PROJECT_CATEGORIES, SITE_TYPES } from '../../../../domain/vocabulary';
 import { optionsFrom, t } from '../../locales';
-import { shareOfRevenueText } from '../../utils/economicText';
 import { THRESHOLD_NAMES } from '../../utils/projectForm';
-import { readOrNull } from '../../utils/typedValues';
 import Divider from '../Divider';
 import Fold from '../Fold';
 import ChoiceField from '../form/ChoiceField';
 import DateField from '../form/DateField';
 import FieldPair from '../form/FieldPair';
 import TextField from '../form/TextField';
-import Notice from '../Notice';
+import BudgetFields from './BudgetFields';
+import EntryRangeField from './EntryRangeField';
 import HolidaysField from './HolidaysField';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7].map((value) => {
@@ -21,37 +17,21 @@ const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7].map((value) => {
     return { value, label: name.slice(0, 3), spoken: name };
 });
 
-const TargetMargin = () => {
-    const [revenue, budget] = useWatch({ name: ['revenueCents', 'budgetCents'] }).map((typed) =>
-        readOrNull(readAmount, typed),
-    );
-    if (revenue === null || budget === null) return null;
-    const target = revenue - budget;
-    const message = t('projectForm.target', {
-        amount: showEuro(target),
-        share: shareOfRevenueText(percent(target, revenue)),
-    });
-    return <Notice tone={target < 0 ? 'warn' : 'primary'} message={message} />;
-};
-
 const labelled = (name) => ({ name, label: t(`projectFields.${name}`) });
 
-const ProjectFields = ({ isNew }) => {
+const ProjectFields = ({ isNew, focus }) => {
     const { errors } = useFormState();
     const hasErrorIn = (names) => names.some((name) => errors[name]);
     return (
         <>
             <TextField {...labelled('name')} autoFocus={isNew} placeholder={t('projectForm.namePlaceholder')} />
             <TextField {...labelled('client')} placeholder={t('form.optional')} />
-            <FieldPair>
-                <TextField {...labelled('revenueCents')} type="amount" hint={t('projectForm.netOfVat')} />
-                <TextField {...labelled('budgetCents')} type="amount" hint={t('projectForm.netOfVat')} />
-            </FieldPair>
-            <TargetMargin />
+            <BudgetFields />
             <FieldPair>
                 <DateField {...labelled('startDate')} />
                 <DateField {...labelled('dueDate')} />
             </FieldPair>
+            <EntryRangeField hasErrors={hasErrorIn(['entriesUntil'])} />
             <ChoiceField {...labelled('workDays')} multiple compact options={WEEKDAYS} />
             <HolidaysField hasErrors={hasErrorIn(['holidays', 'closedFrom', 'closedTo'])} />
             <Divider />
@@ -69,6 +49,13 @@ const ProjectFields = ({ isNew }) => {
                     hint={t('projectForm.hoursHint')}
                 />
             </FieldPair>
+            <TextField
+                {...labelled('hourlyCostCents')}
+                type="amount"
+                autoFocus={focus === 'hourlyCostCents'}
+                placeholder={t('form.optional')}
+                hint={t('projectForm.hourlyCostHint')}
+            />
             <DateField {...labelled('installStartDate')} hint={t('projectForm.installStartHint')} />
             <ChoiceField {...labelled('category')} options={optionsFrom(PROJECT_CATEGORIES, 'projectCategories')} />
             <ChoiceField {...labelled('siteType')} options={optionsFrom(SITE_TYPES, 'siteTypes')} />

@@ -8,10 +8,9 @@ import AppText from '../AppText';
 import Button from '../Button';
 import Column from '../Column';
 import Labelled from '../form/Labelled';
-import Icon from '../Icon';
-import MenuRow from '../MenuRow';
 import NoDataYet from '../NoDataYet';
 import Notice from '../Notice';
+import RadioRow from '../RadioRow';
 import SwitchRow from '../SwitchRow';
 
 const BULK_CHOICE_FROM = 3;
@@ -58,19 +57,11 @@ const AccessFields = ({ teamId }) => {
             <Labelled label={t('access.role')}>
                 <Column gap="xs" role="radiogroup" aria-label={t('access.role')}>
                     {ASSIGNABLE_ROLES.map((role) => (
-                        <MenuRow
+                        <RadioRow
                             key={role}
-                            role="radio"
-                            aria-checked={role === field.value}
                             title={t(`roles.${role}`)}
                             hint={t(`roleHints.${role}`)}
-                            trailing={
-                                role === field.value ? (
-                                    <Icon name="check-circle" size={24} />
-                                ) : (
-                                    <Icon name="circle" size={24} tone="outline" />
-                                )
-                            }
+                            selected={role === field.value}
                             onPress={() => field.onChange(role)}
                         />
                     ))}

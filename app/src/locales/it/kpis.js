@@ -37,7 +37,10 @@ export default {
     },
     charts: {
         margin: 'Margine mese per mese',
-        planned: 'Da preventivo',
+        forecastMargin: 'Margine a finire, mese per mese',
+        view: 'Vista del margine',
+        views: { booked: 'A oggi', forecast: 'A finire' },
+        planned: 'Pianificato',
         actual: 'Effettivo',
         target: 'Obiettivo',
         forecast: 'Previsto a finire',
@@ -52,13 +55,15 @@ export default {
     alert: {
         kinds: {
             budget: 'Budget',
+            forecast: 'Previsione',
             margin: 'Margine',
             deadline: 'Scadenza',
             delay: 'Ritardo',
             safety: 'Sicurezza',
             cash: 'Cassa',
+            unknown: 'Avviso',
         },
-        severities: { warning: 'Attenzione', critical: 'Critico' },
+        severities: { warning: 'Attenzione', critical: 'Critico', unknown: 'Attenzione' },
         resolved: 'Risolto',
         since: 'Dal %{time}',
         resolvedAt: 'risolto il %{time}',

@@ -7,6 +7,7 @@ export default {
         wood: 'Legno',
         doors_gates: 'Porte e cancelli',
         mixed: 'Misto',
+        unknown: 'Altro',
     },
     siteTypes: {
         residential: 'Residenziale',
@@ -14,6 +15,7 @@ export default {
         industrial: 'Industriale',
         public: 'Pubblico',
         renovation: 'Ristrutturazione',
+        unknown: 'Altro',
     },
     projects: {
         tabs: { active: 'Attivi', archived: 'Archiviati' },
@@ -52,6 +54,10 @@ export default {
         plannedUnits: 'Pezzi da posare',
         plannedHours: 'Ore previste',
         thresholds: 'Soglie degli avvisi',
+        categoryBudgets: 'Budget per categoria',
+        hourlyCostCents: 'Costo orario',
+        entriesUntil: 'Registrazioni fino al',
+        unknown: 'Altri dati',
     },
     projectForm: {
         newTitle: 'Nuovo progetto',
@@ -62,7 +68,15 @@ export default {
         hoursHint: 'Per la produttività',
         installStartHint: 'Facoltativo. Se la posa parte dopo l’arrivo dei serramenti, il ritardo si conta da qui.',
         thresholdsHint: 'Già impostate sui valori più comuni',
-        reloaded: '%{reason}. Il progetto è stato ricaricato, con le tue modifiche: controlla e salva di nuovo.',
+        split: 'Dividi il budget per categoria',
+        splitHint: 'Facoltativo: vedi subito dove sfori',
+        splitGap: { under: 'Restano da assegnare %{amount}.', over: 'Le categorie superano il budget di %{amount}.' },
+        takeSum: 'Porta il budget a %{amount}',
+        hourlyCostHint: 'A persona. Tutte le ore dei rapportini diventano costo di manodopera.',
+        range: 'Date ammesse per le registrazioni',
+        rangeDates: 'Dal %{from} al %{to}',
+        entriesUntilHint:
+            'Per lavori tardivi, saldi, ritenute e garanzia. La consegna non cambia. Vuoto: 30 giorni dopo la consegna.',
     },
     thresholds: {
         budgetPct: 'Soglia del budget (%)',
@@ -125,6 +139,7 @@ export default {
             log: { one: '1 rapportino', other: '%{count} rapportini' },
             cash: { one: '1 movimento di cassa', other: '%{count} movimenti di cassa' },
             safety: { one: '1 evento di sicurezza', other: '%{count} eventi di sicurezza' },
+            unknown: { one: '1 altra voce', other: '%{count} altre voci' },
         },
     },
 };

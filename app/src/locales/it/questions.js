@@ -1,13 +1,38 @@
 const ERASURE =
     'Nome, e-mail e accessi saranno cancellati. Le tue registrazioni restano ai team, a nome “Utente eliminato”. Non si può annullare.';
 
+const RECOUNTED = 'Gli indicatori saranno ricalcolati. Non si può annullare.';
+
 const DELETE_PROJECT = { title: 'Eliminare il progetto?', confirmLabel: 'Elimina progetto' };
 
 export default {
     questions: {
         deleteEntry: {
             title: 'Eliminare la registrazione?',
-            message: '%{entry}. Gli indicatori saranno ricalcolati. Non si può annullare.',
+            message: {
+                zero: `%{entry}. ${RECOUNTED}`,
+                one: `%{entry}. La voce collegata resta tra i costi, scollegata. ${RECOUNTED}`,
+                other: `%{entry}. Le %{count} voci collegate restano tra i costi, scollegate. ${RECOUNTED}`,
+            },
+            confirmLabel: 'Elimina',
+        },
+        moveEntry: {
+            title: 'Spostare in un altro progetto?',
+            message: {
+                zero: '%{entry}. Passa a “%{name}”.',
+                one: '%{entry}. Passa a “%{name}”, insieme alla voce collegata.',
+                other: '%{entry}. Passa a “%{name}”, insieme alle %{count} voci collegate.',
+            },
+            confirmLabel: 'Sposta',
+        },
+        repeatedCost: {
+            title: 'È già registrato?',
+            message: 'C’è già una voce che sembra la stessa: %{entry}.',
+            confirmLabel: 'Salva comunque',
+        },
+        deleteChange: {
+            title: 'Eliminare la variante?',
+            message: '“%{description}”. I suoi importi saranno annullati: %{amounts}.',
             confirmLabel: 'Elimina',
         },
         discardEntry: {

@@ -27,11 +27,11 @@ const pathThrough = (points) =>
     points.map(({ x, y }, index) => `${index ? 'L' : 'M'}${x.toFixed(1)} ${y.toFixed(1)}`).join('');
 
 /**
- * `chart` is `{ points: [{ label }], lines: [{ values }], guides: [{ value }] }` with at least one point, in cents.
- * Lines and guides come back with their other fields and their place.
+ * `chart` is `{ points: [{ label }], lines: [{ values }] }` with at least one point, in cents.
+ * Lines come back with their other fields and their place.
  */
-export const chartGeometryOf = ({ points, lines, guides }, { width, height }) => {
-    const tickValues = ticksFor([...lines.flatMap((line) => line.values), ...guides.map((guide) => guide.value)]);
+export const chartGeometryOf = ({ points, lines }, { width, height }) => {
+    const tickValues = ticksFor(lines.flatMap((line) => line.values));
     const tickLabels = tickValues.map(showEuroBriefly);
     const plot = {
         left: textWidthOf(tickLabels) + LABEL_GAP,
@@ -78,6 +78,5 @@ export const chartGeometryOf = ({ points, lines, guides }, { width, height }) =>
                 dots: band >= MIN_DOT_SPACING ? places : places.slice(-1),
             };
         }),
-        guides: guides.map((guide) => ({ ...guide, y: yOf(guide.value) })),
     };
 };

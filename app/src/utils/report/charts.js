@@ -1,7 +1,7 @@
 import { showEuro, showMonth } from '../../../../domain/display';
 import { LIGHT_COLORS as colors } from '../../constants/colors';
 import { t } from '../../locales';
-import { cashChartOf, marginChartOf } from '../charts/content';
+import { cashChartOf, MARGIN_CHARTS } from '../charts/content';
 import { AXIS_FONT_SIZE, chartGeometryOf } from '../charts/geometry';
 import { varianceCell } from './costs';
 import { html } from './html';
@@ -15,18 +15,12 @@ const LARGEST_SCALE = 1.07;
 const SECTION_HEIGHT = 310;
 
 const drawingOf = (chart) => {
-    const { plot, ticks, labels, lines, guides } = chartGeometryOf(chart, SIZE);
-    const across = (y, color, thickness = 1, dash = 'none') =>
-        html`<path
-            d="M${plot.left} ${y}H${plot.right}"
-            stroke="${colors[color]}"
-            stroke-width="${thickness}"
-            stroke-dasharray="${dash}"
-        />`;
+    const { plot, ticks, labels, lines } = chartGeometryOf(chart, SIZE);
+    const across = (y, color) => html`<path d="M${plot.left} ${y}H${plot.right}" stroke="${colors[color]}" />`;
     const text = (x, y, anchor, label) => html`<text x="${x}" y="${y}" text-anchor="${anchor}">${label}</text>`;
-    const curve = ({ path, dots, color, thickness }) =>
+    const curve = ({ path, dots, color, thickness, dash = 'none' }) =>
         html`<g stroke="${colors[color]}" stroke-width="${thickness}" fill="${colors[color]}">
-            <path d="${path}" fill="none" stroke-linejoin="round" stroke-linecap="round" />
+            <path d="${path}" fill="none" stroke-dasharray="${dash}" stroke-linejoin="round" stroke-linecap="round" />
             ${dots.map(({ x, y }) => html`<circle cx="${x}" cy="${y}" r="2" />`)}
         </g>`;
     // WebKit gives no height to an SVG that has only a viewBox.
@@ -41,13 +35,12 @@ const drawingOf = (chart) => {
             across(y, isZero ? 'outline' : 'border'),
             text(labelX, labelY, 'end', label),
         ])}
-        ${labels.map(({ x, y, label }) => text(x, y, 'middle', label))}
-        ${guides.map(({ y, color, dash }) => across(y, color, 2, dash))} ${lines.map(curve)}
+        ${labels.map(({ x, y, label }) => text(x, y, 'middle', label))} ${lines.map(curve)}
     </svg>`;
 };
 
 const chartSection = (chart) => {
-    const keys = [...chart.lines.map((line) => ({ ...line, value: line.values.at(-1) })), ...chart.guides];
+    const keys = chart.lines.map((line) => ({ ...line, value: line.values.at(-1) }));
     return section(chart.title, [
         drawingOf(chart),
         html`<div>
@@ -63,21 +56,23 @@ const monthTable = (series) =>
         heightAbove: SECTION_HEIGHT,
         columns: [
             column('month'),
-            ...['planned', 'actual'].map((name) => ({ label: t(`charts.${name}`), look: 'figure' })),
+            ...['planned', 'actual', 'target', 'forecast'].map((name) => ({
+                label: t(`charts.${name}`),
+                look: 'figure',
+            })),
             column('costVariance', 'figure'),
         ],
-        rows: series.map(({ month, plannedCents, actualCents }) => ({
+        rows: series.map(({ month, plannedCents, actualCents, targetCents, forecastCents }) => ({
             cells: [
                 showMonth(month),
-                showEuro(plannedCents),
-                showEuro(actualCents),
+                ...[plannedCents, actualCents, targetCents, forecastCents].map(showEuro),
                 varianceCell(plannedCents - actualCents),
             ],
         })),
     });
 
-export const marginChartSections = ({ margin, marginGuides }) => [
-    chartSection(marginChartOf(margin, marginGuides)),
+export const marginChartSections = ({ margin }) => [
+    Object.values(MARGIN_CHARTS).map((chartOf) => chartSection(chartOf(margin))),
     margin.length > 1 && monthTable(margin),
 ];
 

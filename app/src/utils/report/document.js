@@ -3,8 +3,9 @@ import { showDate, showInstant } from '../../../../domain/display';
 import { t } from '../../locales';
 import { joinDetails } from '../entryText';
 import { cashChartSection, marginChartSections } from './charts';
+import { contractTable, editsTable } from './contract';
 import { costTable, overrunsTable } from './costs';
-import { categoryTable, changesTable, figuresSection } from './economic';
+import { categoryTable, causesSection, figuresSection, outcomeTable } from './economic';
 import { html } from './html';
 import { kpiDetails, kpiTiles } from './kpis';
 import { note } from './parts';
@@ -50,9 +51,14 @@ const sectionsOf = (report) => {
     const { kpis, charts, costs, sections } = report;
     return [
         kpiTiles(report),
-        kpis.economic && [figuresSection(report), categoryTable(report)],
+        kpis.economic && [
+            figuresSection(report),
+            causesSection(report),
+            (kpis.economic.perUnit ? outcomeTable : categoryTable)(report),
+            contractTable(report),
+        ],
         charts.margin && marginChartSections(charts),
-        kpis.economic && [costs && overrunsTable(report), changesTable(report)],
+        kpis.economic && [costs && overrunsTable(report), editsTable(report)],
         kpiDetails(report),
         charts.cash && cashChartSection(charts),
         costs && costTable(report, sections.length === 1 ? HEADING_HEIGHT : 0),

@@ -1,12 +1,13 @@
-import { showDate, showEuro, showInstant, showPercent } from '../../../../domain/display';
+import { showDate, showEuro, showPercent, withSign } from '../../../../domain/display';
 import { budgetSeverityOf } from '../../../../domain/kpis/economic';
-import { COST_CATEGORY_NAMES } from '../../../../domain/vocabulary';
 import { SEVERITY_LOOK } from '../../constants/appearance';
 import { t } from '../../locales';
-import { budgetBarOf } from '../budgetBar';
-import { categoryRowsOf } from '../categoryBars';
-import { coverageText, earlyNoticeText, economicFiguresOf } from '../economicText';
-import { amountCells, amountColumns } from './costs';
+import { budgetBarOf } from '../economic/budgetBar';
+import { categoryTableOf, isSplit, outcomeOf } from '../economic/categories';
+import { economicFiguresOf } from '../economic/figures';
+import { causeFactOf, coverageText, signedText } from '../economic/text';
+import { joinDetails } from '../entryText';
+import { varianceCell } from './costs';
 import { html } from './html';
 import { bar, fact, legend, note, section, tile, warning } from './parts';
 import { column, table } from './table';
@@ -40,69 +41,90 @@ const budgetGauge = (project, economic) => {
 
 export const figuresSection = ({ project, asOf, progressPct, kpis: { economic } }) => {
     const figures = economicFiguresOf({ project, kpis: { economic, time: { progressPct } } });
+    const { forecastMargin } = figures;
     const facts = (...names) => html`<div>${names.map((name) => fact(figures[name]))}</div>`;
     return section(t('kpi.names.economic'), [
         html`<div class="row">
+            ${tile({ ...forecastMargin, caption: joinDetails([forecastMargin.verdict, forecastMargin.caption]) })}
             ${tile({ ...figures.margin, label: t('report.marginAt', { date: showDate(asOf) }) })}
-            ${tile(figures.forecastMargin)}
         </div>`,
-        economic.earlyNotice && warning(earlyNoticeText(project, economic)),
         economic.labourMissing && warning(t('report.labourMissing')),
         budgetGauge(project, economic),
         html`<div class="row loose">
             ${facts('revenue', 'budget', 'actual', 'expected')}
-            ${facts('budgetLeft', 'variance', 'forecastCost', 'costPerformance')}
+            ${facts('available', 'variance', 'forecastCost', 'costPerformance')}
         </div>`,
         note([t('report.netOfVat'), ...figures.forecastCost.explanation.slice(1)].join(' ')),
     ]);
 };
 
+export const causesSection = ({ kpis: { economic } }) => {
+    const { causes, gapCents } = economic;
+    const total = causes.length > 1 && fact({ label: t('economic.causesTotal'), value: withSign(-gapCents, showEuro) });
+    return (
+        causes.length > 0 &&
+        section(signedText('economic.why', gapCents), html`<div>${causes.map(causeFactOf).map(fact)}${total}</div>`)
+    );
+};
+
+const barsOf = ({ spent, ordered, plan }) => [
+    bar(
+        [
+            { pct: spent, color: 'primaryFill' },
+            { pct: ordered, color: 'outline' },
+        ],
+        { height: 7, track: null },
+    ),
+    bar([{ pct: plan, color: 'goodFill' }], { height: 3, track: null }),
+];
+
 export const categoryTable = ({ kpis: { economic } }) => {
-    const rows = categoryRowsOf(economic);
+    const { rows, total } = categoryTableOf(economic);
     if (rows.length === 0) return null;
-    const barsOf = ({ bars: { within, over, estimate } }) => [
-        bar(
-            [
-                { pct: within, color: 'primaryFill' },
-                { pct: over, color: 'badFill' },
-            ],
-            { height: 7, track: null },
-        ),
-        bar([{ pct: estimate, color: 'outline' }], { height: 3, track: null }),
+    const cellsOf = ({ name, bars, figures, excessCents }) => [
+        name,
+        bars && barsOf(bars),
+        ...figures.map(({ value }) => value),
+        varianceCell(excessCents),
     ];
     return table({
         title: t('economic.byCategory'),
-        columns: [column('category'), { look: 'wide' }, ...amountColumns()],
-        rows: rows.map((row) => ({
-            cells: [COST_CATEGORY_NAMES[row.category], barsOf(row), ...amountCells(row)],
-        })),
-        total: [t('report.total'), '', ...amountCells(economic)],
-        footnote: economic.estimateCoveragePct !== null && note(`${t('report.bars')} ${coverageText(economic)}`),
+        columns: [
+            column('category'),
+            { look: 'wide' },
+            ...total.figures.map(({ label }) => ({ label, look: 'figure' })),
+            column('difference', 'figure'),
+        ],
+        rows: rows.map((row) => ({ cells: cellsOf(row) })),
+        total: cellsOf(total),
+        footnote: note(
+            isSplit(economic) ? t('report.bars.split') : `${t('report.bars.whole')} ${coverageText(economic)}`,
+        ),
     });
 };
 
-const changeCell = (change) =>
-    typeof change === 'number'
-        ? showEuro(change)
-        : change && t('report.change', { from: showEuro(change.from), to: showEuro(change.to) });
-
-/** Only for a project whose revenue or budget has changed: the last of `changes` is its creation. */
-export const changesTable = ({ changes }) =>
-    changes.length > 1 &&
-    table({
-        title: t('economic.changes'),
+export const outcomeTable = ({ kpis: { economic } }) => {
+    const { rows, total, perUnit } = outcomeOf(economic);
+    const cellsOf = ({ name, remark, quote, outcome, excessCents }) => [
+        name,
+        note(remark),
+        quote,
+        outcome,
+        excessCents ? varianceCell(excessCents) : '',
+    ];
+    return table({
+        title: t('outcome.title'),
         columns: [
-            column('date'),
-            column('author', 'wide'),
-            ...['revenue', 'budget'].map((name) => ({ label: t(`economic.${name}`), look: 'figure' })),
+            column('category'),
+            { look: 'wide' },
+            { label: t(`economic.columns.${isSplit(economic) ? 'budget' : 'quotes'}`), look: 'figure' },
+            { label: t('outcome.actual'), look: 'figure' },
+            column('difference', 'figure'),
         ],
-        rows: changes.map(({ at, actorName, action, details }) => ({
-            cells: [
-                showInstant(at),
-                [actorName, action === 'project.created' && note(t('report.initial'))],
-                changeCell(details.revenueCents),
-                changeCell(details.budgetCents),
-            ],
-            lines: 2,
-        })),
+        rows: rows.map((row) => ({ cells: cellsOf(row) })),
+        total: cellsOf(total),
+        footnote: html`<div>
+            ${perUnit.map(({ name, quote, outcome }) => fact({ label: name, caption: `${t('outcome.planned')}: ${quote}`, value: outcome }))}
+        </div>`,
     });
+};

@@ -25,11 +25,11 @@ const widenedToEveryCost = async (projectId, { periodFrom, periodTo }) => {
     };
 };
 
-export const exportReport = async (projectId, { periodFrom, periodTo, sections, audience, withEveryCost }) => {
+export const exportReport = async (projectId, { id, periodFrom, periodTo, sections, audience, withEveryCost }) => {
     const asked = { periodFrom, periodTo };
     const period = withEveryCost && sections.includes('costTable') ? await widenedToEveryCost(projectId, asked) : asked;
     const changes = sections.includes('economic') ? (await readEconomics(projectId)).changes : [];
-    const report = await addExport(projectId, { ...period, sections });
+    const report = await addExport(projectId, { id, ...period, sections });
     // The file is found again without the server's note of it, so losing that note must not cost the report.
     const onStored = (uri) => recordExportFile(report, uri).catch(() => null);
     await deliverPdf(report, documentOf({ ...report, changes }, audience), onStored).catch(failInItalian);
@@ -39,5 +39,5 @@ export const shareAgain = (past) => {
     const uri = storedPdfOf(past.id);
     return uri
         ? sharePdf(uri).catch(failInItalian)
-        : exportReport(past.projectId, { ...past, audience: audienceOf(past.sections) });
+        : exportReport(past.projectId, { ...past, id: undefined, audience: audienceOf(past.sections) });
 };

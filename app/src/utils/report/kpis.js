@@ -8,8 +8,10 @@ import { bar, fact, note, section, tile } from './parts';
 // The app says "a oggi", which is wrong on paper: here the figures name their day.
 const headlineOf = (name, { kpis, asOf }) => {
     const date = showDate(asOf);
-    if (name === 'economic')
-        return { value: showEuro(kpis.economic.marginCents), caption: t('report.marginAt', { date }) };
+    if (name === 'economic') {
+        const caption = t(kpis.economic.perUnit ? 'economic.finalMargin' : 'economic.forecastMargin');
+        return { value: showEuro(kpis.economic.forecastMarginCents), caption };
+    }
     return { ...kpiTextOf(name, kpis[name]), ...(name === 'cash' && { caption: t('report.balanceAt', { date }) }) };
 };
 

@@ -44,6 +44,7 @@ export const stylesOf = (footer) => html`<style>
     .stamp { padding: 3px 10px; border-radius: 11px; background: ${colors.warnSoft}; color: ${colors.warn}; white-space: nowrap; }
     .box { padding: 9px 11px; border-radius: 10px; background: ${colors.sunken}; }
     .box.primary { background: ${colors.primarySoft}; }
+    .box.good { background: ${colors.goodSoft}; }
     .box.warn { background: ${colors.warnSoft}; }
     .box.bad { background: ${colors.badSoft}; }
     .big { display: block; font-size: 17px; line-height: 24px; white-space: nowrap; }

@@ -1,3 +1,4 @@
+import { sumOf } from '../../../../domain/records';
 import { t } from '../../locales';
 import { html } from './html';
 import { PRINTABLE, TABLE_LINE } from './paper';
@@ -5,6 +6,12 @@ import { section } from './parts';
 
 // The title, the header row and the total.
 const FRAME_HEIGHT = 90;
+
+// On the low side: a page that ends early is better than one that runs over.
+const CHARACTERS_PER_LINE = 40;
+
+/** How many lines the texts of a wide cell may take. */
+export const linesOf = (...texts) => sumOf(texts, (text) => Math.ceil(text.length / CHARACTERS_PER_LINE));
 
 const heightOf = ({ lines = 1 }) => lines * TABLE_LINE.height + 2 * TABLE_LINE.padding + 1;
 

@@ -1,4 +1,4 @@
-import { BUDGET_WARNING_SHARE_PCT } from '../../../domain/kpis/economic';
+import { BUDGET_WARNING_SHARE_PCT } from '../../../../domain/kpis/economic';
 
 /** The budget bar's segments and marks, in percent of its width. It stretches to hold an overrun. */
 export const budgetBarOf = ({ thresholds }, { budgetCents, actualCents, expectedCents }) => {

@@ -1,0 +1,99 @@
+import { originalContractOf } from '../../../../domain/changeOrders';
+import { showDate, showEuro, showInstant } from '../../../../domain/display';
+import { PLAN_AMOUNTS } from '../../../../domain/vocabulary';
+import { useAccess } from '../../hooks/useAccess';
+import { useChangeOrderActions, useChangeOrders } from '../../hooks/useChangeOrders';
+import { t } from '../../locales';
+import { changeAmountsText, changeRemarksText, planAmountLines } from '../../utils/economic/text';
+import { joinDetails } from '../../utils/entryText';
+import AppText from '../AppText';
+import Button from '../Button';
+import Card from '../Card';
+import Column from '../Column';
+import Divider from '../Divider';
+import FigureGrid from '../economic/FigureGrid';
+import Fold from '../Fold';
+import NoDataYet from '../NoDataYet';
+import RoundButton from '../RoundButton';
+import Row from '../Row';
+
+const Amounts = ({ title, contract }) => (
+    <Column gap="xs">
+        <AppText variant="strong">{title}</AppText>
+        <FigureGrid
+            figures={PLAN_AMOUNTS.map((name) => ({ label: t(`contract.${name}`), value: showEuro(contract[name]) }))}
+        />
+    </Column>
+);
+
+const Caption = ({ parts }) => (
+    <AppText variant="caption" tone="muted">
+        {joinDetails(parts)}
+    </AppText>
+);
+
+// Edits made in the Project Form are corrections of the original contract, and stay on record.
+const Corrections = ({ edits }) => (
+    <Fold icon="edit-2" title={t('economic.changes')}>
+        {edits.map(({ id, details, actorName, at }) => (
+            <Column key={id}>
+                {planAmountLines(details).map((line) => (
+                    <AppText key={line} variant="label">
+                        {line}
+                    </AppText>
+                ))}
+                <Caption parts={[actorName, showInstant(at)]} />
+            </Column>
+        ))}
+    </Fold>
+);
+
+/** The original contract, each change order and the present total. `edits` ends with the project's creation. */
+const Contract = ({ project, edits }) => {
+    const query = useChangeOrders(project.id);
+    const { offlineReason } = useAccess(project.teamId);
+    const { add, askToDelete } = useChangeOrderActions(project);
+    if (!query.data) return <NoDataYet query={query} count={1} />;
+    const changes = query.data;
+    return (
+        <Card title={t('contract.title')} role="region" aria-label={t('contract.title')}>
+            <Amounts title={t('contract.original')} contract={originalContractOf(project, changes)} />
+            {changes.map((change) => (
+                <Row key={change.id} top>
+                    <Column fill>
+                        <AppText variant="strong">{change.description}</AppText>
+                        <AppText>{changeAmountsText(change, PLAN_AMOUNTS)}</AppText>
+                        <Caption parts={[showDate(change.date), changeRemarksText(change), change.authorName]} />
+                    </Column>
+                    {askToDelete && (
+                        <RoundButton
+                            icon="trash-2"
+                            label={t('contract.delete', { description: change.description })}
+                            disabled={Boolean(offlineReason)}
+                            onPress={() => askToDelete(change)}
+                        />
+                    )}
+                </Row>
+            ))}
+            {changes.length > 0 && (
+                <>
+                    <Divider />
+                    <Amounts title={t('contract.present')} contract={project} />
+                </>
+            )}
+            {add && (
+                <Button
+                    small
+                    variant="secondary"
+                    icon="file-plus"
+                    label={t('contract.add')}
+                    disabled={Boolean(offlineReason)}
+                    onPress={add}
+                />
+            )}
+            {edits.length > 1 && <Corrections edits={edits} />}
+        </Card>
+    );
+};
+
+export default Contract;

@@ -1,0 +1,35 @@
+import { showEuro, withSign } from '../../../../domain/display';
+import { t } from '../../locales';
+import { causeFactOf, signedText } from '../../utils/economic/text';
+import Card from '../Card';
+import Column from '../Column';
+import Divider from '../Divider';
+import FactRow from '../FactRow';
+
+/** Why the margin is off its target: a few amounts that add up to the gap, each leading to its costs. */
+const Causes = ({ economic: { causes, gapCents }, onOpenCosts }) => {
+    if (causes.length === 0) return null;
+    const title = signedText('economic.why', gapCents);
+    return (
+        <Card title={title} gap="xs" role="region" aria-label={title}>
+            <Column>
+                {causes.map((cause) => (
+                    <FactRow
+                        key={`${cause.reason} ${cause.category}`}
+                        {...causeFactOf(cause)}
+                        icon="chevron-right"
+                        onPress={cause.category && (() => onOpenCosts({ category: cause.category }))}
+                    />
+                ))}
+            </Column>
+            {causes.length > 1 && (
+                <>
+                    <Divider />
+                    <FactRow label={t('economic.causesTotal')} value={withSign(-gapCents, showEuro)} />
+                </>
+            )}
+        </Card>
+    );
+};
+
+export default Causes;

@@ -1,0 +1,38 @@
+import { StyleSheet } from 'react-native';
+import AppText from '../AppText';
+import Column from '../Column';
+import IconBadge from '../IconBadge';
+import Pill from '../Pill';
+import Row from '../Row';
+
+/** A line of a list of entries. `marks` are Pill props; falsy ones are skipped. */
+const SummaryLine = ({ icon, tone, title, detail, figure, marks, isWhole, children }) => (
+    <Row top gap="md">
+        <IconBadge name={icon} tone={tone} size={36} />
+        <Column fill gap="xs">
+            <Column>
+                <Row wrap top>
+                    <AppText variant="label" numberOfLines={isWhole ? undefined : 3} style={styles.title}>
+                        {title}
+                    </AppText>
+                    <AppText variant="strong">{figure}</AppText>
+                </Row>
+                <AppText variant="caption" tone="muted">
+                    {detail}
+                </AppText>
+            </Column>
+            {children}
+            {marks.some(Boolean) && (
+                <Row wrap>
+                    {marks.filter(Boolean).map((mark) => (
+                        <Pill key={mark.label} {...mark} />
+                    ))}
+                </Row>
+            )}
+        </Column>
+    </Row>
+);
+
+const styles = StyleSheet.create({ title: { flexGrow: 1, flexBasis: 120 } });
+
+export default SummaryLine;

@@ -1,0 +1,117 @@
+import { isOrder, quoteOf } from '../../../domain/costLines';
+import { showEuro, withSign } from '../../../domain/display';
+import { purchaseOf } from '../../../domain/purchases';
+import AppText from '../components/AppText';
+import Button from '../components/Button';
+import Card from '../components/Card';
+import Column from '../components/Column';
+import EntryLine from '../components/entries/EntryLine';
+import MoveEntryRow from '../components/entries/MoveEntryRow';
+import QueuedEntries from '../components/entries/QueuedEntries';
+import WithEntry from '../components/entries/WithEntry';
+import FactRow from '../components/FactRow';
+import MenuRow from '../components/MenuRow';
+import NoDataYet from '../components/NoDataYet';
+import Row from '../components/Row';
+import Screen from '../components/Screen';
+import ScrollBody from '../components/ScrollBody';
+import Touchable from '../components/Touchable';
+import { useAccess } from '../hooks/useAccess';
+import { useEntryLinks } from '../hooks/useEntries';
+import { useEntryActions } from '../hooks/useEntryActions';
+import { t } from '../locales';
+import { overrunToneOf } from '../utils/economic/text';
+
+const Figures = ({ parent, lines }) => {
+    const { billedCents, creditedCents, expectedCents, varianceCents, orderVarianceCents } = purchaseOf(lines);
+    const overrunCents = varianceCents + orderVarianceCents;
+    const quote = quoteOf(parent) ? showEuro(quoteOf(parent)) : t('economic.noQuote');
+    return (
+        <Column>
+            <FactRow label={t('entryForm.estimate')} value={quote} />
+            <FactRow label={t('purchase.billed')} value={showEuro(billedCents)} />
+            {creditedCents > 0 && <FactRow label={t('costs.lines.credit')} value={showEuro(-creditedCents)} />}
+            {isOrder(parent) && <FactRow label={t('purchase.open')} value={showEuro(expectedCents)} tone="primary" />}
+            {overrunCents !== 0 && (
+                <FactRow
+                    label={t('economic.variance')}
+                    value={withSign(overrunCents, showEuro)}
+                    tone={overrunToneOf(overrunCents)}
+                />
+            )}
+        </Column>
+    );
+};
+
+const Actions = ({ project, parent, onEdit }) => {
+    const { offlineReason } = useAccess(project.teamId);
+    const { askToDelete, askToMove } = useEntryActions(project, parent);
+    return (
+        <Card gap="xs">
+            <MenuRow icon="edit-2" title={t('common.edit')} onPress={onEdit} />
+            <MoveEntryRow project={project} disabledReason={offlineReason} onChoose={askToMove} />
+            <MenuRow
+                icon="trash-2"
+                tone="bad"
+                title={t('entryForm.delete')}
+                disabledReason={offlineReason}
+                onPress={askToDelete}
+            />
+        </Card>
+    );
+};
+
+const Purchase = ({ dashboard: { project }, entry: parent, lines, isPartial, query }) => {
+    const links = useEntryLinks(project);
+    const linked = lines.filter(({ parentId }) => parentId === parent.id);
+    const canBill = isOrder(parent) && !parent.closed;
+    return (
+        <Screen title={t(isOrder(parent) ? 'costLines.expected' : 'costLines.billed')} subtitle={project.name}>
+            <ScrollBody>
+                <Card>
+                    <EntryLine entry={parent} isWhole mark={isPartial || parent.closed ? undefined : null} />
+                    {!isPartial && <Figures parent={parent} lines={lines} />}
+                    {links.addUnder && (
+                        <Row wrap>
+                            {canBill && (
+                                <Button small grow label={t('purchase.bill')} onPress={() => links.addUnder(parent)} />
+                            )}
+                            <Button
+                                small
+                                grow
+                                variant="secondary"
+                                label={t('costLines.credit')}
+                                onPress={() => links.addUnder(parent, 'credit')}
+                            />
+                        </Row>
+                    )}
+                </Card>
+                <QueuedEntries projectId={project.id} parentId={parent.id} />
+                {isPartial && linked.length === 0 ? (
+                    <NoDataYet query={query} count={1} />
+                ) : (
+                    <Card title={t('purchase.lines')}>
+                        {linked.length === 0 && <AppText tone="muted">{t('purchase.noLines')}</AppText>}
+                        {linked.map((line) => (
+                            <Touchable key={line.id} onPress={() => links.open(line)}>
+                                <EntryLine entry={line} />
+                            </Touchable>
+                        ))}
+                    </Card>
+                )}
+                {links.canChange(parent) && (
+                    <Actions project={project} parent={parent} onEdit={() => links.edit(parent)} />
+                )}
+            </ScrollBody>
+        </Screen>
+    );
+};
+
+/** An order, or an invoice with credit notes: its figures and the lines that point to it. */
+const PurchaseScreen = ({ route: { params } }) => (
+    <WithEntry {...params} title={t('costLines.expected')}>
+        {(purchase) => <Purchase {...purchase} />}
+    </WithEntry>
+);
+
+export default PurchaseScreen;
