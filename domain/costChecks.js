@@ -1,5 +1,14 @@
 // What is worth a question before a cost is saved. `known` are the job's other cost lines, as whole purchases.
-import { areOtherNames, faceAmountOf, isInvoice, isOrder, isSameName, lineOf, quoteOf } from './costLines.js';
+import {
+    areOtherNames,
+    faceAmountOf,
+    isInvoice,
+    isOrder,
+    isSameName,
+    isUnforeseen,
+    lineOf,
+    quoteOf,
+} from './costLines.js';
 import { daysBetween, yearOf } from './dates.js';
 import { purchaseOf, purchasesIn } from './purchases.js';
 
@@ -39,7 +48,7 @@ export const lookalikeOf = (cost, known) =>
 
 /** The open orders that an unlinked invoice may well belong to. Left unlinked, it would be counted beside them. */
 export const likelyOrdersOf = (cost, known) =>
-    !isInvoice(cost) || cost.parentId || cost.estimatedCents !== null
+    !isInvoice(cost) || cost.parentId || isUnforeseen(cost)
         ? []
         : ordersIn(known).filter(
               ({ supplier, category, purchase: { expectedCents } }) =>

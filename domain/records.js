@@ -1,4 +1,9 @@
-export const pick = (source, names) => Object.fromEntries(names.map((name) => [name, source[name]]));
+// A loop, because every row of every answer passes through here, and Object.fromEntries takes several times as long.
+export const pick = (source, names) => {
+    const picked = {};
+    for (const name of names) picked[name] = source[name];
+    return picked;
+};
 
 export const sumOf = (items, valueOf = (item) => item) => items.reduce((sum, item) => sum + valueOf(item), 0);
 

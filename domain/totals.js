@@ -12,7 +12,7 @@ const COUNTED_AT_ONCE = [
     ...ENTRY_KINDS,
     'bookedLines',
     ...PROJECT_WIDE,
-    ...COST_CATEGORIES.flatMap((category) => BY_CATEGORY.map((figure) => `${category}.${figure}`)),
+    ...COST_CATEGORIES.flatMap((category) => ['lines', ...BY_CATEGORY].map((figure) => `${category}.${figure}`)),
 ];
 
 /** A day holds these as a plain list of numbers, many times quicker to add than objects. */
@@ -54,6 +54,7 @@ export const isEmptyDay = (day) => day.sums.every((sum) => sum === 0);
 const SUMS_BY_KIND = {
     cost: (cost) => [
         ['bookedLines', lineOf(cost) === 'expected' ? 0 : 1],
+        [`${cost.category}.lines`, 1],
         ...PROJECT_WIDE.map((figure) => [figure, cost.share[figure]]),
         ...BY_CATEGORY.map((figure) => [`${cost.category}.${figure}`, cost.share[figure]]),
     ],

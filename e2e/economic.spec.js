@@ -16,6 +16,7 @@ import {
     goBack,
     kpiTile,
     projectAction,
+    radio,
     saveForm,
     startEntry,
     text,
@@ -58,6 +59,7 @@ const typeCost = async (page, { category, description, estimatedCents, actualCen
     await choose(page, (credit && 'Nota di credito') || (actualCents ? 'Fattura' : 'Ordine'));
     await page.getByRole('textbox', { name: /^Importo/ }).fill(showAmount(actualCents || estimatedCents));
     await fill(page, { Descrizione: description });
+    if (await radio(page, 'Nessun ordine').isVisible()) await choose(page, 'Nessun ordine');
     if (estimatedCents === 0) await page.getByRole('switch', { name: /^Imprevisto/ }).click();
     else if (actualCents && estimatedCents) await fill(page, { Preventivo: showAmount(estimatedCents) });
 };

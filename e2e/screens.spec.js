@@ -10,7 +10,8 @@ const savePicture = (page, name) =>
 
 const settle = async (page) => {
     await expect(page.getByRole('heading').first()).toBeVisible();
-    await expect(page.getByRole('progressbar', { name: 'Caricamento in corso' })).toHaveCount(0);
+    // A long list keeps a placeholder after its last row.
+    await expect(page.getByRole('progressbar', { name: 'Caricamento in corso' }).first()).not.toBeInViewport();
     let last;
     const isStill = async () => last === (last = await page.evaluate(() => document.body.innerHTML));
     await expect.poll(isStill, { intervals: [150] }).toBe(true);

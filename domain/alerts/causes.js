@@ -18,13 +18,12 @@ export const causeWordsOf = ({ reason, category, cents }) => ({
     reason: REASONS[reason]?.[cents > 0 ? 0 : 1],
 });
 
-export const mainCauseOf = ({ causes }) => (causes[0]?.cents > 0 ? causes[0] : null);
-
 const naming = (condition, category, words) => ({ ...condition, category, message: `${condition.message}. ${words}` });
 
 export const withForecastCause = (condition, economic) => {
-    const cause = mainCauseOf(economic);
-    if (!cause) return naming(condition, null, 'Causa principale: il budget è troppo alto rispetto al ricavo');
+    const [cause] = economic.causes;
+    if (economic.gapCents >= 0)
+        return naming(condition, null, 'Causa principale: il budget è troppo alto rispetto al ricavo');
     const { subject, reason } = causeWordsOf(cause);
     const words = `Causa principale: ${subject}, ${reason} (${withSign(cause.cents, showEuro)})`;
     return naming(condition, cause.category, words);

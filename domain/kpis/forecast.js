@@ -37,11 +37,12 @@ const causesInWhole = ({ budgetCents, coveredCents, overrunCents, costCents }, b
     return [...overruns, { reason: spendingReasonOf(cents), category, cents }];
 };
 
-/** `[{ reason, category, cents }]`, largest first. They add up to the forecast cost less the budget. */
+/** `[{ reason, category, cents }]`, which add up to the forecast cost less the budget. The largest towards that come first. */
 export const causesOf = (forecasts, byCategory, hours, isCompleted) => {
     const causes =
         forecasts[0].pool === WHOLE
             ? causesInWhole(forecasts[0], byCategory, hours, isCompleted)
             : forecasts.map((forecast, index) => causeInCategory(forecast, byCategory[index], hours));
-    return causes.filter(({ cents }) => cents !== 0).sort((a, b) => b.cents - a.cents);
+    const direction = Math.sign(sumOf(causes, ({ cents }) => cents)) || 1;
+    return causes.filter(({ cents }) => cents !== 0).sort((a, b) => direction * (b.cents - a.cents));
 };

@@ -23,6 +23,7 @@ test('an unlinked invoice is matched to an open order, but a small purchase is n
     assert.deepEqual([matches(150_000), matches(4000), matches(4000, { supplier: 'vetreria sud' })], [1, 0, 1]);
     assert.deepEqual([matches(150_000, { category: 'other' }), matches(500_000, { category: 'other' })], [0, 1]);
     assert.equal(matches(500_000, { supplier: 'Altri' }), 0);
+    assert.deepEqual([matches(510_000, { estimatedCents: 500_000 }), matches(500_000, { estimatedCents: 0 })], [1, 0]);
     assert.equal(matches(500_000, {}, [order, cost(1, { parentId: 'order', final: true })]), 0);
 });
 

@@ -98,6 +98,16 @@ test('hours are compared with the plan only from a fifth of the units, and round
     assert.deepEqual(hoursWith(5, 12, { hourlyCostCents: null }), [0, 0]);
 });
 
+test('the causes of a saving start from the largest saving', () => {
+    const costs = [cost(650_000), cost(310_000, { category: 'labour' })];
+    const categoryBudgets = { material: 690_000, labour: 300_000, other: 10_000 };
+    const { causes } = economicWith(costs, { categoryBudgets, status: 'completed', completedOn: TODAY });
+    assert.deepEqual(
+        causes.map(({ cents }) => cents),
+        [-40_000, -10_000, 10_000],
+    );
+});
+
 test('a category’s quote holds only what somebody entered', () => {
     const [material] = economicWith([cost(500, { estimatedCents: 400 }), cost(300), order(900)]).byCategory;
     assertFigures(material, { quotedCents: 400, withoutQuoteCents: 1200, budgetCents: null, forecastCostCents: null });

@@ -16,18 +16,21 @@ async function hoursLineUnder(
     return varying && !hoursLine?.varianceCents ? null : hoursLine;
 }
 
-/** With no filter but the kind, the project's own totals spare a pass over every cost. */
+/** For all costs or one category's, the project's own totals spare a pass over every line. */
 export async function costTotalsOf(context, filters) {
     const { db, project } = context;
+    const { onlyCosts, category, ...narrower } = filters;
     const hoursLine = await hoursLineUnder(context, filters);
-    if (Object.entries(filters).some(([name, value]) => name !== 'onlyCosts' && value)) {
+    if (Object.values(narrower).some(Boolean)) {
         return {
             totals: withHoursLine(await sumCosts(db, { projectId: project.id, ...filters }), hoursLine),
             hoursLine,
         };
     }
-    const { entryCounts, kpis } = await figuresOf(context);
-    return { totals: { count: entryCounts.cost, ...pick(kpis.economic, LISTED_AMOUNTS) }, hoursLine };
+    const { sums, kpis } = await figuresOf(context);
+    const figures = kpis.economic.byCategory.find((row) => row.category === category) ?? kpis.economic;
+    const count = sums[category ? `${category}.lines` : 'cost'] ?? 0;
+    return { totals: { count, ...pick(figures, LISTED_AMOUNTS) }, hoursLine };
 }
 
 /** A period's costs as they stood at its end: an order billed since is still open there. */

@@ -37,7 +37,7 @@ export function rowOf(entry) {
     return { ...pick(entry, COMMON_COLUMNS), parentId, fields: JSON.stringify(fields), ...derivedColumnsOf(entry) };
 }
 
-const fieldsIn = (kind, text) => ({ ...ENTRY_DEFAULTS[kind], ...JSON.parse(text) });
+const fieldsIn = (kind, text) => Object.assign({}, ENTRY_DEFAULTS[kind], JSON.parse(text));
 
 /** The entry with its kind's fields beside the common ones. */
 export const entryFrom = (row) =>

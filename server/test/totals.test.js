@@ -155,6 +155,9 @@ async function assertPresentByTheBook(owner, teamUrl, project, entries) {
             ...pick(economic, ['actualCents', 'estimatedCents', 'expectedCents']),
         });
     }
+    const labourTotalsOf = async (filter) =>
+        (await owner.get(`${url}/entries?kind=cost&category=labour${filter}`)).totals;
+    assert.deepEqual(await labourTotalsOf(''), await labourTotalsOf('&from=2027-01-01'));
     const { totals } = await owner.get(`${url}/entries?kind=cost&line=variance`);
     assert.equal(totals.actualCents - totals.estimatedCents, economic.varianceCents);
 }

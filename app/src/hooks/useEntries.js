@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { isOrder } from '../../../domain/costLines';
+import { isSame } from '../../../domain/records';
 import { ENTRY_KINDS } from '../../../domain/vocabulary';
 import { listEntries, readPurchase } from '../api/entries';
 import { keys } from '../api/queryKeys';
@@ -27,16 +28,16 @@ export const useEntryLinks = (project) => {
     const isOpen = project.status !== 'archived';
     const canAdd = isOpen && access.can('entry.create');
 
-    const show = (route, entryId) => navigation.navigate(route, { projectId: project.id, entryId });
     // The screen opens on what the list shows, also without signal.
     const seed = (entry) =>
-        queryClient.setQueryData(keys.purchase(project.id, entry.id), (purchase) => ({
-            isPartial: true,
-            lines: [entry, ...(purchase?.lines ?? []).filter(({ id }) => id !== entry.id)],
-        }));
+        queryClient.setQueryData(keys.purchase(project.id, entry.id), (purchase = { lines: [] }) =>
+            purchase.lines.some((line) => isSame(line, entry))
+                ? purchase
+                : { isPartial: true, lines: [entry, ...purchase.lines.filter(({ id }) => id !== entry.id)] },
+        );
     const showWith = (route, entry) => {
         seed(entry);
-        show(route, entry.id);
+        navigation.navigate(route, { projectId: project.id, entryId: entry.id });
     };
     const add = (preset) =>
         access.paid('entry.create', () => navigation.navigate('EntryForm', { projectId: project.id, ...preset }))();

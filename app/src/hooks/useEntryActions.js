@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { readPurchase, removeEntry, reviseEntry } from '../api/entries';
 import { keys, keysStaleAfter } from '../api/queryKeys';
@@ -12,6 +13,8 @@ import { useFeedback } from './useFeedback';
 export const useEntryActions = ({ teamId, id: projectId }, entry) => {
     const navigation = useNavigation();
     const { confirm } = useFeedback();
+
+    const unanswered = useRef(null);
 
     /** Asks about the entry as the server has it now, and again if somebody changes it before the answer. */
     const confirmed = async (questionOf, write, seen = entry) => {
@@ -41,18 +44,25 @@ export const useEntryActions = ({ teamId, id: projectId }, entry) => {
 
     const leaving = { teamId, onDone: navigation.goBack };
     const stale = keysStaleAfter({ type: 'entry.updated', teamId, projectId });
-    // Not found means that it is done: the reply to an earlier try was lost.
-    const deletion = useAction(
-        () => confirmed(deletionOf, removeEntry).catch((error) => error.status === 404 || Promise.reject(error)),
-        { ...leaving, stale, done: t('entryForm.deleted') },
-    );
+    /** An entry that is gone after this same `step` went unanswered is the step done, and not an error. */
+    const once = (step, questionOf, write) =>
+        confirmed(questionOf, (latest) =>
+            write(latest).catch((error) => {
+                if (error.isPassing) unanswered.current = step;
+                throw error;
+            }),
+        ).catch((error) => (error.status === 404 && unanswered.current === step) || Promise.reject(error));
+
+    const deletion = useAction(() => once('delete', deletionOf, removeEntry), {
+        ...leaving,
+        stale,
+        done: t('entryForm.deleted'),
+    });
     const move = useAction(
-        (destination) => {
-            const write = ({ version }) => reviseEntry(entry, { projectId: destination.id, version });
-            return confirmed(moveOf(destination), write).catch((error) =>
-                error.status === 404 ? readPurchase({ ...entry, projectId: destination.id }) : Promise.reject(error),
-            );
-        },
+        (destination) =>
+            once(destination.id, moveOf(destination), ({ version }) =>
+                reviseEntry(entry, { projectId: destination.id, version }),
+            ),
         { ...leaving, stale: [keys.everyProject, keys.projects(teamId)], done: ({ name }) => t('move.done', { name }) },
     );
 

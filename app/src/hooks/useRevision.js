@@ -18,7 +18,8 @@ export const useRevision = () => {
     const reconcile = async (versions, record) => {
         const { fields } = record;
         // A save whose reply was lost is the user's own change, not somebody else's.
-        const base = unanswered.current.find((sent) => agree(fields, sent, versions.theirs)) ?? versions.base;
+        const isOwn = unanswered.current.some((sent) => agree(fields, sent, versions.theirs));
+        const base = isOwn ? versions.theirs : versions.base;
         const conflicts = conflictsOf(fields, { ...versions, base });
         const choices = conflicts.length > 0 ? await settleConflict(conflicts) : {};
         if (!choices) throw new Abandoned();

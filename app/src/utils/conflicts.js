@@ -41,7 +41,8 @@ export const setField = (label, name, showItems) => {
 
 const differs = (field, a, b) => !isSame(field.read(a), field.read(b));
 
-export const agree = (fields, a, b) => fields.every((field) => !differs(field, a, b));
+/** Whether two records hold the same, in all that a user can type. */
+export const agree = (fields, a, b) => fields.every((field) => field.isComputed || !differs(field, a, b));
 
 /** What the other person changed: `{ label, change }`, or `{ label, theirs, mine }` where the user must choose. */
 export const conflictsOf = (fields, { base, mine, theirs }) =>

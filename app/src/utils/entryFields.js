@@ -62,7 +62,7 @@ export const revisionFieldsOf = (kind, known) => {
     return [
         recordField(t('activity.fields.actualCents'), AMOUNT_FIELDS, showAmounts),
         recordField(t('link.label'), LINK_FIELDS, showLink),
-        recordField(t('purchase.open'), ['openCents', 'closed'], showOpen),
+        { ...recordField(t('purchase.open'), ['openCents', 'closed'], showOpen), isComputed: true },
         ...plain,
     ];
 };

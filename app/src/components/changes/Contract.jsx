@@ -1,10 +1,10 @@
-import { originalContractOf } from '../../../../domain/changeOrders';
-import { showDate, showEuro, showInstant } from '../../../../domain/display';
+import { originalContractOf, signOf } from '../../../../domain/changeOrders';
+import { showDate, showEuro, showInstant, withSign } from '../../../../domain/display';
 import { PLAN_AMOUNTS } from '../../../../domain/vocabulary';
 import { useAccess } from '../../hooks/useAccess';
 import { useChangeOrderActions, useChangeOrders } from '../../hooks/useChangeOrders';
 import { t } from '../../locales';
-import { changeAmountsText, changeRemarksText, planAmountLines } from '../../utils/economic/text';
+import { changeRemarksText, planAmountLines } from '../../utils/economic/text';
 import { joinDetails } from '../../utils/entryText';
 import AppText from '../AppText';
 import Button from '../Button';
@@ -17,11 +17,11 @@ import NoDataYet from '../NoDataYet';
 import RoundButton from '../RoundButton';
 import Row from '../Row';
 
-const Amounts = ({ title, contract }) => (
+const Amounts = ({ title, contract, show = showEuro }) => (
     <Column gap="xs">
         <AppText variant="strong">{title}</AppText>
         <FigureGrid
-            figures={PLAN_AMOUNTS.map((name) => ({ label: t(`contract.${name}`), value: showEuro(contract[name]) }))}
+            figures={PLAN_AMOUNTS.map((name) => ({ label: t(`contract.${name}`), value: show(contract[name]) }))}
         />
     </Column>
 );
@@ -61,8 +61,11 @@ const Contract = ({ project, edits }) => {
             {changes.map((change) => (
                 <Row key={change.id} top>
                     <Column fill>
-                        <AppText variant="strong">{change.description}</AppText>
-                        <AppText>{changeAmountsText(change, PLAN_AMOUNTS)}</AppText>
+                        <Amounts
+                            title={change.description}
+                            contract={change}
+                            show={(cents) => withSign(cents * signOf(change), showEuro)}
+                        />
                         <Caption parts={[showDate(change.date), changeRemarksText(change), change.authorName]} />
                     </Column>
                     {askToDelete && (

@@ -77,7 +77,12 @@ const LinkFields = ({ line, known }) => {
         { value: NO_PARENT, label: t(`link.none.${line}`) },
     ];
     const label = t(`link.labels.${line}`);
-    const hint = chosen && joinDetails([categoryNameOf(chosen.category), chosen.isClosed && t('link.alreadyClosed')]);
+    const hint =
+        chosen &&
+        joinDetails([
+            t('link.category', { name: categoryNameOf(chosen.category) }),
+            chosen.isClosed && t('link.alreadyClosed'),
+        ]);
 
     return (
         <>

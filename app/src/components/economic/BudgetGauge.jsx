@@ -15,7 +15,7 @@ import Row from '../Row';
 const RING_SIZE = 64;
 const RING_SHOWS_UP_TO_PCT = 999;
 
-/** The ring, the bar with its two alert marks, and the three figures that open the costs behind them. */
+/** The ring, the bar with a mark at the budget's threshold, and the three figures that open the costs behind them. */
 const BudgetGauge = ({ project, economic, onOpenCosts }) => {
     const styles = useStyles();
     const colors = useColors();
@@ -52,9 +52,7 @@ const BudgetGauge = ({ project, economic, onOpenCosts }) => {
                             <View style={{ width: `${spent}%`, backgroundColor: fill }} />
                             <View style={[styles.ordered, { width: `${ordered}%` }]} />
                         </View>
-                        {marks.map(({ severity, at }) => (
-                            <View key={severity} style={[styles.mark, styles[severity], { left: `${at}%` }]} />
-                        ))}
+                        <View style={[styles.mark, { left: `${marks.at(-1).at}%` }]} />
                     </View>
                 </Column>
             </Row>
@@ -104,9 +102,8 @@ const useStyles = themedStyles((colors) => ({
         borderRadius: 2,
         borderWidth: 1,
         borderColor: colors.card,
+        backgroundColor: colors.text,
     },
-    warning: { backgroundColor: colors.warnFill },
-    critical: { backgroundColor: colors.badFill },
 }));
 
 export default BudgetGauge;

@@ -1,5 +1,6 @@
 import { showEuro, withSign } from '../../../../domain/display';
 import { t } from '../../locales';
+import { needsCauses } from '../../utils/economic/categories';
 import { causeFactOf, signedText } from '../../utils/economic/text';
 import Card from '../Card';
 import Column from '../Column';
@@ -7,8 +8,9 @@ import Divider from '../Divider';
 import FactRow from '../FactRow';
 
 /** Why the margin is off its target: a few amounts that add up to the gap, each leading to its costs. */
-const Causes = ({ economic: { causes, gapCents }, onOpenCosts }) => {
-    if (causes.length === 0) return null;
+const Causes = ({ economic, onOpenCosts }) => {
+    if (!needsCauses(economic)) return null;
+    const { causes, gapCents } = economic;
     const title = signedText('economic.why', gapCents);
     return (
         <Card title={title} gap="xs" role="region" aria-label={title}>

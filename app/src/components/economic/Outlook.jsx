@@ -52,6 +52,7 @@ const useStyles = themedStyles((colors) => ({
         alignContent: 'center',
         justifyContent: 'space-between',
         columnGap: SPACE.sm,
+        paddingVertical: SPACE.sm,
         marginBottom: -SPACE.sm,
     },
     good: { backgroundColor: colors.goodSoft },

@@ -20,7 +20,13 @@ const InputBox = ({ label, hint, error, unit, trailing, large, style, onBlur, ..
         <Labelled label={label} hint={hint} error={error} style={style}>
             <Row
                 gap="xs"
-                style={[styles.box, isFocused && styles.focused, error && styles.invalid, isLocked && styles.locked]}
+                style={[
+                    styles.box,
+                    !trailing && styles.padded,
+                    isFocused && styles.focused,
+                    error && styles.invalid,
+                    isLocked && styles.locked,
+                ]}
             >
                 {unit && (
                     <AppText variant={large ? 'value' : 'input'} tone="muted" style={styles.unit}>
@@ -46,11 +52,11 @@ const InputBox = ({ label, hint, error, unit, trailing, large, style, onBlur, ..
 const useStyles = themedStyles((colors) => ({
     box: {
         paddingLeft: SPACE.md,
-        paddingRight: SPACE.xs,
         borderRadius: RADIUS.md,
         borderWidth: 2,
         borderColor: colors.border,
     },
+    padded: { paddingRight: SPACE.xs },
     focused: { borderColor: colors.primaryFill },
     invalid: { borderColor: colors.badFill },
     locked: { backgroundColor: colors.sunken },

@@ -101,6 +101,7 @@ export default {
         labels: { billed: 'È la fattura di un ordine?', credit: 'A che cosa si riferisce?' },
         none: { billed: 'Nessun ordine', credit: 'A nessuna voce' },
         more: { billed: 'Altri ordini…', credit: 'Altre voci…' },
+        category: 'Categoria: %{name}',
         alreadyClosed: 'L’ordine ha già il suo saldo: questa fattura si aggiunge',
         share: 'La fattura è',
         shares: { final: 'Saldo', part: 'Acconto' },

@@ -8,6 +8,9 @@ import { overrunToneOf, signedText } from './text';
 
 export const isSplit = ({ byCategory }) => byCategory[0].budgetCents !== null;
 
+/** The outcome of a completed job with a split budget already lists the same differences. */
+export const needsCauses = (economic) => economic.causes.length > 0 && !(economic.perUnit && isSplit(economic));
+
 /** Over its budget where it has one; otherwise over what was expected of its costs. */
 const excessOf = (row) => (row.budgetCents === null ? overrunOf(row) : row.forecastCostCents - row.budgetCents);
 

@@ -3,7 +3,7 @@ import { budgetSeverityOf } from '../../../../domain/kpis/economic';
 import { SEVERITY_LOOK } from '../../constants/appearance';
 import { t } from '../../locales';
 import { budgetBarOf } from '../economic/budgetBar';
-import { categoryTableOf, isSplit, outcomeOf } from '../economic/categories';
+import { categoryTableOf, isSplit, needsCauses, outcomeOf } from '../economic/categories';
 import { economicFiguresOf } from '../economic/figures';
 import { causeFactOf, coverageText, signedText } from '../economic/text';
 import { joinDetails } from '../entryText';
@@ -62,7 +62,7 @@ export const causesSection = ({ kpis: { economic } }) => {
     const { causes, gapCents } = economic;
     const total = causes.length > 1 && fact({ label: t('economic.causesTotal'), value: withSign(-gapCents, showEuro) });
     return (
-        causes.length > 0 &&
+        needsCauses(economic) &&
         section(signedText('economic.why', gapCents), html`<div>${causes.map(causeFactOf).map(fact)}${total}</div>`)
     );
 };
@@ -81,11 +81,11 @@ const barsOf = ({ spent, ordered, plan }) => [
 export const categoryTable = ({ kpis: { economic } }) => {
     const { rows, total } = categoryTableOf(economic);
     if (rows.length === 0) return null;
-    const cellsOf = ({ name, bars, figures, excessCents }) => [
+    const cellsOf = ({ name, bars, figures, excessCents, verdict }) => [
         name,
         bars && barsOf(bars),
         ...figures.map(({ value }) => value),
-        varianceCell(excessCents),
+        verdict && varianceCell(excessCents),
     ];
     return table({
         title: t('economic.byCategory'),
@@ -93,7 +93,7 @@ export const categoryTable = ({ kpis: { economic } }) => {
             column('category'),
             { look: 'wide' },
             ...total.figures.map(({ label }) => ({ label, look: 'figure' })),
-            column('difference', 'figure'),
+            column(isSplit(economic) ? 'difference' : 'variance', 'figure'),
         ],
         rows: rows.map((row) => ({ cells: cellsOf(row) })),
         total: cellsOf(total),
