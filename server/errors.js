@@ -14,9 +14,11 @@ const REFUSALS = {
     invite_expired: [409, 'L’invito è scaduto: chiedi di inviarlo di nuovo'],
     owns_team: [409, 'Prima trasferisci o elimina i team di cui sei proprietario'],
     conflict: [409, 'I dati sono cambiati nel frattempo: ricarica e riprova'],
+    quota_reached: [409, 'È stato raggiunto un limite'],
     too_large: [413, 'La richiesta è troppo grande'],
     too_many_requests: [429, 'Troppi tentativi: riprova più tardi'],
     internal: [500, 'Errore del server: riprova tra poco'],
+    unavailable: [503, 'Il server ha un guasto: non raggiunge il suo database'],
     mail_failed: [503, 'Non è stato possibile inviare l’e-mail: riprova'],
     storage_full: [507, 'Lo spazio sul server è esaurito: i dati non sono stati salvati'],
 };

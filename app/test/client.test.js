@@ -1,8 +1,9 @@
+import { publicRequest } from '../src/api/http';
 import { answer, network, timeOut } from './support/network';
 import { onlineManager } from '@tanstack/react-query';
 import * as SecureStore from 'expo-secure-store';
 import { signOut } from '../src/api/auth';
-import { api, publicRequest, request } from '../src/api/client';
+import { api, request } from '../src/api/client';
 import { noteServerAnswered } from '../src/api/connection';
 import { currentTokens, signedInAccountId } from '../src/api/session';
 import { signUpSomeone } from './support/firm';

@@ -1,11 +1,12 @@
 import { may, needsEntitlement, seesProject } from '../../domain/permissions.js';
 import { isUuid } from '../../domain/schemas/fields.js';
 import { lockUser } from '../account/queries.js';
+import { callerOf } from '../auth/caller.js';
 import { isEntitled } from '../billing/entitlement.js';
 import { found, Refusal } from '../errors.js';
 import { lockProject, projectFrom } from '../projects/queries.js';
 import { lockTeam } from '../teams/queries.js';
-import { callerOfSession, projectStanding, teamStanding } from './queries.js';
+import { projectStanding, teamStanding } from './queries.js';
 
 const READING_ACTIONS = ['project.read', 'project.export'];
 const ASK_THE_OWNER = 'L’abbonamento del team è scaduto: chiedi al proprietario di rinnovarlo';
@@ -50,12 +51,6 @@ export const SCOPES = {
     },
 };
 
-export async function callerOf(db, token) {
-    const caller = token && (await callerOfSession(db, { sessionId: token.sessionId }));
-    if (!caller) throw new Refusal('unauthenticated');
-    return caller;
-}
-
 export function requirePermission({ role }, action) {
     if (!may(role, action)) throw new Refusal('forbidden');
 }
@@ -72,7 +67,7 @@ export function requirePermission({ role }, action) {
 export async function checkAccess(context, access) {
     const { db, request, isWrite } = context;
     if (isWrite && access.scope === 'account') await lockUser(db, { id: request.token.userId });
-    context.caller = await callerOf(db, request.token);
+    context.caller = await callerOf(context, request.token);
     context.params = Object.fromEntries(Object.entries(request.params).map(([name, id]) => [name, idFrom(id)]));
 
     await SCOPES[access.scope](context, access);

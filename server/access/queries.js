@@ -1,14 +1,5 @@
 import { oneRow } from '../db/queries.js';
 
-export const callerOfSession = oneRow((db, { sessionId }) =>
-    db
-        .selectFrom('sessions')
-        .innerJoin('users', 'users.id', 'sessions.userId')
-        .selectAll('users')
-        .select(['sessions.id as sessionId', 'sessions.pushToken', 'sessions.codeVerifiedAt'])
-        .where('sessions.id', '=', sessionId),
-);
-
 const withStanding = (query, userId) =>
     query
         .innerJoin('memberships', 'memberships.teamId', 'teams.id')

@@ -8,7 +8,7 @@ import { entriesByAuthor } from '../entries/queries.js';
 import { presentEntry } from '../entries/rows.js';
 import { Refusal } from '../errors.js';
 import { listInvites, presentInvite } from '../invites/queries.js';
-import { grantsOf, membershipsOf } from '../teams/members.js';
+import { announceName, grantsOf, membershipsOf } from '../teams/members.js';
 import { presentUser, removeUser } from './queries.js';
 
 const removeInvitesTo = deleteBy('invites', 'email');
@@ -60,6 +60,7 @@ export async function eraseAccount(context) {
     if (memberships.some(({ role }) => role === 'owner')) throw new Refusal('owns_team');
     for (const { teamId } of memberships)
         await recordActivity({ ...context, team: { id: teamId } }, 'member.left', caller.id);
+    await announceName(context);
     await removeInvitesTo(db, { email: caller.email });
     await endSessionsOf(context, caller.id);
     await removeUser(db, { id: caller.id });

@@ -2,12 +2,12 @@ import { object } from 'yup';
 import { LIMITS } from '../../domain/limits.js';
 import { codeRequestSchema, codeVerifySchema, signInSchema, signUpSchema } from '../../domain/schemas/account.js';
 import { secret } from '../../domain/schemas/fields.js';
-import { callerOf } from '../access/check.js';
 import { open } from '../access/guardRoutes.js';
 import { createUser, findUser, lockedUser, presentUser, updateUser } from '../account/queries.js';
 import { Refusal } from '../errors.js';
 import { checkedBody } from '../http/input.js';
 import { codeMail } from '../mail/messages.js';
+import { callerOf } from './caller.js';
 import { CODE_MINUTES, issueCode, redeemCode } from './codes.js';
 import { hashPassword, requirePassword } from './passwords.js';
 import { forgetAttempts, PER_ADDRESS, spendAttempt } from './rateLimits.js';
@@ -80,10 +80,11 @@ async function admitMailboxOwner(context, email, caller) {
     };
 }
 
-async function signInByCode({ request, db, tokens, write }) {
+async function signInByCode(reading) {
+    const { request, tokens, write } = reading;
     // A lapsed token is refused, not ignored: after a refresh the app tries again, and the password is kept.
     const token = presentedToken(request);
-    const caller = token && (await callerOf(db, tokens.readAccess(token)));
+    const caller = token && (await callerOf(reading, tokens.readAccess(token)));
     const { email, code } = checkedBody(request, codeVerifySchema);
     const answer = await write(
         async (context) => (await redeemCode(context, email, code)) && admitMailboxOwner(context, email, caller),

@@ -5,6 +5,8 @@ import * as teams from './migrations/002-teams.js';
 import * as projects from './migrations/003-projects.js';
 import * as erasedAccounts from './migrations/004-erased-accounts.js';
 import * as purchases from './migrations/005-purchases.js';
+import * as signIn from './migrations/006-sign-in.js';
+import * as backups from './migrations/007-backups.js';
 
 const MIGRATIONS = {
     '001-accounts': accounts,
@@ -12,6 +14,8 @@ const MIGRATIONS = {
     '003-projects': projects,
     '004-erased-accounts': erasedAccounts,
     '005-purchases': purchases,
+    '006-sign-in': signIn,
+    '007-backups': backups,
 };
 
 export async function migrate(db) {

@@ -2,6 +2,7 @@ import { seesEveryProject, seesProject } from '../../domain/permissions.js';
 import { keyset } from '../db/paging.js';
 import { command, deleteBy, insertInto, manyRows, oneRow } from '../db/queries.js';
 import { invalidFields } from '../errors.js';
+import { announce } from '../realtime/events.js';
 
 export const insertMembership = insertInto('memberships');
 const removeMembership = deleteBy('memberships', 'teamId', 'userId');
@@ -97,4 +98,10 @@ export async function replaceGrants(db, { teamId, userId, projectIds }) {
 export async function removeMember(db, { teamId, userId }) {
     await removeGrants(db, { teamId, userId });
     await removeMembership(db, { teamId, userId });
+}
+
+/** A name is shown in every team that its owner has been in, and those that they are still in are told at once. */
+export async function announceName(context) {
+    for (const { teamId } of await membershipsOf(context.db, { userId: context.caller.id }))
+        announce({ ...context, team: { id: teamId } }, 'name.changed', null);
 }

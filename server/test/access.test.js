@@ -3,7 +3,8 @@ import { test } from 'node:test';
 import { needs } from '../access/guardRoutes.js';
 import { startServer } from './support/harness.js';
 import { assertRefused, cost, openFirm } from './support/people.js';
-import { addressOf, CALLERS, populate, ROUTE_TABLE } from './support/routeTable.js';
+import { CALLERS } from './support/routeAnswers.js';
+import { addressOf, populate, ROUTE_TABLE } from './support/routeTable.js';
 
 const expireTrials = (server) =>
     server.app.services.write(({ db }) =>

@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
-import { api, publicRequest } from './client';
+import { api } from './client';
+import { publicRequest } from './http';
 import { currentTokens, endSession, keepTokens } from './session';
 
 const post = (url, data) => publicRequest({ method: 'post', url, data });

@@ -1,28 +1,9 @@
-import axios from 'axios';
 import { t } from '../locales';
 import { ApiError } from './ApiError';
-import { noteServerAnswered, noteServerSilent } from './connection';
-import { SERVER_URL } from './serverAddress';
+import { publicRequest } from './http';
 import { currentTokens, endSession, keepTokens, loadSession, signedInAccountId } from './session';
 
-const http = axios.create({ baseURL: SERVER_URL, timeout: 15_000, responseType: 'json' });
-
-const unreachable = () => {
-    noteServerSilent();
-    return new ApiError({ status: 0, code: 'unreachable', message: t('errors.unreachable') });
-};
-
 const signedOut = () => new ApiError({ status: 401, code: 'signed_out', message: t('errors.signedOut') });
-
-/** A call that needs no sign-in. An answer that is not our JSON came from a proxy or a Wi-Fi portal. */
-export const publicRequest = async (config) => {
-    const response = await http.request({ ...config, validateStatus: null }).catch(() => null);
-    const isOurs = response && (response.status === 204 || /json/.test(response.headers['content-type']));
-    if (!isOurs || (response.status >= 300 && !response.data?.code)) throw unreachable();
-    noteServerAnswered();
-    if (response.status >= 300) throw new ApiError({ ...response.data, status: response.status });
-    return response.data;
-};
 
 const renewTokens = async (stale) => {
     // Another browser tab may have renewed them already.
@@ -58,7 +39,7 @@ export const usableTokens = async (accountId, refused) => {
 /** A signed-in call. It is never sent as another account than the one it was made for. */
 export const request = async ({ accountId = signedInAccountId(), ...config }) => {
     const sendWith = ({ accessToken }) =>
-        publicRequest({ ...config, headers: { Authorization: `Bearer ${accessToken}` } });
+        publicRequest({ ...config, headers: { ...config.headers, Authorization: `Bearer ${accessToken}` } });
     const tokens = await usableTokens(accountId);
     try {
         return await sendWith(tokens);

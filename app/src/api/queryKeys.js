@@ -4,6 +4,7 @@ export const keys = {
     entitlement: ['entitlement'],
     teams: ['teams'],
     myInvites: ['myInvites'],
+    team: (teamId) => ['team', teamId],
     projects: (teamId) => ['team', teamId, 'projects'],
     members: (teamId) => ['team', teamId, 'members'],
     invites: (teamId) => ['team', teamId, 'invites'],
@@ -28,6 +29,7 @@ const STALE_AFTER = {
     'entry.deleted': afterEntry,
     'alert.changed': ({ teamId, projectId }) => [keys.dashboard(projectId), keys.alerts(teamId), keys.projects(teamId)],
     'project.updated': (event) => [...afterEntry(event), keys.alerts(event.teamId), keys.teams],
+    'name.changed': ({ teamId }) => [keys.me, keys.teams, keys.team(teamId), keys.everyProject],
     'activity.added': ({ teamId, projectId }) => [
         keys.activity(teamId),
         ...(projectId ? [keys.exports(projectId)] : [keys.members(teamId), keys.invites(teamId), keys.teams]),

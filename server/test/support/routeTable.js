@@ -1,22 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { cost, openFirm, PASSWORD, PROJECT } from './people.js';
+import { ACCOUNT_ROUTE_TABLE } from './accountRouteTable.js';
+import { cost, openFirm, PROJECT } from './people.js';
+import {
+    ADMINS,
+    ANYONE,
+    CALLERS,
+    MEMBERS,
+    OK,
+    OWNER,
+    PAID,
+    READERS,
+    RIVAL_AS_ADDRESSEE,
+    SIGNED_IN,
+    WRITERS,
+} from './routeAnswers.js';
 
-export const CALLERS = ['owner', 'admin', 'editor', 'viewer', 'ungrantedEditor', 'ungrantedViewer', 'rival', 'nobody'];
-
-const OK = 'ok';
-// One answer for each of CALLERS, in that order.
-const ANYONE = [OK, OK, OK, OK, OK, OK, OK, OK];
-const SIGNED_IN = [OK, OK, OK, OK, OK, OK, OK, 401];
-const MEMBERS = [OK, OK, OK, OK, OK, OK, 404, 401];
-const READERS = [OK, OK, OK, OK, 404, 404, 404, 401];
-const WRITERS = [OK, OK, OK, 403, 403, 403, 404, 401];
-const ADMINS = [OK, OK, 403, 403, 403, 403, 404, 401];
-const OWNER = [OK, 403, 403, 403, 403, 403, 404, 401];
-const RIVAL_AS_ADDRESSEE = [404, 404, 404, 404, 404, 404, OK, 401];
-const REFUSED_CREDENTIALS = CALLERS.map(() => 401);
-
-const PAID = { paid: true };
-const credentials = { email: 'anna@example.com', password: PASSWORD };
 const period = { periodFrom: '2027-03-01', periodTo: '2027-03-31', sections: ['time', 'costTable'] };
 const invoice = () => ({
     id: randomUUID(),
@@ -42,28 +40,8 @@ export const ROUTE_TABLE = {
     'GET /app/*': [CALLERS.map(() => 404)],
     // Without an upgrade there is nothing at this address.
     'GET /ws': [[404, 404, 404, 404, 404, 404, 404, 401]],
-    'POST /auth/signup': [
-        ANYONE,
-        () => ({ email: `${randomUUID()}@example.com`, password: PASSWORD, displayName: 'N' }),
-    ],
-    'POST /auth/login': [ANYONE, () => credentials],
-    'POST /auth/code/request': [ANYONE, () => ({ email: 'altri@example.com' })],
-    'POST /auth/code/verify': [REFUSED_CREDENTIALS, () => ({ email: 'nessuno@example.com', code: '123456' })],
-    'POST /auth/refresh': [REFUSED_CREDENTIALS, () => ({ refreshToken: 'falso' })],
-    'POST /auth/logout': [ANYONE, () => ({ refreshToken: 'falso' })],
-    'GET /me': [SIGNED_IN],
-    'GET /me/data': [SIGNED_IN],
-    'PATCH /me': [
-        SIGNED_IN,
-        () => ({ displayName: 'N', theme: 'dark', pushToken: 't', notifications: { cash: false } }),
-    ],
-    'PUT /me/password': [SIGNED_IN, () => ({ password: PASSWORD, currentPassword: PASSWORD })],
-    'DELETE /me': [[409, OK, OK, OK, OK, OK, 409, 401]],
-    'GET /me/entitlement': [SIGNED_IN],
-    'POST /me/entitlement/trial': [[409, OK, OK, OK, OK, OK, 409, 401]],
-    'POST /me/entitlement/purchase': [SIGNED_IN],
-    'POST /me/entitlement/cancel': [SIGNED_IN],
-    'POST /me/entitlement/restore': [SIGNED_IN],
+    ...ACCOUNT_ROUTE_TABLE,
+
     'GET /teams': [SIGNED_IN],
     'POST /teams': [SIGNED_IN, () => ({ id: randomUUID(), name: 'Cantiere Sud' }), PAID],
     'GET /teams/:teamId': [MEMBERS],
