@@ -1,8 +1,6 @@
-import { ALERT_CHANNEL_ID, noticeOf } from '../../domain/alerts/notice.js';
-import { togglesOf } from '../account/queries.js';
-import { command, manyRows } from '../db/queries.js';
-import { audienceOf } from '../teams/members.js';
+import { command } from '../db/queries.js';
 import { SECOND } from '../time.js';
+import { messagesFor } from './recipients.js';
 import { sendToRelay } from './sender.js';
 
 const SHUTDOWN_GRACE = 2 * SECOND;
@@ -10,32 +8,6 @@ const SHUTDOWN_GRACE = 2 * SECOND;
 export const forgetPushToken = command((db, { pushToken }) =>
     db.updateTable('sessions').set({ pushToken: null }).where('pushToken', '=', pushToken),
 );
-
-const devicesIn = manyRows((db, { teamId }) =>
-    db
-        .selectFrom('memberships')
-        .innerJoin('users', 'users.id', 'memberships.userId')
-        .innerJoin('sessions', 'sessions.userId', 'users.id')
-        .select(['sessions.userId', 'pushToken', 'notifications'])
-        .where('teamId', '=', teamId)
-        .where('pushToken', 'is not', null),
-);
-
-async function messagesFor(db, change) {
-    const { teamId, projectId, raised } = change;
-    const audience = await audienceOf(db, teamId, projectId);
-    const devices = (await devicesIn(db, { teamId })).filter(({ userId }) => audience.includes(userId));
-    return raised.flatMap((alert) =>
-        devices
-            .filter((device) => togglesOf(device)[alert.kind])
-            .map(({ pushToken }) => ({
-                to: pushToken,
-                channelId: ALERT_CHANNEL_ID,
-                sound: 'default',
-                ...noticeOf(change, alert),
-            })),
-    );
-}
 
 /** Pushes new and worsened alerts. Only the server that made the write does it, and the write never waits. */
 export function createPush({ db, write, settings, log }) {
