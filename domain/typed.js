@@ -19,11 +19,17 @@ const hundredthsOf = (text, howToWrite) => {
     return Number(whole.replace(/\D/g, '') + decimals.padEnd(2, '0'));
 };
 
-const reader = (read) => (typed) => (typed.trim() === '' ? null : read(typed.trim()));
+// Pasted text often carries direction marks and zero-width characters, which nobody can see to delete.
+const INVISIBLE = /[\u00AD\u061C\u200B-\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
+
+const reader = (read) => (typed) => {
+    const text = typed.replace(INVISIBLE, '').trim();
+    return text === '' ? null : read(text);
+};
 
 const amountReader = (whenNegative) =>
     reader((text) => {
-        const bare = text.replace(/^(€|euro?)\s*|\s*(€|euro?)$/gi, '');
+        const bare = text.replace(/^(€|euro?)\.?\s*|\s*(€|euro?)\.?$/gi, '');
         if (MINUS.test(bare)) throw new TypingError(whenNegative);
         return hundredthsOf(bare, 'Scrivi l’importo in cifre, con al massimo due decimali: per esempio 1.234,56');
     });
@@ -36,7 +42,7 @@ export const readCostAmount = amountReader(
 
 export const readHours = reader((text) => {
     const bare = text.replace(/\s*(h|or[ae])$/i, '');
-    const clock = /^(\d+)\s*[:h]\s*([0-5]\d)$/i.exec(bare);
+    const clock = /^(\d+|(?=:))\s*[:h]\s*([0-5]\d)$/i.exec(bare);
     if (clock) return (Number(clock[1]) * 60 + Number(clock[2])) / 60;
     return hundredthsOf(bare, 'Scrivi le ore in cifre: per esempio 7,5 oppure 7:30') / 100;
 });

@@ -33,7 +33,18 @@ test('amounts are read as people type them', () => {
     assertReads(readAmount, 380, ['3,80', '3,8', '3.8', ' 03,8 ']);
     assertReads(readAmount, 100000, ['1.000', '1000', '1.000,00', '1000,', '1 000']);
     assert.deepEqual(['0,29', '1,13', '19,99', ',5', '0'].map(readAmount), [29, 113, 1999, 50, 0]);
+    assertReads(readAmount, 125050, ['€. 1.250,50', '€.1.250,50', 'Eur. 1250,50', '1.250,50 €.']);
+    assertReads(readAmount, 5000, ['€.50', '€. 50']);
     assertReads(readAmount, null, ['', '  ']);
+});
+
+test('invisible marks in pasted text are ignored', () => {
+    assertReads(readAmount, 125050, ['\u202D1.250,50\u202C', '\u200E€ \u200E1.250,50', '\uFEFF1.250\u200B,50']);
+    assertReads(readHours, 7.5, ['\u20667:30\u2069']);
+    assertReads(readWholeNumber, 12, ['\u202D12\u202C']);
+    assertReads(readDate, '2027-03-01', ['\u200E01/\u200E03/\u200E2027']);
+    assertReads(readAmount, null, ['\u202D \u202C']);
+    assertRefuses(readCostAmount, /Nota di credito/, ['\u202D-200\u202C', '€. -200']);
 });
 
 test('an amount that would need a guess is refused, saying how to write it', () => {
@@ -55,7 +66,8 @@ test('an amount that would need a guess is refused, saying how to write it', () 
 test('hours, whole numbers and dates are read as people type them', () => {
     assertReads(readHours, 7.5, ['7,5', '7.5', '7:30', '7h30', '7,5 ore', '7,50 h']);
     assertReads(readHours, 1200, ['1.200']);
-    assertRefuses(readHours, /7:30/, ['7:75', 'sette', '-1']);
+    assertReads(readHours, 0.5, [':30', '0:30', ',5']);
+    assertRefuses(readHours, /7:30/, ['7:75', ':75', ':', 'h30', 'sette', '-1']);
     assert.deepEqual(['1.200', '15 %', '-5', '3,0'].map(readWholeNumber), [1200, 15, -5, 3]);
     assertRefuses(readWholeNumber, /intero/, ['2,5', 'due']);
     assertReads(readDate, '2027-03-01', [
