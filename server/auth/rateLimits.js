@@ -1,5 +1,5 @@
 import fastifyRateLimit from '@fastify/rate-limit';
-import { deleteBy, oneRow } from '../db/queries.js';
+import { command, deleteBy, oneRow } from '../db/queries.js';
 import { Refusal } from '../errors.js';
 import { DAY, HOUR, later, MINUTE, SECOND } from '../time.js';
 
@@ -43,6 +43,14 @@ const countAttempt = oneRow((db, { id, now, expiresAt }) => {
         .returningAll();
 });
 
+const uncountAttempt = command((db, { id }) =>
+    db
+        .updateTable('attempts')
+        .set((eb) => ({ count: eb('count', '-', 1) }))
+        .where('id', '=', id)
+        .where('count', '>', 0),
+);
+
 const removeAttempts = deleteBy('attempts', 'id');
 
 /** Counted in the database, so the limit holds across restarts and servers. */
@@ -55,6 +63,10 @@ export async function spendAttempt({ db, now, secrets, settings }, limitName, ac
     const retryAfterSeconds = Math.ceil((Date.parse(expiresAt) - Date.parse(now)) / SECOND);
     throw new Refusal('too_many_requests', { retryAfterSeconds });
 }
+
+/** Takes back one `spendAttempt`, as for mail that did not leave. */
+export const refundAttempt = ({ db, secrets }, limitName, account) =>
+    uncountAttempt(db, { id: secrets.digest('attempts', limitName, account) });
 
 export const forgetAttempts = ({ db, secrets }, limitName, account) =>
     removeAttempts(db, { id: secrets.digest('attempts', limitName, account) });
