@@ -1,3 +1,4 @@
+import { printInto, shared } from './support/printAndShare';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { withEntryDefaults } from '../../domain/entries';
@@ -15,9 +16,6 @@ import { html } from '../src/utils/report/html';
 import { cleanTyped } from '../src/utils/typedValues';
 import { disk } from './support/fileSystem';
 
-jest.mock('expo-file-system', () => require('./support/fileSystem'));
-jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('../src/api/exports');
 jest.mock('../src/api/projects', () => ({ readEconomics: async () => ({ changes: [] }) }));
 
@@ -52,15 +50,7 @@ const chosen = (fields, dashboard = { project, today }) => {
 
 const exportApril = () => exportReport('p1', chosen({ period: 'previousMonth' }));
 
-const print = async (options) => {
-    disk.set('file:///cache/Print/1.pdf', options.html);
-    return { uri: 'file:///cache/Print/1.pdf' };
-};
-
 beforeEach(async () => {
-    disk.clear();
-    printToFileAsync.mockReset().mockImplementation(print);
-    shareAsync.mockReset().mockResolvedValue();
     addExport.mockReset().mockImplementation(async (_, request) => answerTo(request));
     recordExportFile.mockReset().mockResolvedValue();
     await keepTokens({ accessToken: `.${btoa('{"sub":"anna","iat":0,"exp":900}')}.`, refreshToken: 'refresh' });
@@ -74,8 +64,22 @@ test('check 10: last month’s report is printed on A4, stored under its name an
     expect(shareAsync.mock.calls).toEqual([[STORED, expect.objectContaining({ mimeType: 'application/pdf' })]]);
     expect(recordExportFile).toHaveBeenCalledWith(expect.objectContaining({ id: 'e1' }), STORED);
     for (const title of ['Economia', 'Tempo', 'Produttività', 'Sicurezza', 'Cassa', 'Margine mese per mese']) {
-        expect(disk.get(STORED)).toContain(`<h2>${title}</h2>`);
+        expect(String(shared[0].bytes)).toContain(`<h2>${title}</h2>`);
     }
+});
+
+test('Expo Go on Android, which prints where the app may not read, still shares the report', async () => {
+    printToFileAsync.mockImplementation(printInto('file:///expo-go'));
+    await exportApril();
+    expect(shared[0].uri).toBe(STORED);
+    expect(String(shared[0].bytes)).toBe(printToFileAsync.mock.calls[0][0].html);
+});
+
+test('a report that did not fit on the disk leaves no empty file to share again', async () => {
+    disk.isFull = true;
+    await expect(exportApril()).rejects.toThrow('Non riesco a creare o condividere il PDF');
+    expect(disk.has(STORED)).toBe(false);
+    expect(shared).toEqual([]);
 });
 
 test('the last export is shared from its file, and rebuilt once the file is gone', async () => {
@@ -97,7 +101,7 @@ test('signing out removes the stored reports', async () => {
 });
 
 test('a report that is printed after the sign-out is neither kept nor shared', async () => {
-    printToFileAsync.mockImplementation((options) => endSession().then(() => print(options)));
+    printToFileAsync.mockImplementation((options) => endSession().then(() => printInto()(options)));
     await exportApril();
     expect([...disk.keys()]).toEqual([]);
     expect(shareAsync).not.toHaveBeenCalled();

@@ -1,16 +1,12 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { onAccountChange, signedInAccountId } from '../../api/session';
+import { signedInAccountId } from '../../api/session';
 import { t } from '../../locales';
+import { privateFolder, writeFile } from '../deviceFiles';
 import { PAPER } from './paper';
 
-// In the cache, which no backup copies: reports hold the firm's margins, and a missing one is simply rebuilt.
-const reportsFolder = (...path) => new Directory(Paths.cache, 'reports', ...path);
-
-onAccountChange(({ previousAccountId }) => {
-    if (previousAccountId && reportsFolder().exists) reportsFolder().delete();
-});
+const reportsFolder = privateFolder('reports');
 
 /** By the export's id and not its `fileUrl`, because iOS moves an app's folders when it is updated. */
 export const storedPdfOf = (exportId) => {
@@ -26,13 +22,13 @@ export const deliverPdf = async ({ id, createdBy }, { name, html }, onStored) =>
     const { width, height, border } = PAPER;
     const margins = { top: border, right: border, bottom: border, left: border };
     // iOS takes its margins from here and Android from the CSS. Android would also enlarge the text with the system's.
-    const printed = new File((await printToFileAsync({ html, width, height, margins, textZoom: 100 })).uri);
-    if (signedInAccountId() !== createdBy) return printed.delete();
+    const { uri, base64 } = await printToFileAsync({ html, width, height, margins, textZoom: 100, base64: true });
+    // Expo Go on Android prints outside the folders that a project may touch, where the file cannot be seen or moved.
+    const printed = new File(uri);
+    if (printed.exists) printed.delete();
+    if (signedInAccountId() !== createdBy) return;
 
-    const folder = reportsFolder(id);
-    folder.create({ intermediates: true });
-    const stored = new File(folder, `${name}.pdf`);
-    await printed.move(stored);
-    onStored(stored.uri);
-    await sharePdf(stored.uri);
+    const storedUri = writeFile(reportsFolder(id), `${name}.pdf`, base64, { encoding: 'base64' });
+    onStored(storedUri);
+    await sharePdf(storedUri);
 };
