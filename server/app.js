@@ -76,7 +76,7 @@ export async function buildServer({ settings, clock = () => new Date(), logStrea
         globalDecompression: false,
     });
 
-    app.get('/health', open(), () => ({ status: 'ok' }));
+    app.get('/health', open(), services.health.check);
     for (const addRoutes of ROUTES) await addRoutes(app, services);
 
     await recountOutdated(services);

@@ -2,6 +2,7 @@ import { romeDateAt } from '../domain/dates.js';
 import { createTokens } from './auth/tokens.js';
 import { createEraser } from './backup/erasure.js';
 import { openDatabase } from './db/index.js';
+import { createHealth } from './health.js';
 import { createMailer } from './mail/mailer.js';
 import { createNightly } from './nightly/routine.js';
 import { createDaysCache } from './projects/days.js';
@@ -42,12 +43,17 @@ export async function createServices(app, { settings, clock }) {
         /** Runs `work(context)` in a transaction, and publishes `context.events` once it is committed. */
         async write(work, extras) {
             let events;
-            const result = await database.transact(async (db) => {
-                events = [];
-                const outcome = await work(services.read({ ...extras, db, events }));
-                if (events.length > 0) await services.bus.stage(db, events);
-                return outcome;
-            });
+            const result = await database
+                .transact(async (db) => {
+                    events = [];
+                    const outcome = await work(services.read({ ...extras, db, events }));
+                    if (events.length > 0) await services.bus.stage(db, events);
+                    return outcome;
+                })
+                .catch((error) => {
+                    services.health.noteFault(error);
+                    throw error;
+                });
             if (events.length > 0) {
                 services.bus.publish(events);
                 services.push.notify(events);
@@ -65,6 +71,7 @@ export async function createServices(app, { settings, clock }) {
         },
     };
     services.tokens = await createTokens(app, services);
+    services.health = createHealth(services);
     services.mailer = createMailer(services);
     services.hub = createHub(services);
     services.push = createPush(services);

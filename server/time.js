@@ -5,3 +5,10 @@ export const DAY = 24 * HOUR;
 
 /** Instants are ISO strings in UTC everywhere, so they compare and sort as text. */
 export const later = (instant, milliseconds) => new Date(Date.parse(instant) + milliseconds).toISOString();
+
+/** Settles as `work` does, or with nothing once the time is up. The work goes on. */
+export function atMost(milliseconds, work) {
+    let timer;
+    const timeUp = new Promise((resolve) => (timer = setTimeout(resolve, milliseconds)));
+    return Promise.race([work, timeUp]).finally(() => clearTimeout(timer));
+}

@@ -7,6 +7,7 @@ import * as erasedAccounts from './migrations/004-erased-accounts.js';
 import * as purchases from './migrations/005-purchases.js';
 import * as signIn from './migrations/006-sign-in.js';
 import * as backups from './migrations/007-backups.js';
+import * as neighbours from './migrations/008-neighbours.js';
 
 const MIGRATIONS = {
     '001-accounts': accounts,
@@ -16,6 +17,7 @@ const MIGRATIONS = {
     '005-purchases': purchases,
     '006-sign-in': signIn,
     '007-backups': backups,
+    '008-neighbours': neighbours,
 };
 
 export async function migrate(db) {

@@ -1,8 +1,19 @@
 import { sql } from 'kysely';
+import { wordsSoughtIn } from '../../domain/search.js';
 
-// Letter case is folded here because SQLite folds only ASCII and PostgreSQL's LIKE folds nothing.
-export const searchTextOf = (...texts) => texts.join('\n').normalize('NFC').toLowerCase();
+const SLOT = 'word';
 
-export const searchPatternOf = (text) => (text ? `%${searchTextOf(text).replace(/[!%_]/g, '!$&')}%` : undefined);
+/** The values that `matchesSearch` needs: a pattern for each word. */
+export const searchSlotsOf = (query = '') =>
+    Object.fromEntries(wordsSoughtIn(query).map((word, place) => [SLOT + place, `%${word.replace(/[!%_]/g, '!$&')}%`]));
 
-export const matchesSearch = (table, pattern) => sql`${sql.ref(`${table}.searchText`)} like ${pattern} escape '!'`;
+const patternsIn = (slots) =>
+    Object.keys(slots)
+        .filter((name) => name.startsWith(SLOT))
+        .map((name) => slots[name]);
+
+export const isSearch = (slots) => patternsIn(slots).length > 0;
+
+// The text is stored folded, because SQLite's LIKE folds only ASCII and PostgreSQL's folds nothing.
+export const matchesSearch = (table, slots) => (eb) =>
+    eb.and(patternsIn(slots).map((pattern) => sql`${sql.ref(`${table}.searchText`)} like ${pattern} escape '!'`));

@@ -2,6 +2,7 @@
 import { hoursLineOf, withHoursLine } from '../../domain/history.js';
 import { LISTED_AMOUNTS, purchasesIn, withShares } from '../../domain/purchases.js';
 import { pick, sumOf } from '../../domain/records.js';
+import { isSearch } from '../db/search.js';
 import { figuresOf, historyOf } from '../projects/days.js';
 import { allEntries, linesLinkedInto, sumCosts } from './queries.js';
 import { derivedColumnsOf, entryFrom, presentEntry } from './rows.js';
@@ -9,9 +10,9 @@ import { derivedColumnsOf, entryFrom, presentEntry } from './rows.js';
 /** Hours are a labour cost with no document, so they match no search and no sort of line. */
 async function hoursLineUnder(
     context,
-    { category = 'labour', line, openOrders, unforeseen, varying, pattern, from, to },
+    { category = 'labour', line, openOrders, unforeseen, varying, from, to, ...slots },
 ) {
-    if (category !== 'labour' || line || openOrders || unforeseen || pattern) return null;
+    if (category !== 'labour' || line || openOrders || unforeseen || isSearch(slots)) return null;
     const hoursLine = hoursLineOf(await historyOf(context), { from, to });
     return varying && !hoursLine?.varianceCents ? null : hoursLine;
 }

@@ -3,7 +3,7 @@ import { LISTED_AMOUNTS } from '../../domain/purchases.js';
 import { nameOf } from '../account/queries.js';
 import { keyset } from '../db/paging.js';
 import { command, countAs, deleteBy, insertInto, manyRows, oneRow, updateById } from '../db/queries.js';
-import { matchesSearch } from '../db/search.js';
+import { isSearch, matchesSearch } from '../db/search.js';
 import { ENTRY_SOURCE_COLUMNS, entryFrom } from './rows.js';
 
 const OVERRUNS_SHOWN = 5;
@@ -74,14 +74,14 @@ const ofKind = (query, { kind, onlyCosts, openOrders }) =>
             narrowed.where('kind', '!=', sql.lit('cost')).where('kind', '=', sql`cast(${kind} as text)`),
         );
 
-const matching = (query, { projectId, category, line, unforeseen, varying, direction, from, to, pattern, ...kinds }) =>
-    ofKind(query, kinds)
+const matching = (query, { projectId, category, line, unforeseen, varying, direction, from, to, ...slots }) =>
+    ofKind(query, slots)
         .where((eb) => eb.and({ projectId, category, unforeseen, direction }))
         .$if(Boolean(line), (narrowed) => narrowed.where('line', '=', sql`cast(${line} as text)`))
         .$if(Boolean(varying), (narrowed) => narrowed.whereRef('actualCents', '!=', 'estimatedCents'))
         .$if(Boolean(from), (narrowed) => narrowed.where('date', '>=', from))
         .$if(Boolean(to), (narrowed) => narrowed.where('date', '<=', to))
-        .$if(Boolean(pattern), (narrowed) => narrowed.where(matchesSearch('entries', pattern)));
+        .$if(isSearch(slots), (narrowed) => narrowed.where(matchesSearch('entries', slots)));
 
 export const entryPages = keyset(['entries.date', 'entries.seq'], { pattern: /^(\d{4}-\d\d-\d\d)_(\d{1,15})$/ });
 

@@ -5,7 +5,7 @@ import { changesBetween } from '../../domain/records.js';
 import { check } from '../../domain/schemas/check.js';
 import { requirePermission } from '../access/check.js';
 import { needs } from '../access/guardRoutes.js';
-import { searchPatternOf } from '../db/search.js';
+import { searchSlotsOf } from '../db/search.js';
 import { found } from '../errors.js';
 import { entryFilters } from '../http/filters.js';
 import { queryOf } from '../http/input.js';
@@ -23,7 +23,7 @@ function filtersOf(query) {
         ...plain,
         ...(kind === 'cost' ? { onlyCosts: true } : { kind }),
         ...(LINE_FILTERS[line] ?? { line }),
-        pattern: searchPatternOf(q),
+        ...searchSlotsOf(q),
     };
 }
 

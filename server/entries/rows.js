@@ -3,9 +3,8 @@ import { isOrder, isUnforeseen, lineOf } from '../../domain/costLines.js';
 import { contentOf, ENTRY_DEFAULTS } from '../../domain/entries.js';
 import { listedFiguresOf } from '../../domain/purchases.js';
 import { pick } from '../../domain/records.js';
-import { COST_CATEGORY_NAMES } from '../../domain/vocabulary.js';
+import { entrySearchTextOf } from '../../domain/search.js';
 import { credited } from '../account/queries.js';
-import { searchTextOf } from '../db/search.js';
 
 const COMMON_COLUMNS = ['id', 'projectId', 'seq', 'kind', 'date', 'authorId', 'version', 'createdAt', 'updatedAt'];
 
@@ -18,7 +17,7 @@ const NO_AMOUNTS = { actualCents: 0, estimatedCents: 0, expectedCents: 0, overru
 
 /** The columns that serve filters and sums, for an entry from `withShares`. */
 export function derivedColumnsOf(entry) {
-    const { category = null, direction = null, description, notes, supplier, documentNumber } = entry;
+    const { category = null, direction = null } = entry;
     const isCost = entry.kind === 'cost';
     return {
         category,
@@ -26,9 +25,7 @@ export function derivedColumnsOf(entry) {
         line: isCost ? (entry.purchase?.isClosed ? 'closed' : lineOf(entry)) : null,
         unforeseen: Number(isCost && isUnforeseen(entry)),
         ...(isCost ? listedFiguresOf(entry) : NO_AMOUNTS),
-        searchText: searchTextOf(
-            ...[description, notes, supplier, documentNumber, COST_CATEGORY_NAMES[category]].filter(Boolean),
-        ),
+        searchText: entrySearchTextOf(entry),
     };
 }
 

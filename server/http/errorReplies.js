@@ -1,17 +1,12 @@
 import { InvalidInput } from '../../domain/schemas/check.js';
+import { isDiskFull, isLostRace, isOutOfReach } from '../db/faults.js';
 import { invalidFields, Refusal } from '../errors.js';
-
-// SQLite's codes, then PostgreSQL's.
-const DISK_FULL = ['SQLITE_FULL', 'SQLITE_IOERR_SHMSIZE', '53100', 'ENOSPC', 'EDQUOT'];
-const LOST_RACE = [
-    ...['SQLITE_CONSTRAINT_PRIMARYKEY', 'SQLITE_CONSTRAINT_UNIQUE', 'SQLITE_CONSTRAINT_FOREIGNKEY'],
-    ...['23505', '23503'],
-];
 
 function refusalFor(error) {
     if (error instanceof InvalidInput) return invalidFields(error.fields);
-    if (DISK_FULL.includes(error.code)) return new Refusal('storage_full');
-    if (LOST_RACE.includes(error.code)) return new Refusal('conflict');
+    if (isDiskFull(error)) return new Refusal('storage_full');
+    if (isOutOfReach(error)) return new Refusal('unavailable');
+    if (isLostRace(error)) return new Refusal('conflict');
     if (error.statusCode === 413) return new Refusal('too_large');
     if ([403, 404, 414].includes(error.statusCode)) return new Refusal('not_found');
     if (error.statusCode < 500) return new Refusal('invalid', { message: 'Richiesta non valida' });

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { pick } from '../../domain/records.js';
 import { PROJECT_FIELDS, withProjectDefaults } from '../../domain/schemas/project.js';
+import { projectSearchTextOf } from '../../domain/search.js';
 import { grantedTo } from '../access/queries.js';
 import { keyset } from '../db/paging.js';
 import { deleteBy, insertInto, lockById, manyRows, oneRow, updateById } from '../db/queries.js';
-import { matchesSearch, searchTextOf } from '../db/search.js';
+import { isSearch, matchesSearch } from '../db/search.js';
 
 export const insertProject = insertInto('projects');
 export const lockProject = lockById('projects');
@@ -23,7 +24,7 @@ export const PROJECT_SOURCE_COLUMNS = [...LIFE_COLUMNS, 'archived', 'lastSeq', '
 /** The columns that hold what the Project Form edits. */
 export const planColumnsOf = (project) => ({
     name: project.name,
-    searchText: searchTextOf(project.name, project.client),
+    searchText: projectSearchTextOf(project),
     plan: JSON.stringify(pick(project, PLAN_FIELDS)),
 });
 
@@ -51,13 +52,13 @@ export async function findProject(db, id) {
 
 export const projectPages = keyset(['projects.createdAt', 'projects.id']);
 
-export const listProjects = manyRows((db, { teamId, archived, granteeId, pattern, ...page }) =>
+export const listProjects = manyRows((db, { teamId, archived, granteeId, ...page }) =>
     projectPages
         .apply(db.selectFrom('projects').selectAll(), page)
         .where('teamId', '=', teamId)
         .where('archived', '=', archived)
         .$if(Boolean(granteeId), (query) => query.where('id', 'in', grantedTo(db, granteeId)))
-        .$if(Boolean(pattern), (query) => query.where(matchesSearch('projects', pattern))),
+        .$if(isSearch(page), (query) => query.where(matchesSearch('projects', page))),
 );
 
 const PROJECTS_CONSULTED = 50;

@@ -8,11 +8,11 @@ import { manyRows } from '../db/queries.js';
 import { entryPages, updateEntry } from '../entries/queries.js';
 import { derivedColumnsOf, entryFrom } from '../entries/rows.js';
 import { replaceDays } from './days.js';
-import { findProject, lockProject } from './queries.js';
+import { findProject, lockProject, planColumnsOf } from './queries.js';
 import { settleProject } from './settle.js';
 
 // Raise this when a stored figure keeps its name and changes its meaning. A new sum needs nothing.
-const RULES_REVISION = 1;
+const RULES_REVISION = 2;
 
 /** Names the rules by which a project was counted. One counted by others is recounted at start-up. */
 export const COUNTED_AS = createHash('sha256').update(`${RULES_REVISION} ${SUM_NAMES}`).digest('hex').slice(0, 12);
@@ -56,7 +56,7 @@ export async function recountProject(outer, id) {
     const context = { ...outer, team: { id: project.teamId }, project };
     await replaceDays(context, days.values());
     project.alertCount = (await standingAlertsOf(db, { projectId: id })).length;
-    await settleProject(context, { columns: { countedAs: COUNTED_AS } });
+    await settleProject(context, { columns: { ...planColumnsOf(project), countedAs: COUNTED_AS } });
 }
 
 /** Each project commits by itself, so a start that is interrupted goes on from where it stopped. */

@@ -4,7 +4,7 @@ import { visibleParts } from '../access/feeds.js';
 import { needs } from '../access/guardRoutes.js';
 import { planChangesOf, presentActivity } from '../activity/queries.js';
 import { presentAlert, unresolvedOf } from '../alerts/queries.js';
-import { searchPatternOf } from '../db/search.js';
+import { searchSlotsOf } from '../db/search.js';
 import { largestOverruns } from '../entries/queries.js';
 import { presentEntry } from '../entries/rows.js';
 import { projectFilters } from '../http/filters.js';
@@ -27,7 +27,7 @@ async function listCards(context) {
     const { archived, q } = check(projectFilters, query);
     const page = projectPages.read(query);
     const [visible] = await visibleParts(context);
-    const filters = { archived: Number(archived === 'true'), pattern: searchPatternOf(q) };
+    const filters = { archived: Number(archived === 'true'), ...searchSlotsOf(q) };
     const rows = await listProjects(db, { ...visible, ...filters, ...page });
     const { items, nextCursor } = projectPages.page(rows, page, (row) => cardOf(context, projectFrom(row)));
     return { items: await Promise.all(items), nextCursor };

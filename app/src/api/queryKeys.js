@@ -21,14 +21,20 @@ export const keys = {
     exports: (projectId) => ['project', projectId, 'exports'],
 };
 
-const afterEntry = ({ teamId, projectId }) => [keys.project(projectId), keys.projects(teamId)];
+// The feeds too: a device's own write must reach them while the socket is down.
+const afterEntry = ({ teamId, projectId }) => [
+    keys.project(projectId),
+    keys.projects(teamId),
+    keys.alerts(teamId),
+    keys.activity(teamId),
+];
 
 const STALE_AFTER = {
     'entry.created': afterEntry,
     'entry.updated': afterEntry,
     'entry.deleted': afterEntry,
     'alert.changed': ({ teamId, projectId }) => [keys.dashboard(projectId), keys.alerts(teamId), keys.projects(teamId)],
-    'project.updated': (event) => [...afterEntry(event), keys.alerts(event.teamId), keys.teams],
+    'project.updated': (event) => [...afterEntry(event), keys.teams],
     'name.changed': ({ teamId }) => [keys.me, keys.teams, keys.team(teamId), keys.everyProject],
     'activity.added': ({ teamId, projectId }) => [
         keys.activity(teamId),
