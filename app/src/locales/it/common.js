@@ -17,6 +17,7 @@ export default {
         optional: 'Facoltativo',
         datePlaceholder: 'gg/mm/aaaa',
         openCalendar: 'Calendario: %{field}',
+        useDate: 'Usa questa data',
         showCharacters: 'Mostra i caratteri',
         hideCharacters: 'Nascondi i caratteri',
         leaveTitle: 'Uscire senza salvare?',
