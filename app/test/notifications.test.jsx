@@ -1,7 +1,7 @@
 import { NavigationContainer, createNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { configureStore } from '@reduxjs/toolkit';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { focusManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
@@ -68,6 +68,7 @@ const startApp = async ({ permission = GRANTED, projectCount = 1, store = newSto
     );
     await waitFor(() => expect(onStatus).toHaveBeenLastCalledWith(expect.any(String)));
     await act(async () => {});
+    return client;
 };
 
 const raise = (...raised) =>
@@ -83,6 +84,7 @@ const withEasProject = () => {
 beforeEach(async () => {
     await silenceDevice();
     jest.clearAllMocks();
+    Notifications.setNotificationChannelAsync.mockResolvedValue(null);
     Constants.expoConfig = {};
     AppState.currentState = 'active';
 });
@@ -106,6 +108,33 @@ test('a raised alert notifies once, on its channel, without amounts, and only wi
             trigger: { channelId: 'alerts' },
         })),
     );
+});
+
+test('a kind switched off or on while the app is open counts from the next alert', async () => {
+    const client = await startApp();
+    client.setQueryData(keys.me, { notifications: { ...TOGGLES, budget: false, cash: true } });
+    await raise(alert('a'), alert('b', 'cash'));
+    expect(notified()).toMatchObject([{ identifier: 'b' }]);
+});
+
+test('a channel that cannot be made stops neither the asking nor the notifications', async () => {
+    Notifications.setNotificationChannelAsync.mockRejectedValue(new Error('NullPointerException'));
+    Notifications.requestPermissionsAsync.mockResolvedValue(GRANTED);
+    await startApp({ permission: ASKABLE });
+    expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+    await waitFor(() => expect(screen.queryByText('Attiva le notifiche')).toBeNull());
+    await raise(alert('a'));
+    expect(notified()).toHaveLength(1);
+});
+
+test('permission given in the system’s settings counts on coming back to the app', async () => {
+    await startApp({ permission: DENIED });
+    focusManager.setFocused(false);
+    Notifications.getPermissionsAsync.mockResolvedValue(GRANTED);
+    await act(async () => focusManager.setFocused(true));
+    await waitFor(() => expect(screen.queryByText(/Le notifiche sono bloccate/)).toBeNull());
+    await raise(alert('a'));
+    expect(notified()).toHaveLength(1);
 });
 
 test('a tap opens the project, and so does the next one for the same project', async () => {

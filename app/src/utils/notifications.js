@@ -19,10 +19,11 @@ Notifications.setNotificationHandler({
 
 const statusOf = ({ granted, canAskAgain }) => (granted ? 'granted' : canAskAgain ? 'askable' : 'denied');
 
-/** `granted`, `askable` or `denied`. It also makes the channel, without which Android neither asks nor shows. */
+/** `granted`, `askable` or `denied`. It also makes the channel, which Android wants before it asks. */
 export const readPermission = async () => {
     const channel = { name: t('notifications.channel'), importance: Notifications.AndroidImportance.HIGH };
-    await Notifications.setNotificationChannelAsync(ALERT_CHANNEL_ID, channel);
+    // Should this fail, notifications still show, on the library's fallback channel.
+    await Notifications.setNotificationChannelAsync(ALERT_CHANNEL_ID, channel).catch(() => null);
     return statusOf(await Notifications.getPermissionsAsync());
 };
 

@@ -17,7 +17,7 @@ export const useLastNotificationResponse = () => useSyncExternalStore(taps.subsc
 export const clearLastNotificationResponse = () => tap(null);
 export const AndroidImportance = { HIGH: 6 };
 export const setNotificationHandler = jest.fn();
-export const setNotificationChannelAsync = jest.fn();
+export const setNotificationChannelAsync = jest.fn(async () => null);
 export const getPermissionsAsync = jest.fn(granted);
 export const requestPermissionsAsync = jest.fn(granted);
 export const scheduleNotificationAsync = jest.fn();
