@@ -1,21 +1,15 @@
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { RADIUS, SPACE } from '../constants/layout';
 import { themedStyles } from '../hooks/useTheme';
 import AppText from './AppText';
 import IconBadge from './IconBadge';
+import Overlay from './Overlay';
 
 /** A centred card over a backdrop. `children` fill its width under the message. */
 const DialogCard = ({ title, message, icon, tone, onClose, children }) => {
     const styles = useStyles();
     return (
-        <Modal
-            transparent
-            statusBarTranslucent
-            animationType="fade"
-            supportedOrientations={['portrait', 'landscape']}
-            aria-label={title}
-            onRequestClose={onClose}
-        >
+        <Overlay fades label={title} onClose={onClose}>
             <ScrollView style={styles.backdrop} contentContainerStyle={styles.centre}>
                 <View style={styles.card}>
                     <IconBadge name={icon} tone={tone} size={56} />
@@ -28,7 +22,7 @@ const DialogCard = ({ title, message, icon, tone, onClose, children }) => {
                     <View style={styles.body}>{children}</View>
                 </View>
             </ScrollView>
-        </Modal>
+        </Overlay>
     );
 };
 

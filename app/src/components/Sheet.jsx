@@ -1,12 +1,13 @@
 import { useRef } from 'react';
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { Modal, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SIZE, SPACE } from '../constants/layout';
 import { themedStyles } from '../hooks/useTheme';
 import { t } from '../locales';
 import AppText from './AppText';
+import Overlay from './Overlay';
 import RoundButton from './RoundButton';
 import Row from './Row';
 
@@ -27,7 +28,7 @@ const Handle = () => <View style={useStyles().handle} />;
 
 const Background = ({ style }) => <View style={[style, useStyles().background]} />;
 
-/** A bottom sheet, open while it is rendered. The Modal gives it the back button, Escape and the focus. */
+/** A bottom sheet, open while it is rendered. */
 const Sheet = ({ title, onClose, children }) => {
     const styles = useStyles();
     const sheet = useRef(null);
@@ -35,13 +36,7 @@ const Sheet = ({ title, onClose, children }) => {
     const { width } = useWindowDimensions();
     const slideAway = () => sheet.current.close();
     return (
-        <Modal
-            transparent
-            statusBarTranslucent
-            supportedOrientations={['portrait', 'landscape']}
-            aria-label={title}
-            onRequestClose={onClose}
-        >
+        <Overlay label={title} onClose={onClose}>
             <GestureHandlerRootView style={styles.layer}>
                 <BottomSheet
                     ref={sheet}
@@ -71,7 +66,7 @@ const Sheet = ({ title, onClose, children }) => {
                     </BottomSheetScrollView>
                 </BottomSheet>
             </GestureHandlerRootView>
-        </Modal>
+        </Overlay>
     );
 };
 

@@ -5,6 +5,14 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 
+// The library's own JavaScript runs, over stand-ins for Android's dialogs.
+jest.mock('@react-native-community/datetimepicker', () => {
+    for (const name of ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', 'RNCMaterialTimePicker']) {
+        require('react-native').NativeModules[name] = { open: jest.fn() };
+    }
+    return jest.requireActual('@react-native-community/datetimepicker');
+});
+
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-GB' }] }));

@@ -3,6 +3,8 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { Keyboard, Platform } from 'react-native';
 import { dateFromParts } from '../../../../domain/dates';
 import { useColors } from '../../hooks/useTheme';
+import { t } from '../../locales';
+import Button from '../Button';
 import RoundButton from '../RoundButton';
 import Sheet from '../Sheet';
 
@@ -11,35 +13,44 @@ const localNoonOf = (date) => new Date(`${date}T12:00:00`);
 
 const dateOf = (picked) => dateFromParts(picked.getFullYear(), picked.getMonth() + 1, picked.getDate());
 
+const pickerFor = (date, onChange) => ({
+    mode: 'date',
+    value: localNoonOf(date),
+    onValueChange: (_, picked) => onChange(dateOf(picked)),
+});
+
+// iOS reports every turn of the month and year wheels as a change, so the choice waits for the button.
+const CalendarSheet = ({ label, date, onPick, onClose }) => {
+    const [shownDate, setShownDate] = useState(date);
+    const { isDark } = useColors();
+    const choose = () => {
+        onClose();
+        onPick(shownDate);
+    };
+    return (
+        <Sheet title={label} onClose={onClose}>
+            <DateTimePicker
+                {...pickerFor(shownDate, setShownDate)}
+                display="inline"
+                locale="it-IT"
+                themeVariant={isDark ? 'dark' : 'light'}
+            />
+            <Button label={t('form.useDate')} onPress={choose} />
+        </Sheet>
+    );
+};
+
 const CalendarButton = ({ label, date, onPick }) => {
     const [isOpen, setIsOpen] = useState(false);
-    const { isDark } = useColors();
-    const picker = {
-        mode: 'date',
-        value: localNoonOf(date),
-        onValueChange: (_, picked) => {
-            setIsOpen(false);
-            onPick(dateOf(picked));
-        },
-    };
     const open = () => {
         Keyboard.dismiss();
-        if (Platform.OS === 'android') DateTimePickerAndroid.open(picker);
+        if (Platform.OS === 'android') DateTimePickerAndroid.open(pickerFor(date, onPick));
         else setIsOpen(true);
     };
     return (
         <>
             <RoundButton icon="calendar" tone="primary" label={label} onPress={open} />
-            {isOpen && (
-                <Sheet title={label} onClose={() => setIsOpen(false)}>
-                    <DateTimePicker
-                        {...picker}
-                        display="inline"
-                        locale="it-IT"
-                        themeVariant={isDark ? 'dark' : 'light'}
-                    />
-                </Sheet>
-            )}
+            {isOpen && <CalendarSheet label={label} date={date} onPick={onPick} onClose={() => setIsOpen(false)} />}
         </>
     );
 };
