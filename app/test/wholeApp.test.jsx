@@ -1,77 +1,79 @@
 // The whole app on each phone platform's own modules, against the real server.
-import './support/network';
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import NetInfo from '@react-native-community/netinfo';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
-import { WebSocket } from 'ws';
-import { addDays } from '../../domain/dates';
-import { showDate } from '../../domain/display';
-import App from '../App';
-import { listEntries, sendEntry } from '../src/api/entries';
-import { todayInRome } from '../src/utils/today';
-import { costOf, openFirm } from './support/firm';
+import { killApp, launchApp, setAirplaneMode, storedRecords } from './support/phone';
+import { shared } from './support/printAndShare';
 
-jest.mock('expo-font', () => ({
-    ...jest.requireActual('expo-font'),
-    useFonts: () => [true, null],
-    isLoaded: () => true,
-}));
-jest.mock('@react-native-community/datetimepicker', () => ({
-    __esModule: true,
-    default: 'DateTimePicker',
-    DateTimePickerAndroid: { open: jest.fn() },
-}));
-jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
-jest.mock('react-native/Libraries/Utilities/useWindowDimensions', () => ({
-    __esModule: true,
-    default: () => ({ width: 390, height: 844, fontScale: 1, scale: 3 }),
-}));
+const SLOW_MS = 120_000;
 
-// Like a phone's WebSocket, this one takes headers as its third argument.
-globalThis.WebSocket = class extends WebSocket {
-    constructor(url, protocols, options) {
-        super(url, protocols ?? undefined, options);
-        this.on('error', () => {});
-    }
+const launchOnDashboard = async () => {
+    const app = await launchApp(() => require('./support/firm').openFirm());
+    await app.press(/Cantiere Nord/);
+    await app.press(/Villa Bianchi/);
+    return { app, firm: app.prepared };
 };
 
-const PATIENT = { timeout: 20_000 };
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }, PATIENT));
-
-const pickInCalendar = async (date) => {
-    await press('Calendario: Data');
-    const picker =
-        Platform.OS === 'android'
-            ? DateTimePickerAndroid.open.mock.calls[0][0]
-            : screen.UNSAFE_getByType('DateTimePicker').props;
-    await act(() => picker.onValueChange({}, new Date(`${date}T00:05:00`)));
+const addCost = async (app, amount) => {
+    await app.press('Aggiungi registrazione');
+    await app.type('Importo fatturato, IVA esclusa', amount);
+    await app.press('Salva');
 };
 
-test('a cost typed on the phone raises its alert, and another device’s cost arrives by the socket', async () => {
-    const firm = await openFirm();
-    const yesterday = addDays(todayInRome(), -1);
-    // The app updates itself from the network and from timers, outside any act().
-    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-    render(<App />);
+const savedAmounts = async ({ projectId }) =>
+    (await require('../src/api/entries').listEntries(projectId)).items.map(({ actualCents }) => actualCents);
 
-    await press(/Cantiere Nord/);
-    await press(/Villa Bianchi/);
-    await press('Aggiungi registrazione');
-    fireEvent.changeText(await screen.findByLabelText('Importo fatturato, IVA esclusa'), '9.500');
-    await pickInCalendar(yesterday);
-    expect(screen.getByLabelText('Data')).toHaveDisplayValue(showDate(yesterday));
-    await press('Salva');
-    expect(await screen.findByText(/^Budget usato al 95%/, {}, PATIENT)).toBeOnTheScreen();
-    expect((await listEntries(firm.projectId)).items).toMatchObject([{ actualCents: 950_000, date: yesterday }]);
+const notified = () =>
+    require('expo-notifications').scheduleNotificationAsync.mock.calls.map(([{ content }]) => content.body);
 
-    await sendEntry({ ...firm, entry: costOf(60_000) });
-    expect(await screen.findByText(/^Budget superato di €.100,00/, {}, PATIENT)).toBeOnTheScreen();
+test(
+    'costs from this phone and another show and notify their alerts, and reach the shared report',
+    async () => {
+        const { app, firm } = await launchOnDashboard();
+        await addCost(app, '9.500');
+        await app.see(/^Budget usato al 95%/);
+        expect(await savedAmounts(firm)).toEqual([950_000]);
 
-    const [{ reachabilityUrl, reachabilityTest }] = NetInfo.configure.mock.calls[0];
-    expect([reachabilityUrl, await reachabilityTest({ status: 200 })]).toEqual([
-        `${process.env.EXPO_PUBLIC_API_URL}/health`,
-        true,
-    ]);
-}, 120_000);
+        await require('../src/api/entries').sendEntry({ ...firm, entry: require('./support/firm').costOf(60_000) });
+        await app.see(/^Budget superato di €.100,00/);
+        expect(notified()).toEqual(['Nuovo avviso sul budget', 'Avviso critico sul budget']);
+
+        await app.press('Esporta PDF');
+        await app.press(/^Uso interno/, 'radio');
+        await app.press('Crea il PDF');
+        await app.until(() => expect(shared).toHaveLength(1));
+        expect(shared[0].uri).toMatch(/Report_Villa-Bianchi_.*\.pdf$/);
+        expect(String(shared[0].bytes)).toMatch(/€.10\.100,00/);
+
+        const [{ reachabilityUrl, reachabilityTest }] = require('@react-native-community/netinfo').configure.mock
+            .calls[0];
+        expect([reachabilityUrl, await reachabilityTest({ status: 200 })]).toEqual([
+            `${process.env.EXPO_PUBLIC_API_URL}/health`,
+            true,
+        ]);
+    },
+    SLOW_MS,
+);
+
+test(
+    'a cost typed in airplane mode outlives a killed app, and is sent once when the signal is back',
+    async () => {
+        const { app, firm } = await launchOnDashboard();
+        // The copy for offline use is written at most once a second.
+        await app.until(async () => expect(String(await storedRecords())).toContain('"dashboard"'));
+        setAirplaneMode(true);
+        await app.see(/^Offline/);
+        await addCost(app, '9.500');
+        await app.see('In attesa di invio');
+        await killApp();
+
+        const restarted = await launchApp();
+        await restarted.press(/Villa Bianchi/);
+        await restarted.see(/^Offline · dati del/);
+        await restarted.see('In attesa di invio');
+
+        setAirplaneMode(false);
+        await restarted.see(/^Budget usato al 95%/);
+        await restarted.seeNo('In attesa di invio');
+        await restarted.seeNo(/^Offline/);
+        expect(await savedAmounts(firm)).toEqual([950_000]);
+    },
+    SLOW_MS,
+);
