@@ -10,3 +10,7 @@ export const expoCommand = (args, env) => [
     [createRequire(join(APP, 'package.json')).resolve('expo/bin/cli'), ...args],
     { cwd: APP, stdio: 'inherit', env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env } },
 ];
+
+/** Offline only if the user says so: Expo Go on an iPhone opens a project only when the command line is signed in. */
+export const expoGoCommand = (serverUrl, args) =>
+    expoCommand(['start', '--go', ...args], { EXPO_PUBLIC_API_URL: serverUrl, EXPO_OFFLINE: process.env.EXPO_OFFLINE });

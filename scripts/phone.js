@@ -2,7 +2,7 @@
 import { spawn } from 'node:child_process';
 import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
-import { expoCommand, ROOT } from './expo.js';
+import { expoGoCommand, ROOT } from './expo.js';
 
 // Home and office routers hand out 192.168 addresses; the others often belong to a VPN or to containers.
 const addresses = Object.values(networkInterfaces())
@@ -12,13 +12,14 @@ const addresses = Object.values(networkInterfaces())
 const address = addresses.find((candidate) => candidate.startsWith('192.168.')) ?? addresses[0] ?? 'localhost';
 const serverUrl = process.env.EXPO_PUBLIC_API_URL ?? `http://${address}:${process.env.PORT || 3000}`;
 console.log(`The phone will reach the server at ${serverUrl}. Set EXPO_PUBLIC_API_URL if that address is wrong.`);
+console.log('docs/phone.md says where to get the right Expo Go, and how to sign in for an iPhone.');
 
 const children = [
     spawn(process.execPath, [join(ROOT, 'server/cli.js')], {
         stdio: ['ignore', 1, 2],
         env: { HOST: '0.0.0.0', ...process.env },
     }),
-    spawn(...expoCommand(['start', '--go', ...process.argv.slice(2)], { EXPO_PUBLIC_API_URL: serverUrl })),
+    spawn(...expoGoCommand(serverUrl, process.argv.slice(2))),
 ];
 
 const stopBoth = () => children.forEach((child) => child.kill());
