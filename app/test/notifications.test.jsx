@@ -122,7 +122,7 @@ test('a channel that cannot be made stops neither the asking nor the notificatio
     Notifications.requestPermissionsAsync.mockResolvedValue(GRANTED);
     await startApp({ permission: ASKABLE });
     expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
-    await waitFor(() => expect(screen.queryByText('Attiva le notifiche')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Attiva le notifiche')).not.toBeOnTheScreen());
     await raise(alert('a'));
     expect(notified()).toHaveLength(1);
 });
@@ -132,7 +132,7 @@ test('permission given in the system’s settings counts on coming back to the a
     focusManager.setFocused(false);
     Notifications.getPermissionsAsync.mockResolvedValue(GRANTED);
     await act(async () => focusManager.setFocused(true));
-    await waitFor(() => expect(screen.queryByText(/Le notifiche sono bloccate/)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(/Le notifiche sono bloccate/)).not.toBeOnTheScreen());
     await raise(alert('a'));
     expect(notified()).toHaveLength(1);
 });
@@ -172,7 +172,7 @@ test('permission is asked once, when there is a project, and then from Settings'
     await startApp({ permission: ASKABLE, store });
     Notifications.requestPermissionsAsync.mockResolvedValue(GRANTED);
     fireEvent.press(screen.getByText('Attiva le notifiche'));
-    await waitFor(() => expect(screen.queryByText('Attiva le notifiche')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Attiva le notifiche')).not.toBeOnTheScreen());
     await raise(alert('a'));
     expect(notified()).toHaveLength(1);
 });
