@@ -1,8 +1,9 @@
-import { addDays } from './dates.js';
-import { historyAsOf } from './history.js';
+import { addDays, monthOf } from './dates.js';
+import { clockOf, historyAsOf } from './history.js';
 import { marginsOf } from './kpis/economic.js';
 import { kpisOf } from './kpis/index.js';
 import { scheduleOf } from './kpis/time.js';
+import { pick } from './records.js';
 import { cashSeriesOf, marginSeriesOf } from './series.js';
 import { namedSumsOf, sumNamed, totalOf } from './totals.js';
 import { ENTRY_KINDS } from './vocabulary.js';
@@ -38,12 +39,14 @@ export const dashboardOf = (history) => {
         kpis: kpisWithTrends(history),
         charts: { margin: marginSeriesOf(history), cash: cashSeriesOf(days, today) },
         entryCounts: entryCountsOf(total),
+        costMonths: [...new Set(days.filter(sumNamed('cost')).map(({ date }) => monthOf(date)))],
         sums: namedSumsOf(total),
     };
 };
 
-/** What a project's card shows. `costs` is `{ actualCents, forecastCostCents }`. */
-export const cardFiguresOf = ({ project, costs, today }) => {
-    const { marginPct, forecastMarginPct } = marginsOf(project, costs);
-    return { timePct: scheduleOf(project, today).timePct, marginPct, forecastMarginPct };
-};
+/** What a project's card shows besides its own fields. */
+export const cardFiguresOf = ({ project, outline, today }) => ({
+    timePct: scheduleOf(project, clockOf(project, today)).timePct,
+    ...pick(marginsOf(project, outline), ['marginPct', 'forecastMarginPct', 'forecastMarginCents']),
+    ...pick(outline, ['gapCents', 'earlyNotice', 'balanceCents']),
+});

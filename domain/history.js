@@ -1,9 +1,12 @@
 // A project's history is `{ project, days, changes, today }`: all that its figures are computed from.
 import { projectAsOf } from './changeOrders.js';
-import { addDays } from './dates.js';
+import { addDays, earlierOf } from './dates.js';
 import { hoursCostOf } from './kpis/hours.js';
 import { workOf } from './kpis/productivity.js';
-import { daysAfter, daysUpTo, sumNamed, totalOf } from './totals.js';
+import { daysUpTo, totalOf } from './totals.js';
+
+/** The project's own today: archiving stops its clock. */
+export const clockOf = ({ archivedOn }, today) => (archivedOn ? earlierOf(archivedOn, today) : today);
 
 /** The history as it stood at the end of `date`. From today on it is the present one, where costs count at once. */
 export const historyAsOf = (history, date) => {
@@ -46,7 +49,3 @@ export const withHoursLine = (totals, hoursLine) =>
               estimatedCents: totals.estimatedCents + hoursLine.actualCents - hoursLine.varianceCents,
           }
         : totals;
-
-/** The day on which the costs next change without a write, because a post-dated log starts to count; or null. */
-export const nextCostChangeOf = ({ project, days, today }) =>
-    (project.hourlyCostCents && daysAfter(days, today).find(sumNamed('log'))?.date) || null;

@@ -1,5 +1,7 @@
 import { CHANGE_FIELDS, originalContractOf } from './changeOrders.js';
 import { dashboardOf } from './dashboard.js';
+import { earlierOf, laterOf } from './dates.js';
+import { entryDateRangeOf, isUpcoming } from './entries.js';
 import { historyAsOf } from './history.js';
 import { isCompletedBy } from './kpis/time.js';
 import { pick } from './records.js';
@@ -11,9 +13,22 @@ const MONEY_SECTIONS = ['economic', 'cash', 'marginChart', 'cashChart', 'costTab
 
 export const moneySectionsOf = (sections) => MONEY_SECTIONS.filter((section) => sections.includes(section));
 
-/** An export does not record whom it was for, so whatever goes beyond the client's sections counts as internal. */
-export const audienceOf = (sections) =>
+/** For an export that does not say whom it is for: whatever goes beyond the client's sections counts as internal. */
+export const presumedAudienceOf = (sections) =>
     sections.every((section) => AUDIENCE_SECTIONS.client.includes(section)) ? 'client' : 'internal';
+
+/** The dates that a report can say something about: those open to entries, those that have some, and an overdue job's. */
+export const reportSpanOf = ({ project, days, today }) => {
+    const { from, to } = entryDateRangeOf(project);
+    const dates = [from, to, project.completedOn ?? today, days[0]?.date, days.at(-1)?.date].filter(Boolean);
+    return { from: dates.reduce(earlierOf), to: dates.reduce(laterOf) };
+};
+
+const safetyEventsOf = ({ days, today }, { periodFrom, periodTo }) =>
+    days
+        .filter(({ date }) => date >= periodFrom && date <= periodTo)
+        .flatMap(({ date, safety }) => safety.map(([, type]) => ({ date, type })))
+        .filter((event) => !isUpcoming({ kind: 'safety', ...event }, today));
 
 const HEADING_FIELDS = ['id', 'name', 'client', 'category', 'siteType', 'startDate', 'installStartDate', 'dueDate'];
 
@@ -25,7 +40,7 @@ const economicPlanOf = (project, asOf) => ({
 });
 
 /** The figures as of the period's end. Whatever belongs to a section that is off is left out altogether. */
-export const reportOf = (history, { periodTo, sections }) => {
+export const reportOf = (history, { periodFrom, periodTo, sections }) => {
     const past = historyAsOf(history, periodTo);
     const { project, changes, today: asOf } = past;
     const { kpis, charts } = dashboardOf(past);
@@ -43,6 +58,7 @@ export const reportOf = (history, { periodTo, sections }) => {
             originalContract: originalContractOf(project, changes),
             changeOrders: changes.map((change) => pick(change, ['id', ...CHANGE_FIELDS])),
         }),
+        ...(has('safety') && { safetyEvents: safetyEventsOf(past, { periodFrom, periodTo }) }),
         kpis: pick(kpis, KPI_NAMES.filter(has)),
         charts: {
             ...(has('marginChart') && { margin: charts.margin }),

@@ -2,6 +2,7 @@
 // so the work depends on the project's length and not on how many entries it has.
 import { lineOf } from './costLines.js';
 import { PURCHASE_FIGURES, withShares } from './purchases.js';
+import { sumOf } from './records.js';
 import { COST_CATEGORIES, ENTRY_KINDS } from './vocabulary.js';
 
 const PROJECT_WIDE = ['billedCents', 'comparedCents', 'unforeseenCents'];
@@ -42,6 +43,10 @@ export const totalOf = (days, today, start = NO_TOTALS) => {
     }
     return { sums };
 };
+
+const KIND_COUNTS = ENTRY_KINDS.map(sumNamed);
+
+export const entryCountOf = (days) => sumOf(KIND_COUNTS, (countIn) => sumOf(days, countIn));
 
 export const storedFormOf = (day) => ({ date: day.date, sums: namedSumsOf(day), safety: day.safety });
 

@@ -80,6 +80,7 @@ export async function buildServer({ settings, clock = () => new Date(), logStrea
     for (const addRoutes of ROUTES) await addRoutes(app, services);
 
     await recountOutdated(services);
+    await services.purger.resume();
     await services.nightly.start();
     return app;
 }

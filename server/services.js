@@ -3,10 +3,13 @@ import { createTokens } from './auth/tokens.js';
 import { createEraser } from './backup/erasure.js';
 import { openDatabase } from './db/index.js';
 import { createHealth } from './health.js';
+import { createLongReads } from './longReads/index.js';
 import { createMailer } from './mail/mailer.js';
 import { createNightly } from './nightly/routine.js';
 import { createDaysCache } from './projects/days.js';
+import { createPurger } from './purge.js';
 import { createPush } from './push/alerts.js';
+import { createQuotas } from './quotas.js';
 import { createHub } from './realtime/hub.js';
 import { MINUTE } from './time.js';
 
@@ -63,6 +66,8 @@ export async function createServices(app, { settings, clock }) {
 
         async close() {
             await services.nightly.close();
+            await services.purger.close();
+            await services.longReads.close();
             await services.push.close();
             await services.bus.close();
             await services.hub.close();
@@ -72,6 +77,9 @@ export async function createServices(app, { settings, clock }) {
     };
     services.tokens = await createTokens(app, services);
     services.health = createHealth(services);
+    services.quotas = createQuotas(services);
+    services.longReads = createLongReads(services);
+    services.purger = createPurger(services);
     services.mailer = createMailer(services);
     services.hub = createHub(services);
     services.push = createPush(services);

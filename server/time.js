@@ -12,3 +12,6 @@ export function atMost(milliseconds, work) {
     const timeUp = new Promise((resolve) => (timer = setTimeout(resolve, milliseconds)));
     return Promise.race([work, timeUp]).finally(() => clearTimeout(timer));
 }
+
+/** Lets waiting requests in. SQLite answers without leaving the thread, so awaiting a query does not. */
+export const nextTurn = () => new Promise(setImmediate);

@@ -14,8 +14,8 @@ const ALERT_SUBJECTS = {
 export const alertSubjectOf = (kind) => ALERT_SUBJECTS[kind] ?? 'sul progetto';
 
 /** An alert as a notification, raised by the app or pushed by the server. It shows on a locked screen: no figures. */
-export const noticeOf = ({ teamId, projectId, projectName }, { id, kind, severity }) => ({
+export const noticeOf = ({ teamId, projectId, projectName }, { id, kind, severity, noticeId }) => ({
     title: projectName,
     body: `${severity === 'critical' ? 'Avviso critico' : 'Nuovo avviso'} ${alertSubjectOf(kind)}`,
-    data: { teamId, projectId, alertId: id },
+    data: { teamId, projectId, alertId: id, noticeId },
 });

@@ -1,17 +1,29 @@
 import { object } from 'yup';
 import { isRealDate } from '../dates.js';
+import { showDate } from '../display.js';
 import { LIMITS } from '../limits.js';
+import { AUDIENCE_SECTIONS } from '../report.js';
 import { REPORT_SECTIONS } from '../vocabulary.js';
-import { crossRule, date, setOf, text } from './fields.js';
+import { choice, crossRule, date, setOf, text } from './fields.js';
 
-const periodProblem = (periodTo, { periodFrom }) =>
-    isRealDate(periodFrom) && periodTo < periodFrom && 'La fine del periodo non può precedere l’inizio';
+const outsideOf = ({ from, to }) =>
+    `Il periodo è tutto fuori dal progetto: scegli date tra il ${showDate(from)} e il ${showDate(to)}`;
+
+const startProblem = (periodFrom, _, { span } = {}) => periodFrom > span?.to && outsideOf(span);
+
+export const reversedProblem = (from, to) =>
+    isRealDate(from) && to < from && 'La fine del periodo non può precedere l’inizio';
+
+const endProblem = (periodTo, { periodFrom }, { span } = {}) =>
+    reversedProblem(periodFrom, periodTo) || (periodTo < span?.from && outsideOf(span));
 
 const isSection = (value) => REPORT_SECTIONS.includes(value);
 
+/** Its context may have the project's `span`, from `reportSpanOf`. */
 export const exportSchema = object({
-    periodFrom: date(),
-    periodTo: date().test(crossRule(periodProblem)),
+    periodFrom: date().test(crossRule(startProblem)),
+    periodTo: date().test(crossRule(endProblem)),
+    audience: choice(Object.keys(AUDIENCE_SECTIONS)).optional(),
     sections: setOf(isSection, 2 * REPORT_SECTIONS.length, 'Sezione del report sconosciuta').test(
         crossRule((sections) => sections.length === 0 && 'Scegli almeno una sezione'),
     ),

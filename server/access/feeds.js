@@ -1,16 +1,14 @@
-import { seesEveryProject } from '../../domain/permissions.js';
-import { membershipsOf } from '../teams/members.js';
+import { needsGrants } from '../../domain/permissions.js';
 import { grantedTo } from './queries.js';
 
 /** The parts of a feed that the caller may see: one project, or one part per team, each read along its own index. */
-export async function visibleParts({ db, caller, role, team, project }) {
-    if (project) return [{ projectId: project.id }];
-    const memberships = team ? [{ teamId: team.id, role }] : await membershipsOf(db, { userId: caller.id });
-    return memberships.map((membership) => ({
-        teamId: membership.teamId,
-        granteeId: seesEveryProject(membership.role) ? undefined : caller.id,
+export const visibleParts = ({ caller, memberships, project }) =>
+    memberships.map((member) => ({
+        ...(project
+            ? { projectId: project.id }
+            : { teamId: member.teamId, granteeId: needsGrants(member) ? caller.id : undefined }),
+        hidesAmounts: member.seesAmounts ? undefined : true,
     }));
-}
 
 /** For a `where` on a table with `teamId` and `projectId`. A row of no project is for the whole team. */
 export const withinPart =

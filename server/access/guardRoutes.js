@@ -1,6 +1,7 @@
 import { PERMISSIONS } from '../../domain/permissions.js';
 import { presentedToken } from '../auth/tokens.js';
 import { Refusal } from '../errors.js';
+import { shownTo } from './amounts.js';
 import { checkAccess, SCOPES } from './check.js';
 
 function declaredAccess({ method, url, config }) {
@@ -15,11 +16,12 @@ function declaredAccess({ method, url, config }) {
 /**
  * Puts every route behind the access check. A handler is called with one context: the services, `request`, `reply`,
  * `now`, `today` and what the check found. Behind any method but GET, the check and the handler share one transaction,
- * as `context.db`; `config.afterCommit(context, result)` is the place for slow work such as mail. Public routes, and
+ * as `context.db`; `config.before(context)` and `config.afterCommit(context, result)` are the
+ * places for slow work such as mail. Public routes, and
  * those with `config.ownTransaction`, call `context.write` themselves.
  */
 export function guardRoutes(app, services) {
-    const { tokens, read, write } = services;
+    const { db, tokens, quotas, read, write } = services;
     app.decorateRequest('token', null);
 
     function requireToken(request, reply, done) {
@@ -40,14 +42,19 @@ export function guardRoutes(app, services) {
         }
 
         const isWrite = !isReading && !isPublic && !config.ownTransaction;
-        const checked = async (context) => (await checkAccess(context, access)) ?? handler(context);
+        const checked = async (context) =>
+            shownTo(context, access, (await checkAccess(context, access)) ?? (await handler(context)));
         const run = isPublic ? handler : checked;
 
         route.handler = async (request, reply) => {
             reply.header('cache-control', 'no-store');
+            if (isWrite) quotas.pace(config.pace ?? 'writes', request.token.userId);
+            if (config.before) await config.before(read({ request }));
             const extras = { request, reply, isWrite };
-            let result = await (isWrite ? write(run, extras) : run(read(extras)));
-            if (config.afterCommit) result = await config.afterCommit(read(extras), result);
+            let context;
+            const runIn = (given) => run((context = given));
+            let result = await (isWrite ? write(runIn, extras) : runIn(read(extras)));
+            if (config.afterCommit) result = await config.afterCommit({ ...context, db, events: undefined }, result);
             return result === undefined && !isReading ? reply.code(204).send() : result;
         };
     });

@@ -1,56 +1,99 @@
 import { seesProject } from '../../domain/permissions.js';
+import { pick } from '../../domain/records.js';
+import { seesEntryKind } from '../../domain/withoutAmounts.js';
 import { recordActivity } from '../activity/record.js';
 import { endSessionsOf } from '../auth/sessions.js';
 import { recordErasure } from '../backup/erasure.js';
 import { presentEntitlement } from '../billing/entitlement.js';
+import { everyPage } from '../db/paging.js';
 import { deleteBy, manyRows } from '../db/queries.js';
-import { entriesByAuthor } from '../entries/queries.js';
+import { everyEntryPage } from '../entries/queries.js';
 import { presentEntry } from '../entries/rows.js';
 import { Refusal } from '../errors.js';
+import { revokeOrphanedInvites } from '../invites/announce.js';
 import { listInvites, presentInvite } from '../invites/queries.js';
-import { announceName, grantsOf, membershipsOf } from '../teams/members.js';
+import { projectIdRows } from '../projects/queries.js';
+import { accessOf, announceName, grantsOf, membershipsOf } from '../teams/members.js';
 import { presentUser, removeUser } from './queries.js';
 
 const removeInvitesTo = deleteBy('invites', 'email');
 
-const actionsBy = manyRows((db, { userId }) =>
+const actionPages = everyPage(['at', 'id'], (db, { teamId, userId }) =>
+    db.selectFrom('activity').selectAll().where('teamId', '=', teamId).where('actorId', '=', userId),
+);
+
+// Creating or joining a team is recorded, so this also finds the teams that they have left.
+const teamsEverJoined = manyRows((db, { userId }) =>
     db
-        .selectFrom('activity')
-        .select(['at', 'action', 'teamId', 'projectId'])
-        .where('actorId', '=', userId)
-        .orderBy('at'),
+        .selectFrom('teams')
+        .select('id')
+        .where('deletedAt', 'is', null)
+        .where(
+            'id',
+            'in',
+            db
+                .selectFrom('activity')
+                .select('teamId')
+                .where('projectId', 'is', null)
+                .where('actorId', '=', userId)
+                .union(db.selectFrom('memberships').select('teamId').where('userId', '=', userId)),
+        ),
 );
 
 const signInsOf = manyRows((db, { userId }) =>
     db.selectFrom('sessions').select(['createdAt', 'rotatedAt as renewedAt', 'pushToken']).where('userId', '=', userId),
 );
 
-export async function personalDataOf(context) {
-    const { db, caller, now } = context;
-    const userId = caller.id;
+/** For `jsonPiecesOf`. `account` is the part that the caller's own row gives. */
+export async function everythingStoredAbout({ db, now }, account) {
+    const { id: userId, email } = account.user;
     const grants = await grantsOf(db, { userId });
     const memberships = (await membershipsOf(db, { userId })).map((membership) => ({
         ...membership,
+        ...accessOf(membership),
         projectIds: grants.filter(({ teamId }) => teamId === membership.teamId).map(({ projectId }) => projectId),
     }));
+    const teams = await teamsEverJoined(db, { userId });
 
-    // An entry's content is the firm's, so it is left out where the user may no longer see the project.
-    function presentOwnEntry(row) {
-        const { id, projectId, kind, date, createdAt } = row;
-        const membership = memberships.find(({ teamId }) => teamId === row.teamId);
-        return membership && seesProject(membership, projectId) ? presentEntry(row) : { id, kind, date, createdAt };
+    async function* entries() {
+        for (const { id: teamId } of teams) {
+            const member = memberships.find((membership) => membership.teamId === teamId);
+            // An entry's content is the firm's, so it is left out where the user may no longer see it.
+            const present = (row) =>
+                member && seesProject(member, row.projectId) && seesEntryKind(member, row.kind)
+                    ? presentEntry(row)
+                    : pick(row, ['id', 'kind', 'date', 'createdAt']);
+            for (const { id: projectId } of await projectIdRows(db, { teamId })) {
+                for await (const rows of everyEntryPage(db, { projectId, authorId: userId })) yield rows.map(present);
+            }
+        }
+    }
+
+    async function* activity() {
+        for (const { id: teamId } of teams) {
+            for await (const rows of actionPages(db, { teamId, userId }))
+                yield rows.map((row) => pick(row, ['at', 'action', 'teamId', 'projectId']));
+        }
     }
 
     return {
         exportedAt: now,
-        user: presentUser(caller),
-        entitlement: presentEntitlement(caller, context),
+        ...account,
         signIns: await signInsOf(db, { userId }),
         memberships,
-        invites: (await listInvites(db, { email: caller.email })).map((invite) => presentInvite(invite, now)),
-        entries: (await entriesByAuthor(db, { authorId: userId })).map(presentOwnEntry),
-        activity: await actionsBy(db, { userId }),
+        invites: (await listInvites(db, { email })).map((invite) => presentInvite(invite, now)),
+        entries: entries(),
+        activity: activity(),
     };
+}
+
+export function personalDataOf(context) {
+    const { caller, longReads } = context;
+    context.quotas.pace('exports', caller.id);
+    return longReads.answer(context, 'personalData', {
+        user: presentUser(caller),
+        entitlement: presentEntitlement(caller, context),
+    });
 }
 
 /** The name is stored only in the account, and the address only there and in invites. Gives the address. */
@@ -64,6 +107,7 @@ export async function eraseAccount(context) {
     await removeInvitesTo(db, { email: caller.email });
     await endSessionsOf(context, caller.id);
     await removeUser(db, { id: caller.id });
+    for (const { teamId } of memberships) await revokeOrphanedInvites(context, teamId);
     await recordErasure(context, caller);
     return caller.email;
 }

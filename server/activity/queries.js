@@ -6,13 +6,14 @@ import { deleteBy, manyRows } from '../db/queries.js';
 
 const NAMING_A_MEMBER = ['team.transferred', 'member.updated', 'member.removed'];
 
-export const removeActivityOf = deleteBy('activity', 'projectId');
 export const removeActivityIn = deleteBy('activity', 'teamId');
 
 const activity = (db) =>
     db
         .selectFrom('activity')
-        .leftJoin('projects', 'projects.id', 'activity.projectId')
+        .leftJoin('projects', (join) =>
+            join.onRef('projects.id', '=', 'activity.projectId').on('projects.deletedAt', 'is', null),
+        )
         .selectAll('activity')
         .select('projects.name as projectName')
         .select([nameOf('activity.actorId', 'actorName'), nameOf('activity.targetId', 'memberName')]);
@@ -30,6 +31,9 @@ export const planChangesOf = manyRows((db, { projectId }) =>
         .orderBy('at', 'desc')
         .orderBy('activity.id', 'desc'),
 );
+
+export const isAwaitingPurge = ({ projectId, projectName, action }) =>
+    projectId !== null && projectName === null && action !== 'project.deleted';
 
 export function presentActivity(row) {
     const { id, teamId, action, targetType, targetId, at } = row;

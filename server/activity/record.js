@@ -1,7 +1,8 @@
 import { v7 as newId } from 'uuid';
 import { PLAN_AMOUNTS } from '../../domain/vocabulary.js';
+import { activityWithoutAmounts } from '../../domain/withoutAmounts.js';
 import { insertInto } from '../db/queries.js';
-import { announce } from '../realtime/events.js';
+import { announce, announceToAll } from '../realtime/events.js';
 
 const insertActivity = insertInto('activity');
 
@@ -24,4 +25,5 @@ export async function recordActivity(context, action, targetId, details = {}) {
         at: now,
     });
     announce(context, 'activity.added', projectId);
+    if (activityWithoutAmounts({ action, details })) announceToAll(context, projectId);
 }

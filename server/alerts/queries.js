@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { pick } from '../../domain/records.js';
 import { ALERT_KINDS } from '../../domain/vocabulary.js';
+import { alertWithoutAmounts } from '../../domain/withoutAmounts.js';
 import { withinPart } from '../access/feeds.js';
 import { credited, nameOf } from '../account/queries.js';
 import { keyset } from '../db/paging.js';
@@ -13,6 +14,7 @@ const alerts = (db) =>
     db
         .selectFrom('alerts')
         .innerJoin('projects', 'projects.id', 'alerts.projectId')
+        .where('projects.deletedAt', 'is', null)
         .selectAll('alerts')
         .select(['projects.name as projectName', nameOf('alerts.acknowledgedBy', 'acknowledgedByName')]);
 
@@ -21,7 +23,16 @@ export const findAlert = oneRow((db, { id }) => alerts(db).where('alerts.id', '=
 export const alertPages = keyset(['alerts.createdAt', 'alerts.id']);
 
 const matching = (db, query, slots) =>
-    query.where(withinPart(db, 'alerts', slots)).where('resolved', '=', opaqueInteger(slots.resolved));
+    query
+        .where(withinPart(db, 'alerts', slots))
+        .where('resolved', '=', opaqueInteger(slots.resolved))
+        .$if(Boolean(slots.hidesAmounts), (narrowed) =>
+            narrowed.where(
+                'kind',
+                'in',
+                ALERT_KINDS.filter((kind) => alertWithoutAmounts({ kind })),
+            ),
+        );
 
 export const listAlerts = manyRows((db, slots) => alertPages.apply(matching(db, alerts(db), slots), slots));
 
@@ -30,18 +41,26 @@ export const countAlerts = oneRow((db, slots) => matching(db, db.selectFrom('ale
 /** A project has at most one of each kind. */
 export const unresolvedOf = (db, projectId) => listAlerts(db, { projectId, resolved: 0, rowLimit: ALERT_KINDS.length });
 
-/** Only what evaluating them needs. */
-export const standingAlertsOf = manyRows((db, { projectId }) =>
+export const alertsToEvaluate = manyRows((db, { projectId }) =>
     db
         .selectFrom('alerts')
-        .select(['id', 'kind', 'severity', 'message', 'since'])
+        .select(['id', 'kind', 'severity', 'message', 'since', 'acknowledgedBy', 'seenFigure'])
         .where('projectId', '=', projectId)
         .where('resolved', '=', sql.lit(0)),
 );
 
+/** Those that were open when the project was archived, latest first. */
+export const alertsSuspendedAt = manyRows((db, { projectId, resolvedAt }) =>
+    db
+        .selectFrom('alerts')
+        .selectAll()
+        .where((eb) => eb.and({ projectId, resolvedAt, resolution: 'archived' }))
+        .orderBy('id', 'desc'),
+);
+
 const PUBLIC_COLUMNS = [
     ...['id', 'teamId', 'projectId', 'projectName', 'kind', 'severity', 'message', 'category'],
-    ...['since', 'createdAt', 'resolvedAt'],
+    ...['since', 'createdAt', 'resolvedAt', 'resolution'],
 ];
 
 export function presentAlert(row) {

@@ -1,4 +1,6 @@
 import { check } from '../../domain/schemas/check.js';
+import { alertWithoutAmounts, seesAlertKind } from '../../domain/withoutAmounts.js';
+import { inFeed } from '../access/amounts.js';
 import { visibleParts } from '../access/feeds.js';
 import { needs } from '../access/guardRoutes.js';
 import { recordActivity } from '../activity/record.js';
@@ -6,7 +8,7 @@ import { conflict, found } from '../errors.js';
 import { alertFilters } from '../http/filters.js';
 import { queryOf } from '../http/input.js';
 import { requireUnarchived } from '../projects/life.js';
-import { announceAlerts } from './evaluation.js';
+import { settleProject } from '../projects/settle.js';
 import { alertPages, countAlerts, findAlert, listAlerts, presentAlert, updateAlert } from './queries.js';
 
 const RESOLVED_FLAGS = { unresolved: [0], resolved: [1], any: [0, 1] };
@@ -16,7 +18,7 @@ async function listVisibleAlerts(context) {
     const query = queryOf(request);
     const { status = 'any' } = check(alertFilters, query);
     const page = alertPages.read(query);
-    const parts = (await visibleParts(context)).flatMap((part) =>
+    const parts = visibleParts(context).flatMap((part) =>
         RESOLVED_FLAGS[status].map((resolved) => ({ ...part, resolved })),
     );
     const lists = await Promise.all(parts.map((part) => listAlerts(db, { ...part, ...page })));
@@ -35,12 +37,18 @@ async function acknowledge(context) {
     if (alert.acknowledgedBy) return presentAlert(alert);
     await updateAlert(db, { id: alert.id, acknowledgedBy: caller.id });
     await recordActivity(context, 'alert.acknowledged', alert.id, { kind: alert.kind, severity: alert.severity });
-    announceAlerts(context);
+    // The evaluation notes the figure that was seen.
+    await settleProject(context);
     return presentAlert(await alertInPath(context));
 }
 
 export function alertRoutes(app) {
-    const ofProject = { via: async (context) => (await alertInPath(context)).projectId, target: alertInPath };
-    app.get('/alerts', needs('feed'), listVisibleAlerts);
+    const ofProject = {
+        via: async (context) => (await alertInPath(context)).projectId,
+        target: alertInPath,
+        guard: ({ member, target }) => found(seesAlertKind(member, target.kind)),
+        withoutAmounts: alertWithoutAmounts,
+    };
+    app.get('/alerts', needs('feed', undefined, { withoutAmounts: inFeed(alertWithoutAmounts) }), listVisibleAlerts);
     app.post('/alerts/:alertId/acknowledge', needs('project', 'alert.acknowledge', ofProject), acknowledge);
 }

@@ -10,6 +10,7 @@ import { found, invalidFields } from '../errors.js';
 import { bodyOf, sentId } from '../http/input.js';
 import { figuresOf, historyOf } from '../projects/days.js';
 import { requireUnarchived, reviseProject } from '../projects/life.js';
+import { announceToAll } from '../realtime/events.js';
 import { changesOf, findChange, insertChange, presentChange, removeChange } from './queries.js';
 
 // They are few by limit, so there is one page.
@@ -35,6 +36,7 @@ async function amendContract(context, amended, action, change) {
         details: { change: pick(change, CHANGE_FIELDS) },
         changes: await changesOf(db, project.id),
     });
+    if (change.plannedUnits > 0 || change.plannedHours > 0) announceToAll(context, project.id);
 }
 
 async function addChange(context) {

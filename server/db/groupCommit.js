@@ -1,3 +1,5 @@
+import { nextTurn } from '../time.js';
+
 const MAX_BATCH = 64;
 
 /**
@@ -37,7 +39,7 @@ export function groupCommit(db, sqlite) {
 
     async function drain() {
         while (queue.length > 0) {
-            await new Promise(setImmediate);
+            await nextTurn();
             await commit(queue.splice(0, MAX_BATCH));
         }
         draining = null;

@@ -8,6 +8,7 @@ import * as purchases from './migrations/005-purchases.js';
 import * as signIn from './migrations/006-sign-in.js';
 import * as backups from './migrations/007-backups.js';
 import * as neighbours from './migrations/008-neighbours.js';
+import * as alertsAndAccess from './migrations/009-alerts-and-access.js';
 
 const MIGRATIONS = {
     '001-accounts': accounts,
@@ -18,6 +19,7 @@ const MIGRATIONS = {
     '006-sign-in': signIn,
     '007-backups': backups,
     '008-neighbours': neighbours,
+    '009-alerts-and-access': alertsAndAccess,
 };
 
 export async function migrate(db) {

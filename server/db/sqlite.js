@@ -42,6 +42,8 @@ async function readOnOwnConnection(file, secrets, work) {
     const sqlite = new Database(file, { readonly: true });
     try {
         unlock(sqlite, secrets);
+        // It passes over each page once.
+        sqlite.pragma('cache_size = -2000');
         const db = queriesOn(sqlite);
         await sql`begin`.execute(db);
         return await work(db);

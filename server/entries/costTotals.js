@@ -4,7 +4,7 @@ import { LISTED_AMOUNTS, purchasesIn, withShares } from '../../domain/purchases.
 import { pick, sumOf } from '../../domain/records.js';
 import { isSearch } from '../db/search.js';
 import { figuresOf, historyOf } from '../projects/days.js';
-import { allEntries, linesLinkedInto, sumCosts } from './queries.js';
+import { everyEntryPage, linesLinkedTo, sumCosts } from './queries.js';
 import { derivedColumnsOf, entryFrom, presentEntry } from './rows.js';
 
 /** Hours are a labour cost with no document, so they match no search and no sort of line. */
@@ -34,22 +34,28 @@ export async function costTotalsOf(context, filters) {
     return { totals: { count, ...pick(figures, LISTED_AMOUNTS) }, hoursLine };
 }
 
-/** A period's costs as they stood at its end: an order billed since is still open there. */
-export async function costTableOf(context, { from, to }) {
-    const { db, project, today } = context;
-    const period = { projectId: project.id, from, to };
-    const linked = purchasesIn((await linesLinkedInto(db, period)).map(entryFrom));
-    const asOfEnd = (row) => {
-        if (to >= today || !linked.has(row.id)) return row;
-        const lines = withShares([entryFrom(row), ...linked.get(row.id).filter(({ date }) => date <= to)]);
-        return { ...row, ...derivedColumnsOf(lines.find(({ id }) => id === row.id)) };
-    };
-    const rows = (await allEntries(db, { ...period, onlyCosts: true })).map(asOfEnd);
-    const totals = Object.fromEntries(LISTED_AMOUNTS.map((name) => [name, sumOf(rows, (row) => row[name])]));
+/** Pages of a period's cost rows as they stood at its end: an order billed since is still open there. */
+export async function* costPagesOf({ db, project, today }, { from, to }) {
+    for await (const rows of everyEntryPage(db, { projectId: project.id, from, to, onlyCosts: true })) {
+        const linked = purchasesIn(to < today ? (await linesLinkedTo(db, rows)).map(entryFrom) : []);
+        yield rows.map((row) => {
+            if (!linked.has(row.id)) return row;
+            const lines = withShares([entryFrom(row), ...linked.get(row.id).filter(({ date }) => date <= to)]);
+            return { ...row, ...derivedColumnsOf(lines.find(({ id }) => id === row.id)) };
+        });
+    }
+}
+
+/** For `jsonPiecesOf`. */
+export async function costTableOf(context, period) {
     const hoursLine = await hoursLineUnder(context, period);
-    return {
-        costs: rows.map(presentEntry),
-        hoursLine,
-        costTotals: withHoursLine({ count: rows.length, ...totals }, hoursLine),
-    };
+    const totals = { count: 0, actualCents: 0, estimatedCents: 0, expectedCents: 0 };
+    async function* costs() {
+        for await (const rows of costPagesOf(context, period)) {
+            totals.count += rows.length;
+            for (const name of LISTED_AMOUNTS) totals[name] += sumOf(rows, (row) => row[name]);
+            yield rows.map(presentEntry);
+        }
+    }
+    return { costs: costs(), hoursLine, costTotals: () => withHoursLine(totals, hoursLine) };
 }

@@ -24,9 +24,9 @@ export async function destinationOf(context, projectId) {
 }
 
 export async function moveEntry(context, destination, entry) {
-    const { db, project, caller, role, now } = context;
+    const { db, project, caller, member, now } = context;
     const lines = entry.kind === 'cost' ? await purchaseLinesOf(context, purchaseIdOf(entry)) : [entry];
-    if (!lines.every((line) => may(role, actionToChange(line, caller.id)))) {
+    if (!lines.every((line) => may(member, actionToChange(line, caller.id)))) {
         throw new Refusal('forbidden', { message: NOT_ALL_YOURS });
     }
     const problem = lines.map(({ date }) => dateRangeProblem(date, destination.project)).find(Boolean);

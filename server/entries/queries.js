@@ -1,7 +1,9 @@
 import { sql } from 'kysely';
 import { LISTED_AMOUNTS } from '../../domain/purchases.js';
+import { ENTRY_KINDS } from '../../domain/vocabulary.js';
+import { entryWithoutAmounts } from '../../domain/withoutAmounts.js';
 import { nameOf } from '../account/queries.js';
-import { keyset } from '../db/paging.js';
+import { everyPage, keyset } from '../db/paging.js';
 import { command, countAs, deleteBy, insertInto, manyRows, oneRow, updateById } from '../db/queries.js';
 import { isSearch, matchesSearch } from '../db/search.js';
 import { ENTRY_SOURCE_COLUMNS, entryFrom } from './rows.js';
@@ -66,17 +68,24 @@ export const spendId = command((db, row) =>
 );
 
 // Costs, open orders and the other kinds each have a partial index, used only when the query spells out its condition.
-const ofKind = (query, { kind, onlyCosts, openOrders }) =>
+const ofKind = (query, { kind, onlyCosts, openOrders, hidesAmounts }) =>
     query
+        .$if(Boolean(hidesAmounts), (narrowed) =>
+            narrowed.where(
+                'kind',
+                'in',
+                ENTRY_KINDS.filter((name) => entryWithoutAmounts({ kind: name })),
+            ),
+        )
         .$if(Boolean(openOrders), (narrowed) => narrowed.where('line', '=', sql.lit('expected')))
         .$if(Boolean(onlyCosts && !openOrders), (narrowed) => narrowed.where('kind', '=', sql.lit('cost')))
         .$if(Boolean(kind), (narrowed) =>
             narrowed.where('kind', '!=', sql.lit('cost')).where('kind', '=', sql`cast(${kind} as text)`),
         );
 
-const matching = (query, { projectId, category, line, unforeseen, varying, direction, from, to, ...slots }) =>
+const matching = (query, { projectId, authorId, category, line, unforeseen, varying, direction, from, to, ...slots }) =>
     ofKind(query, slots)
-        .where((eb) => eb.and({ projectId, category, unforeseen, direction }))
+        .where((eb) => eb.and({ projectId, authorId, category, unforeseen, direction }))
         .$if(Boolean(line), (narrowed) => narrowed.where('line', '=', sql`cast(${line} as text)`))
         .$if(Boolean(varying), (narrowed) => narrowed.whereRef('actualCents', '!=', 'estimatedCents'))
         .$if(Boolean(from), (narrowed) => narrowed.where('date', '>=', from))
@@ -87,15 +96,19 @@ export const entryPages = keyset(['entries.date', 'entries.seq'], { pattern: /^(
 
 export const listEntries = manyRows((db, slots) => entryPages.apply(matching(entries(db), slots), slots));
 
-export const allEntries = manyRows((db, slots) => matching(entries(db), slots).orderBy('date').orderBy('seq'));
+export const everyEntryPage = everyPage(['date', 'seq'], (db, slots) => matching(entries(db), slots));
 
-/** The lines, of any date, that point to a cost of the period. */
-export const linesLinkedInto = manyRows((db, period) =>
+/** The lines, of any date, that point to these costs. */
+export const linesLinkedTo = (db, costs) =>
     db
         .selectFrom('entries')
-        .select(ENTRY_SOURCE_COLUMNS)
-        .where('parentId', 'in', matching(db.selectFrom('entries').select('id'), { ...period, onlyCosts: true })),
-);
+        .selectAll()
+        .where(
+            'parentId',
+            'in',
+            costs.map(({ id }) => id),
+        )
+        .execute();
 
 /** Whole purchases: those of the latest cost lines, and the open orders. */
 export const recentPurchaseRows = manyRows((db, { projectId }) => {
@@ -121,12 +134,4 @@ export const largestOverruns = manyRows((db, { projectId }) =>
         .orderBy('overrunCents', 'desc')
         .orderBy('seq', 'desc')
         .limit(sql.lit(OVERRUNS_SHOWN)),
-);
-
-export const entriesByAuthor = manyRows((db, { authorId }) =>
-    entries(db)
-        .innerJoin('projects', 'projects.id', 'entries.projectId')
-        .select('projects.teamId')
-        .where('authorId', '=', authorId)
-        .orderBy('entries.createdAt'),
 );

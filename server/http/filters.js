@@ -1,12 +1,17 @@
 import { object } from 'yup';
 import { LIMITS } from '../../domain/limits.js';
+import { PROJECT_FOCUSES, PROJECT_RANKINGS } from '../../domain/portfolio.js';
 import { choice, crossRule, date, text } from '../../domain/schemas/fields.js';
 import { CASH_DIRECTIONS, COST_CATEGORIES, COST_LINES, ENTRY_KINDS } from '../../domain/vocabulary.js';
 
 const optionalChoice = (values) => choice(values).optional();
 const searchable = object({ q: text(0, LIMITS.search).optional() });
 
-export const projectFilters = searchable.shape({ archived: optionalChoice(['true', 'false']) });
+export const projectFilters = searchable.shape({
+    archived: optionalChoice(['true', 'false']),
+    sort: optionalChoice(Object.keys(PROJECT_RANKINGS)),
+    only: optionalChoice(Object.keys(PROJECT_FOCUSES)),
+});
 
 export const entryFilters = searchable.shape({
     kind: optionalChoice(ENTRY_KINDS),
@@ -24,3 +29,5 @@ export const versionFilter = object({
         .test(crossRule((version) => /\D/.test(version) && 'Deve essere un numero intero'))
         .optional(),
 });
+
+export const exportFilters = object({ mine: optionalChoice(['true', 'false']) });

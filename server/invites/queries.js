@@ -1,7 +1,10 @@
+import { may } from '../../domain/permissions.js';
 import { pick } from '../../domain/records.js';
+import { ROLES } from '../../domain/vocabulary.js';
 import { credited, nameOf } from '../account/queries.js';
 import { keyset } from '../db/paging.js';
-import { command, insertInto, manyRows, oneRow, updateById } from '../db/queries.js';
+import { command, countAs, insertInto, manyRows, oneRow, updateById } from '../db/queries.js';
+import { accessOf } from '../teams/members.js';
 
 export const insertInvite = insertInto('invites');
 export const updateInvite = updateById('invites');
@@ -12,6 +15,37 @@ export const revokePendingTo = command((db, { teamId, email, exceptId }) =>
         .set({ status: 'revoked' })
         .where((eb) => eb.and({ teamId, email, status: 'pending' }))
         .where('id', '!=', exceptId),
+);
+
+/** An invite is worth only as much as its sender's right to send it. Gives the addresses. */
+export const revokeOrphans = manyRows((db, { teamId }) =>
+    db
+        .updateTable('invites')
+        .set({ status: 'revoked' })
+        .where((eb) => eb.and({ teamId, status: 'pending' }))
+        .where(
+            'createdBy',
+            'not in',
+            db
+                .selectFrom('memberships')
+                .select('userId')
+                .where('teamId', '=', teamId)
+                .where(
+                    'role',
+                    'in',
+                    ROLES.filter((role) => may({ role }, 'invite.send')),
+                ),
+        )
+        .returning('email'),
+);
+
+export const countPendingToOthers = oneRow((db, { teamId, email, now }) =>
+    db
+        .selectFrom('invites')
+        .select(countAs('count'))
+        .where((eb) => eb.and({ teamId, status: 'pending' }))
+        .where('email', '!=', email)
+        .where('expiresAt', '>', now),
 );
 
 const invites = (db) =>
@@ -38,7 +72,8 @@ export function presentInvite(row, now) {
     const [createdBy, invitedByName] = credited(row.createdBy, row.invitedByName);
     const projectIds = JSON.parse(row.projectIds);
     return {
-        ...pick(row, ['id', 'teamId', 'teamName', 'email', 'role', 'expiresAt', 'createdAt']),
+        ...pick(row, ['id', 'teamId', 'teamName', 'email', 'expiresAt', 'createdAt']),
+        ...accessOf(row),
         projectIds,
         status: statusOf(row, now),
         mailFailed: Boolean(row.mailFailed),

@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { dashboardOf } from '../../domain/dashboard.js';
+import { clockOf } from '../../domain/history.js';
 import { isSame } from '../../domain/records.js';
 import { byDate, dayFromStored, dayWith, dayWithout, emptyDay, isEmptyDay, storedFormOf } from '../../domain/totals.js';
 import { changesOf } from '../changeOrders/queries.js';
@@ -29,8 +30,9 @@ const stampedDays = manyRows((db, { projectId }) =>
  * Holds `{ stamp, days, changes, dashboard? }` by project. Every write gives the project's row a new random stamp, and a record
  * is used only while its stamp matches the row, so no rollback, restore or other server can leave it stale.
  */
-export const createDaysCache = () =>
+export const createDaysCache = (limits) =>
     new LRUCache({
+        ...limits,
         maxSize: CACHED_DAYS,
         sizeCalculation: ({ days, changes }) => days.length + changes.length + DASHBOARD_WEIGHT,
     });
@@ -47,13 +49,19 @@ async function recordOf({ db, daysCache, project }) {
     return record;
 }
 
-const historyIn = ({ days, changes }, { project, today }) => ({ project, days, changes, today });
+const historyIn = ({ days, changes }, { project, today }) => ({
+    project,
+    days,
+    changes,
+    today: clockOf(project, today),
+});
 
 export const historyOf = async (context) => historyIn(await recordOf(context), context);
 
 export async function figuresOf(context) {
     const record = await recordOf(context);
-    if (record.dashboard?.today !== context.today) record.dashboard = dashboardOf(historyIn(record, context));
+    if (record.dashboard?.today !== context.today)
+        record.dashboard = { ...dashboardOf(historyIn(record, context)), today: context.today };
     return record.dashboard;
 }
 
@@ -65,7 +73,7 @@ export async function replaceDays(context, days) {
 }
 
 /** Stores the days that change when the `removed` entries go and the `added` ones come, and gives all of them. */
-export async function shiftDays(context, { removed = [], added = [] }) {
+export async function shiftDays(context, { removed, added }) {
     const { db, project } = context;
     const { days } = await recordOf(context);
     const changed = new Map();

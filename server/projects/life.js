@@ -3,15 +3,14 @@ import { v7 as newId } from 'uuid';
 import { coversAfter } from '../../domain/budget.js';
 import { checkProject, clientIdSchema, PROJECT_FIELDS, versionSchema } from '../../domain/schemas/project.js';
 import { PLAN_AMOUNTS } from '../../domain/vocabulary.js';
-import { removeActivityOf } from '../activity/queries.js';
 import { recordActivity } from '../activity/record.js';
-import { replayDeleted, retireId } from '../db/retiredIds.js';
+import { alertsSuspendedAt } from '../alerts/queries.js';
+import { replayDeleted } from '../db/retiredIds.js';
 import { Refusal, requireVersion } from '../errors.js';
 import { bodyOf, checkedBody, sentId } from '../http/input.js';
-import { announce, announceAccess } from '../realtime/events.js';
-import { grantsOf } from '../teams/members.js';
+import { announce } from '../realtime/events.js';
 import { figuresOf } from './days.js';
-import { findProject, insertProject, newProjectRow, planColumnsOf, presentProject, removeProject } from './queries.js';
+import { countProjects, findProject, insertProject, newProjectRow, planColumnsOf, presentProject } from './queries.js';
 import { COUNTED_AS } from './recount.js';
 import { settleProject } from './settle.js';
 
@@ -39,6 +38,7 @@ export async function createProject(context) {
     const { db, team, request, reply, now } = context;
     const plan = checkProject(bodyOf(request));
     const { id = newId() } = checkedBody(request, clientIdSchema);
+    context.quotas.require('projects', (await countProjects(db, { teamId: team.id })).count + 1);
     const life = { status: 'active', archived: 0, version: 1, lastSeq: 0, createdAt: now, updatedAt: now };
     await insertProject(db, newProjectRow({ id, teamId: team.id, ...life, plan: JSON.stringify(plan) }));
     reply.code(201);
@@ -77,11 +77,11 @@ export async function editProject(context) {
 }
 
 /** A step that finds the project already there changes nothing, so a double tap is harmless. */
-const step = (action, changesOf) => (context) => {
+const step = (action, changesOf) => (context, settlement) => {
     const changes = changesOf(context.project, context.today);
     return changes.status === context.project.status
         ? presentProject(context.project)
-        : reviseProject(context, changes, { action });
+        : reviseProject(context, changes, { action, ...settlement });
 };
 
 const unarchivedStep = (action, changesOf) => (context) => {
@@ -89,22 +89,17 @@ const unarchivedStep = (action, changesOf) => (context) => {
     return step(action, changesOf)(context);
 };
 
+const unarchive = step('project.restored', ({ completedOn }) => ({
+    status: completedOn ? 'completed' : 'active',
+    archivedOn: null,
+}));
+
 export const LIFE_STEPS = {
     complete: unarchivedStep('project.completed', (project, today) => ({ status: 'completed', completedOn: today })),
     reopen: unarchivedStep('project.reopened', () => ({ status: 'active', completedOn: null })),
-    archive: step('project.archived', () => ({ status: 'archived' })),
-    restore: step('project.restored', ({ completedOn }) => ({ status: completedOn ? 'completed' : 'active' })),
+    archive: step('project.archived', (project, today) => ({ status: 'archived', archivedOn: today })),
+    async restore(context) {
+        const { id: projectId, updatedAt: resolvedAt } = context.project;
+        return unarchive(context, { suspended: await alertsSuspendedAt(context.db, { projectId, resolvedAt }) });
+    },
 };
-
-export async function eraseProject(context) {
-    const { db, team, project, daysCache } = context;
-    const projectId = project.id;
-    for (const { userId } of await grantsOf(db, { projectId })) announceAccess(context, userId, team.id);
-    await removeProject(db, { id: projectId });
-    await retireId(context, projectId);
-    await removeActivityOf(db, { projectId });
-    daysCache.delete(projectId);
-    // The grants went with the project, so only those who see every project are shown this record.
-    announce(context, 'project.updated', projectId);
-    await recordActivity(context, 'project.deleted', projectId, { projectName: project.name });
-}

@@ -3,9 +3,9 @@ import { createHash } from 'node:crypto';
 import { withShares } from '../../domain/purchases.js';
 import { changesBetween } from '../../domain/records.js';
 import { countInto, SUM_NAMES } from '../../domain/totals.js';
-import { standingAlertsOf } from '../alerts/queries.js';
-import { manyRows } from '../db/queries.js';
-import { entryPages, updateEntry } from '../entries/queries.js';
+import { alertsToEvaluate } from '../alerts/queries.js';
+import { everyPage } from '../db/paging.js';
+import { linesLinkedTo, updateEntry } from '../entries/queries.js';
 import { derivedColumnsOf, entryFrom } from '../entries/rows.js';
 import { replaceDays } from './days.js';
 import { findProject, lockProject, planColumnsOf } from './queries.js';
@@ -17,25 +17,9 @@ const RULES_REVISION = 2;
 /** Names the rules by which a project was counted. One counted by others is recounted at start-up. */
 export const COUNTED_AS = createHash('sha256').update(`${RULES_REVISION} ${SUM_NAMES}`).digest('hex').slice(0, 12);
 
-const PAGE_ROWS = 500;
-
-const unlinkedPage = manyRows((db, { projectId, ...page }) =>
-    entryPages.apply(
-        db.selectFrom('entries').selectAll().where('projectId', '=', projectId).where('parentId', 'is', null),
-        page,
-    ),
+const unlinkedPages = everyPage(['date', 'seq'], (db, { projectId }) =>
+    db.selectFrom('entries').selectAll().where('projectId', '=', projectId).where('parentId', 'is', null),
 );
-
-/** Pages of whole purchases, so that memory does not grow with the project. */
-async function* rowPagesOf(db, projectId) {
-    let parents = await unlinkedPage(db, { projectId, rowLimit: PAGE_ROWS });
-    while (parents.length > 0) {
-        const ids = parents.map(({ id }) => id);
-        yield [...parents, ...(await db.selectFrom('entries').selectAll().where('parentId', 'in', ids).execute())];
-        const { date, seq } = parents.at(-1);
-        parents = await unlinkedPage(db, { projectId, rowLimit: PAGE_ROWS, beforeMajor: date, beforeMinor: seq });
-    }
-}
 
 /** Locks the project, recounts it and brings its alerts up to date. */
 export async function recountProject(outer, id) {
@@ -44,7 +28,8 @@ export async function recountProject(outer, id) {
     const project = await findProject(db, id);
     if (!project) return;
     const days = new Map();
-    for await (const rows of rowPagesOf(db, id)) {
+    for await (const parents of unlinkedPages(db, { projectId: id })) {
+        const rows = [...parents, ...(await linesLinkedTo(db, parents))];
         const stored = new Map(rows.map((row) => [row.id, row]));
         const entries = withShares(rows.map(entryFrom));
         countInto(days, entries);
@@ -55,7 +40,7 @@ export async function recountProject(outer, id) {
     }
     const context = { ...outer, team: { id: project.teamId }, project };
     await replaceDays(context, days.values());
-    project.alertCount = (await standingAlertsOf(db, { projectId: id })).length;
+    project.alertCount = (await alertsToEvaluate(db, { projectId: id })).length;
     await settleProject(context, { columns: { ...planColumnsOf(project), countedAs: COUNTED_AS } });
 }
 

@@ -1,7 +1,8 @@
 import { ALERT_CHANNEL_ID, noticeOf } from '../../domain/alerts/notice.js';
+import { alertWithoutAmounts } from '../../domain/withoutAmounts.js';
 import { togglesOf } from '../account/queries.js';
 import { manyRows } from '../db/queries.js';
-import { audienceOf } from '../teams/members.js';
+import { membersWhoSee } from '../teams/members.js';
 
 const devicesIn = manyRows((db, { teamId }) =>
     db
@@ -15,11 +16,13 @@ const devicesIn = manyRows((db, { teamId }) =>
 
 export async function messagesFor(db, change) {
     const { teamId, projectId, raised } = change;
-    const audience = await audienceOf(db, teamId, projectId);
-    const devices = (await devicesIn(db, { teamId })).filter(({ userId }) => audience.includes(userId));
+    const { withAmounts, withoutAmounts } = await membersWhoSee(db, teamId, projectId);
+    const mayKnow = ({ userId }, alert) =>
+        withAmounts.includes(userId) || (withoutAmounts.includes(userId) && alertWithoutAmounts(alert));
+    const devices = await devicesIn(db, { teamId });
     return raised.flatMap((alert) =>
         devices
-            .filter((device) => togglesOf(device)[alert.kind])
+            .filter((device) => mayKnow(device, alert) && togglesOf(device)[alert.kind])
             .map(({ pushToken }) => ({
                 to: pushToken,
                 channelId: ALERT_CHANNEL_ID,

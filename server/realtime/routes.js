@@ -16,7 +16,8 @@ export const acceptSockets = (app) =>
 
 export function realtimeRoutes(app, { hub }) {
     const wsHandler = (socket, request) => hub.join(socket, request.token);
-    app.get('/ws', { wsHandler, ...signedIn() }, () => {
+    const guard = ({ quotas, caller }) => quotas.require('sockets', hub.countOf(caller.id) + 1);
+    app.get('/ws', { wsHandler, ...signedIn({ guard }) }, () => {
         throw new Refusal('not_found');
     });
 }

@@ -1,4 +1,5 @@
 import { pick } from '../../domain/records.js';
+import { presumedAudienceOf } from '../../domain/report.js';
 import { credited, nameOf } from '../account/queries.js';
 import { keyset } from '../db/paging.js';
 import { insertInto, manyRows, oneRow, updateById } from '../db/queries.js';
@@ -17,10 +18,15 @@ export const findExport = oneRow((db, { id, projectId }) => exportsOf(db, projec
 
 export const exportPages = keyset(['exports.createdAt', 'exports.id']);
 
-export const listExports = manyRows((db, { projectId, ...page }) => exportPages.apply(exportsOf(db, projectId), page));
+export const listExports = manyRows((db, { projectId, createdBy, ...page }) =>
+    exportPages
+        .apply(exportsOf(db, projectId), page)
+        .$if(Boolean(createdBy), (query) => query.where('createdBy', '=', createdBy)),
+);
 
 export function presentExport(row) {
     const [createdBy, createdByName] = credited(row.createdBy, row.createdByName);
     const shown = pick(row, ['id', 'projectId', 'periodFrom', 'periodTo', 'fileUrl', 'createdAt']);
-    return { ...shown, sections: JSON.parse(row.sections), createdBy, createdByName };
+    const sections = JSON.parse(row.sections);
+    return { ...shown, sections, audience: row.audience ?? presumedAudienceOf(sections), createdBy, createdByName };
 }

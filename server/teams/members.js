@@ -1,7 +1,9 @@
-import { seesEveryProject, seesProject } from '../../domain/permissions.js';
+import { needsGrants, tidiedAccess } from '../../domain/permissions.js';
+import { pick } from '../../domain/records.js';
 import { keyset } from '../db/paging.js';
-import { command, deleteBy, insertInto, manyRows, oneRow } from '../db/queries.js';
+import { command, countAs, deleteBy, insertInto, manyRows, oneRow } from '../db/queries.js';
 import { invalidFields } from '../errors.js';
+import { projectIdRows } from '../projects/queries.js';
 import { announce } from '../realtime/events.js';
 
 export const insertMembership = insertInto('memberships');
@@ -9,10 +11,23 @@ const removeMembership = deleteBy('memberships', 'teamId', 'userId');
 export const insertGrant = insertInto('grants');
 const removeGrants = deleteBy('grants', 'teamId', 'userId');
 
-export const setRole = command((db, { teamId, userId, role }) =>
+/** A row of memberships or invites as the domain's member, but for its grants. */
+export const accessOf = ({ role, seesAmounts, allProjects }) => ({
+    role,
+    seesAmounts: Boolean(seesAmounts),
+    allProjects: Boolean(allProjects),
+});
+
+export const accessColumnsOf = ({ role, seesAmounts, allProjects }) => ({
+    role,
+    seesAmounts: Number(seesAmounts),
+    allProjects: Number(allProjects),
+});
+
+export const updateMembership = command((db, { teamId, userId, ...columns }) =>
     db
         .updateTable('memberships')
-        .set((eb) => ({ role, version: eb('version', '+', 1) }))
+        .set((eb) => ({ ...columns, version: eb('version', '+', 1) }))
         .where('teamId', '=', teamId)
         .where('userId', '=', userId),
 );
@@ -21,7 +36,7 @@ export const membershipsOf = manyRows((db, { userId }) =>
     db
         .selectFrom('memberships')
         .innerJoin('teams', 'teams.id', 'memberships.teamId')
-        .select(['teamId', 'teams.name as teamName', 'role', 'joinedAt'])
+        .select(['teamId', 'teams.name as teamName', 'role', 'seesAmounts', 'allProjects', 'joinedAt'])
         .where('userId', '=', userId),
 );
 
@@ -50,12 +65,20 @@ export const findMemberRow = oneRow((db, { teamId, userId, email }) =>
     membersIn(db, teamId).where(userId ? 'userId' : 'email', '=', userId ?? email),
 );
 
-export const projectIdsIn = (grants, userId) =>
-    grants.filter((grant) => grant.userId === userId).map(({ projectId }) => projectId);
+export const countMembers = oneRow((db, { teamId }) =>
+    db.selectFrom('memberships').select(countAs('count')).where('teamId', '=', teamId),
+);
+
+/** Takes a membership's row. */
+export const withGrants = async (db, row) => ({
+    ...row,
+    ...accessOf(row),
+    projectIds: (await grantsOf(db, pick(row, ['teamId', 'userId']))).map(({ projectId }) => projectId),
+});
 
 export async function findMember(db, teamId, userId) {
     const row = await findMemberRow(db, { teamId, userId });
-    return row && { ...row, projectIds: projectIdsIn(await grantsOf(db, { teamId, userId }), userId) };
+    return row && withGrants(db, row);
 }
 
 const rolesAndGrants = manyRows((db, { teamId, projectId }) =>
@@ -64,30 +87,33 @@ const rolesAndGrants = manyRows((db, { teamId, projectId }) =>
         .leftJoin('grants', (join) =>
             join.onRef('grants.userId', '=', 'memberships.userId').on('grants.projectId', '=', projectId),
         )
-        .select(['memberships.userId', 'role', 'grants.projectId'])
+        .select(['memberships.userId', 'role', 'seesAmounts', 'allProjects', 'grants.projectId'])
         .where('memberships.teamId', '=', teamId),
 );
 
-/** The ids of the members who may see a project, or of all of them when `projectId` is null. */
-export async function audienceOf(db, teamId, projectId) {
-    const sees = (row) => !projectId || seesProject({ role: row.role, projectIds: [row.projectId] }, projectId);
-    return (await rolesAndGrants(db, { teamId, projectId })).filter(sees).map(({ userId }) => userId);
+/** The ids of the members who may see a project, or of all when `projectId` is null: `{ withAmounts, withoutAmounts }`. */
+export async function membersWhoSee(db, teamId, projectId) {
+    const audience = { withAmounts: [], withoutAmounts: [] };
+    for (const member of await rolesAndGrants(db, { teamId, projectId })) {
+        if (!projectId || member.projectId || !needsGrants(member))
+            audience[member.seesAmounts ? 'withAmounts' : 'withoutAmounts'].push(member.userId);
+    }
+    return audience;
 }
 
-const projectsIn = manyRows((db, { teamId }) => db.selectFrom('projects').select('id').where('teamId', '=', teamId));
-
 export async function existingProjectIds(db, teamId, projectIds) {
-    const existing = new Set((await projectsIn(db, { teamId })).map(({ id }) => id));
+    if (projectIds.length === 0) return [];
+    const existing = new Set((await projectIdRows(db, { teamId })).map(({ id }) => id));
     return projectIds.filter((id) => existing.has(id));
 }
 
-/** The grants to store for a role: none for one that sees every project. */
-export async function checkedGrants({ db, team }, { role, projectIds }) {
-    if (seesEveryProject(role)) return [];
-    if ((await existingProjectIds(db, team.id, projectIds)).length < projectIds.length) {
+/** The access to store for a member or an invite. */
+export async function checkedAccess({ db, team }, wanted) {
+    const access = tidiedAccess(wanted);
+    if ((await existingProjectIds(db, team.id, access.projectIds)).length < access.projectIds.length) {
         throw invalidFields({ projectIds: 'Uno dei progetti scelti non esiste in questo team' });
     }
-    return projectIds;
+    return access;
 }
 
 export async function replaceGrants(db, { teamId, userId, projectIds }) {

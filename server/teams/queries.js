@@ -1,14 +1,17 @@
-import { seesEveryProject } from '../../domain/permissions.js';
+import { needsGrants } from '../../domain/permissions.js';
 import { grantedTo } from '../access/queries.js';
 import { isEntitled } from '../billing/entitlement.js';
 import { keyset } from '../db/paging.js';
 import { countAs, deleteBy, insertInto, lockById, manyRows, oneRow, updateById } from '../db/queries.js';
+import { accessOf } from './members.js';
 
 export const insertTeam = insertInto('teams');
 export const lockTeam = lockById('teams');
 export const updateTeam = updateById('teams');
 
-export const findTeam = oneRow((db, { id }) => db.selectFrom('teams').selectAll().where('id', '=', id));
+export const findTeam = oneRow((db, { id }) =>
+    db.selectFrom('teams').selectAll().where('id', '=', id).where('deletedAt', 'is', null),
+);
 
 export const removeProjectsOf = deleteBy('projects', 'teamId');
 const removeTeamRow = deleteBy('teams', 'id');
@@ -17,6 +20,14 @@ const removeTeamRow = deleteBy('teams', 'id');
 export async function removeTeam(db, id) {
     await removeProjectsOf(db, { teamId: id });
     await removeTeamRow(db, { id });
+}
+
+const REMOVE_PEOPLE = ['memberships', 'invites'].map((table) => deleteBy(table, 'teamId'));
+
+/** Nothing reaches a team but through its members, so without them it is gone, though its rows are yet to be purged. */
+export async function hideTeam(db, id, deletedAt) {
+    await updateTeam(db, { id, deletedAt });
+    for (const remove of REMOVE_PEOPLE) await remove(db, { teamId: id });
 }
 
 export const teamPages = keyset(['teams.createdAt', 'teams.id']);
@@ -34,9 +45,16 @@ export const teamsOf = manyRows((db, { userId, teamId, ...page }) =>
         .innerJoin('teams', 'teams.id', 'memberships.teamId')
         .innerJoin('users as owners', 'owners.id', 'teams.ownerId')
         .selectAll('teams')
-        .select(['memberships.role', 'owners.displayName as ownerName', 'owners.renews', 'owners.entitledUntil'])
+        .select([
+            'role',
+            'seesAmounts',
+            'allProjects',
+            'owners.displayName as ownerName',
+            'owners.renews',
+            'owners.entitledUntil',
+        ])
         .select((eb) => [
-            unarchivedProjects(eb).as('allProjects'),
+            unarchivedProjects(eb).as('teamProjects'),
             unarchivedProjects(eb).where('projects.id', 'in', grantedTo(db, userId)).as('grantedProjects'),
         ])
         .where('memberships.userId', '=', userId)
@@ -49,8 +67,8 @@ export const presentTeam = (row, grants, now) => ({
     ownerId: row.ownerId,
     ownerName: row.ownerName,
     createdAt: row.createdAt,
-    role: row.role,
+    ...accessOf(row),
     projectIds: grants.filter(({ teamId }) => teamId === row.id).map(({ projectId }) => projectId),
     writable: isEntitled(row, now),
-    projectCount: seesEveryProject(row.role) ? row.allProjects : row.grantedProjects,
+    projectCount: needsGrants(row) ? row.grantedProjects : row.teamProjects,
 });

@@ -2,6 +2,7 @@ import { v7 as newId } from 'uuid';
 import { mayBecomeOwner } from '../../domain/permissions.js';
 import { clientIdSchema } from '../../domain/schemas/project.js';
 import { teamSchema, transferSchema } from '../../domain/schemas/team.js';
+import { holdsNoAmounts } from '../access/amounts.js';
 import { needs, signedIn } from '../access/guardRoutes.js';
 import { lockedUser } from '../account/queries.js';
 import { recordActivity } from '../activity/record.js';
@@ -12,8 +13,15 @@ import { found, invalidFields, Refusal } from '../errors.js';
 import { checkedBody, queryOf, sentId } from '../http/input.js';
 import { announce, announceAccess } from '../realtime/events.js';
 import { memberRoutes } from './memberRoutes.js';
-import { audienceOf, findMemberRow, grantsOf, insertMembership, setRole } from './members.js';
-import { findTeam, insertTeam, presentTeam, removeTeam, teamPages, teamsOf, updateTeam } from './queries.js';
+import {
+    findMemberRow,
+    grantsOf,
+    insertMembership,
+    membershipsOf,
+    membersWhoSee,
+    updateMembership,
+} from './members.js';
+import { findTeam, hideTeam, insertTeam, presentTeam, teamPages, teamsOf, updateTeam } from './queries.js';
 
 async function listTeams({ db, caller, request, now }) {
     const page = teamPages.read(queryOf(request));
@@ -40,6 +48,8 @@ async function createTeam(context) {
     const { db, caller, request, reply, now } = context;
     const { id = newId() } = checkedBody(request, clientIdSchema);
     const team = { id, ...checkedBody(request, teamSchema), ownerId: caller.id, createdAt: now };
+    const owned = (await membershipsOf(db, { userId: caller.id })).filter(({ role }) => role === 'owner');
+    context.quotas.require('teams', owned.length + 1);
     await changeEntitlement(context, caller, trialStarted);
     await insertTeam(db, team);
     await insertMembership(db, { teamId: team.id, userId: caller.id, role: 'owner', joinedAt: now });
@@ -62,10 +72,14 @@ async function renameTeam(context) {
 
 async function dissolveTeam(context) {
     const { db, team } = context;
-    for (const userId of await audienceOf(db, team.id, null)) announceAccess(context, userId, team.id);
-    await removeTeam(db, team.id);
+    for (const userId of Object.values(await membersWhoSee(db, team.id, null)).flat())
+        announceAccess(context, userId, team.id);
+    await hideTeam(db, team.id, context.now);
     await retireId(context, team.id);
+    return team.id;
 }
+
+const purgeTeam = ({ purger }, id) => purger.start('teams', id);
 
 async function transferTeam(context) {
     const { db, team, caller, request } = context;
@@ -77,8 +91,8 @@ async function transferTeam(context) {
     if (!heir) throw new Refusal('conflict');
 
     await changeEntitlement(context, heir, trialStarted);
-    await setRole(db, { teamId: team.id, userId: caller.id, role: 'admin' });
-    await setRole(db, { teamId: team.id, userId, role: 'owner' });
+    await updateMembership(db, { teamId: team.id, userId: caller.id, role: 'admin' });
+    await updateMembership(db, { teamId: team.id, userId, role: 'owner' });
     await updateTeam(db, { id: team.id, ownerId: userId });
     await recordActivity(context, 'team.transferred', userId);
     announce(context, 'access.changed', null);
@@ -88,9 +102,9 @@ async function transferTeam(context) {
 export function teamRoutes(app) {
     app.get('/teams', signedIn(), listTeams);
     app.post('/teams', signedIn({ replay: replayTeam, isPaid: ({ caller }) => caller.trialUsed }), createTeam);
-    app.get('/teams/:teamId', needs('team', 'team.read'), showTeam);
+    app.get('/teams/:teamId', needs('team', 'team.read', { withoutAmounts: holdsNoAmounts }), showTeam);
     app.patch('/teams/:teamId', needs('team', 'team.rename'), renameTeam);
-    app.delete('/teams/:teamId', needs('team', 'team.delete'), dissolveTeam);
+    app.delete('/teams/:teamId', needs('team', 'team.delete', {}, { afterCommit: purgeTeam }), dissolveTeam);
     app.post('/teams/:teamId/transfer', needs('team', 'team.transfer'), transferTeam);
     memberRoutes(app);
 }

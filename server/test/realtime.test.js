@@ -7,7 +7,7 @@ import { openSocket } from './support/sockets.js';
 
 const typesOf = (messages) => messages.map(({ type }) => type);
 
-test('a write reaches the other devices, and says which alerts are new or worse', async (t) => {
+test('a write reaches the other devices, and says which alerts have opened', async (t) => {
     const server = await startServer(t);
     const { owner, team, project, entriesUrl, hire } = await openFirm(server);
     const socket = await openSocket(server, await hire('Vera', 'viewer', [project.id]), { asBrowser: true });
@@ -24,7 +24,7 @@ test('a write reaches the other devices, and says which alerts are new or worse'
     const { id } = await owner.post(entriesUrl, cost(60_000));
     assert.deepEqual(await raised(), ['critical']);
     await owner.delete(`${entriesUrl}/${id}`);
-    assert.deepEqual(await raised(), []);
+    assert.deepEqual(await raised(), ['warning']);
 });
 
 test('a grant revoked while a socket is open stops that project’s events at once', async (t) => {

@@ -52,3 +52,33 @@ test('an archived project can be exported, and the export is listed with its fil
         [['cash'], null],
     ]);
 });
+
+test('an export keeps its audience, lists the period’s safety events, and can be asked for by its maker alone', async (t) => {
+    const { owner, project, projectUrl, entriesUrl, hire } = await openWithCosts(t);
+    await owner.post(entriesUrl, entry('safety', { type: 'near_miss', date: '2027-03-31' }));
+    const choice = {
+        periodFrom: '2027-04-01',
+        periodTo: '2027-04-30',
+        sections: ['productivity', 'safety'],
+        audience: 'client',
+    };
+    assert.deepEqual((await owner.post(`${projectUrl}/export`, choice)).safetyEvents, [
+        { date: '2027-04-02', type: 'minor' },
+    ]);
+    const viewer = await hire('Vera', 'viewer', [project.id]);
+    const audiencesOf = async (person) =>
+        (await person.list(`${projectUrl}/exports?mine=true`)).map(({ audience }) => audience);
+    assert.deepEqual([await audiencesOf(owner), await audiencesOf(viewer)], [['client'], []]);
+
+    for (const [year, field] of [
+        [2026, 'periodTo'],
+        [2028, 'periodFrom'],
+    ]) {
+        const { body } = await owner.send('POST', `${projectUrl}/export`, {
+            ...choice,
+            periodFrom: `${year}-04-01`,
+            periodTo: `${year}-04-30`,
+        });
+        assert.match(body.fields[field], /fuori dal progetto: scegli date tra il 30\/01\/2027 e il 30\/10\/2027/);
+    }
+});

@@ -142,3 +142,35 @@ test('each team lists the caller’s own grants', async (t) => {
     await owner.patch(`${teamUrl}/members/${vera.id}`, { role: 'admin' });
     assert.deepEqual(await grantsOf(vera), [[], []]);
 });
+
+test('an Admin’s pending invites end with their right to send them', async (t) => {
+    const { owner, teamUrl, hire } = await openFirm(await startServer(t));
+    const exits = {
+        Aldo: ({ id }) => owner.patch(`${teamUrl}/members/${id}`, { role: 'editor' }),
+        Bice: ({ id }) => owner.delete(`${teamUrl}/members/${id}`),
+        Ciro: (admin) => admin.delete('/me'),
+        Dora: ({ id }) => owner.post(`${teamUrl}/transfer`, { userId: id }),
+    };
+    const statuses = [];
+    for (const [name, exit] of Object.entries(exits)) {
+        const admin = await hire(name, 'admin');
+        const { id } = await admin.post(`${teamUrl}/invites`, { email: `amico.${admin.email}`, role: 'admin' });
+        await exit(admin);
+        statuses.push((await owner.list(`${teamUrl}/invites`)).find((invite) => invite.id === id).status);
+    }
+    assert.deepEqual(statuses, ['revoked', 'revoked', 'revoked', 'pending']);
+});
+
+test('declining needs proof of the mailbox, and a resend that fails is not recorded as sent', async (t) => {
+    const server = await startServer(t);
+    const { owner, teamUrl } = await openFirm(server);
+    const vera = await signUp(server, 'Vera');
+    const invite = await owner.post(`${teamUrl}/invites`, { email: vera.email, role: 'viewer' });
+    assertRefused(await vera.send('POST', `/invites/${invite.id}/decline`), 403, 'email_unverified');
+
+    server.advance(DAY);
+    t.mock.method(server.app.services.mailer, 'send', async () => false);
+    assertRefused(await owner.send('POST', `/invites/${invite.id}/resend`), 503, 'mail_failed');
+    assert.deepEqual(await owner.list(`${teamUrl}/invites`), [{ ...invite, mailFailed: true }]);
+    assert.equal((await owner.list('/activity'))[0].action, 'invite.sent');
+});

@@ -4,7 +4,7 @@ import { allItemsOf, api } from './client';
 export const addExport = (projectId, choice) => api.post(`/projects/${projectId}/export`, choice);
 
 export const readLastExport = async (projectId) =>
-    (await api.get(`/projects/${projectId}/exports`, { limit: 1 })).items[0] ?? null;
+    (await api.get(`/projects/${projectId}/exports`, { limit: 1, mine: true })).items[0] ?? null;
 
 export const recordExportFile = ({ projectId, id }, fileUrl) =>
     api.patch(`/projects/${projectId}/exports/${id}`, { fileUrl });

@@ -13,8 +13,8 @@ export const useAccess = (teamId) => {
     const isOnline = useIsOnline();
     return {
         team,
-        can: (action) => may(team?.role, action),
-        canChange: (entry) => may(team?.role, actionToChange(entry, accountId)),
+        can: (action) => may(team ?? {}, action),
+        canChange: (entry) => may(team ?? {}, actionToChange(entry, accountId)),
         /** Wraps a control's handler: without a subscription, a paid action opens the Paywall instead. */
         paid: (action, proceed) => () =>
             needsEntitlement(action) && team?.writable === false

@@ -1,8 +1,6 @@
 import { sql } from 'kysely';
-import { childOf, createTable, ID, indexOn, TEXT } from './columns.js';
+import { childOf, createTable, ID, indexOn, startingAt, TEXT } from './columns.js';
 import { linkPartInvoices } from './partInvoices.js';
-
-const startingAt = (value) => (column) => column.notNull().defaultTo(value);
 
 // The derived columns added here are filled by the recount that follows every migration.
 async function alterEntries(db) {
@@ -23,9 +21,8 @@ async function alterEntries(db) {
 
 async function alterProjects(db) {
     const projects = db.schema.alterTable('projects');
-    for (const name of ['estimatedCents', 'expectedCents']) await projects.dropColumn(name).execute();
-    await projects.addColumn('forecastCostCents', 'bigint', startingAt(0)).execute();
-    await projects.addColumn('costsChangeOn', 'text').execute();
+    for (const name of ['actualCents', 'estimatedCents', 'expectedCents']) await projects.dropColumn(name).execute();
+    await projects.addColumn('outline', 'text', startingAt('{}')).execute();
     await projects.addColumn('countedAs', 'text', startingAt('')).execute();
 }
 

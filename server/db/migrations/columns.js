@@ -1,6 +1,7 @@
 // Released migrations are built from these: add to them, and never change what one means.
 export const required = (column) => column.notNull();
 export const primary = (column) => column.primaryKey().notNull();
+export const startingAt = (value) => (column) => column.notNull().defaultTo(value);
 export const childOf = (table) => (column) => column.notNull().references(`${table}.id`).onDelete('cascade');
 
 /** `columns` maps each name to `[type, constraint?]`. */

@@ -51,7 +51,7 @@ export const ROUTE_TABLE = {
     'GET /teams/:teamId/members': [MEMBERS],
     'PATCH /teams/:teamId/members/:userId': [
         ADMINS,
-        ({ ids }) => ({ role: 'editor', projectIds: [ids.projectId] }),
+        ({ ids }) => ({ role: 'editor', projectIds: [ids.projectId], seesAmounts: true, allProjects: false }),
         PAID,
     ],
     'DELETE /teams/:teamId/members/:userId': [ADMINS],
@@ -63,10 +63,11 @@ export const ROUTE_TABLE = {
     ],
     'GET /invites': [SIGNED_IN],
     'POST /invites/:inviteId/accept': [RIVAL_AS_ADDRESSEE.with(6, 403)],
-    'POST /invites/:inviteId/decline': [RIVAL_AS_ADDRESSEE],
+    'POST /invites/:inviteId/decline': [RIVAL_AS_ADDRESSEE.with(6, 403)],
     'POST /invites/:inviteId/resend': [ADMINS, undefined, PAID],
     'POST /invites/:inviteId/revoke': [ADMINS],
     'GET /teams/:teamId/projects': [MEMBERS],
+    'GET /teams/:teamId/summary': [MEMBERS],
     'POST /teams/:teamId/projects': [
         ADMINS,
         () => ({ ...PROJECT, ...options, id: randomUUID(), holidays: [], thresholds: {}, plannedHours: 1 }),

@@ -1,5 +1,4 @@
 import { addDays, earlierOf, laterOf } from '../../../../domain/dates';
-import { audienceOf } from '../../../../domain/report';
 import { ApiError } from '../../api/ApiError';
 import { addExport, listCosts, recordExportFile } from '../../api/exports';
 import { readEconomics } from '../../api/projects';
@@ -29,7 +28,7 @@ export const exportReport = async (projectId, { id, periodFrom, periodTo, sectio
     const asked = { periodFrom, periodTo };
     const period = withEveryCost && sections.includes('costTable') ? await widenedToEveryCost(projectId, asked) : asked;
     const changes = sections.includes('economic') ? (await readEconomics(projectId)).changes : [];
-    const report = await addExport(projectId, { id, ...period, sections });
+    const report = await addExport(projectId, { id, ...period, sections, audience });
     // The file is found again without the server's note of it, so losing that note must not cost the report.
     const onStored = (uri) => recordExportFile(report, uri).catch(() => null);
     await deliverPdf(report, documentOf({ ...report, changes }, audience), onStored).catch(failInItalian);
@@ -37,7 +36,5 @@ export const exportReport = async (projectId, { id, periodFrom, periodTo, sectio
 
 export const shareAgain = (past) => {
     const uri = storedPdfOf(past.id);
-    return uri
-        ? sharePdf(uri).catch(failInItalian)
-        : exportReport(past.projectId, { ...past, id: undefined, audience: audienceOf(past.sections) });
+    return uri ? sharePdf(uri).catch(failInItalian) : exportReport(past.projectId, { ...past, id: undefined });
 };
