@@ -97,7 +97,8 @@ export async function openPostgres(settings, role) {
         async (error) => {
             await pool.end();
             if (error instanceof OperatorError) throw error;
-            throw new OperatorError(`Cannot use the database at DATABASE_URL: ${error.message || error.code}`);
+            const reason = `Cannot use the database at DATABASE_URL: ${error.message || error.code}`;
+            throw new OperatorError(reason, { cause: error });
         },
     );
 

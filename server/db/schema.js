@@ -25,7 +25,10 @@ const MIGRATIONS = {
 export async function migrate(db) {
     const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
     const { error } = await migrator.migrateToLatest();
-    if (error) throw new OperatorError(`The database is damaged or comes from a newer release: ${error.message}`);
+    if (error) {
+        const reason = `The database is damaged or comes from a newer release: ${error.message}`;
+        throw new OperatorError(reason, { cause: error });
+    }
 }
 
 /** For a command that runs beside a server, and so must not migrate under it. */
