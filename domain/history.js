@@ -3,7 +3,9 @@ import { projectAsOf } from './changeOrders.js';
 import { addDays, earlierOf } from './dates.js';
 import { hoursCostOf } from './kpis/hours.js';
 import { workOf } from './kpis/productivity.js';
-import { daysUpTo, totalOf } from './totals.js';
+import { sumOf } from './records.js';
+import { daysUpTo, sumNamed, totalOf } from './totals.js';
+import { COST_CATEGORIES } from './vocabulary.js';
 
 /** The project's own today: archiving stops its clock. */
 export const clockOf = ({ archivedOn }, today) => (archivedOn ? earlierOf(archivedOn, today) : today);
@@ -49,3 +51,11 @@ export const withHoursLine = (totals, hoursLine) =>
               estimatedCents: totals.estimatedCents + hoursLine.actualCents - hoursLine.varianceCents,
           }
         : totals;
+
+const BOOKED = COST_CATEGORIES.map((category) => sumNamed(`${category}.actualCents`));
+
+/** The actual cost of a period: its invoices less its credit notes, and its hours. */
+export const costIn = (history, period) => {
+    const days = history.days.filter(({ date }) => date >= period.from && date <= period.to);
+    return sumOf(BOOKED, (centsOn) => sumOf(days, centsOn)) + (hoursLineOf(history, period)?.actualCents ?? 0);
+};

@@ -47,11 +47,14 @@ export const PROJECT_RANKINGS = {
     risk: ({ earlyNotice, gapCents, health, dueDate, id }) =>
         [earlyNotice ? inDigits(gapCents) : 'none', WORST_FIRST.indexOf(health), dueDate, id].join('_'),
     due: ({ dueDate, id }) => `${dueDate}_${id}`,
-    newest: ({ createdAt, id }) => `${inDigits(-Date.parse(createdAt))}_${id}`,
+    newest: ({ createdAt, id }) => `${createdAt}_${id}`,
 };
 
-/** `[{ rank, project }]`, in order. */
-export const ranked = (projects, sort) =>
-    projects
+/** `[{ rank, project }]` in order, from past the rank `after` if that is given. */
+export const ranked = (projects, sort, after) => {
+    const precedes = (a, b) => (sort === 'newest' ? a > b : a < b);
+    return projects
         .map((project) => ({ rank: PROJECT_RANKINGS[sort](project), project }))
-        .sort((a, b) => (a.rank < b.rank ? -1 : 1));
+        .filter(({ rank }) => !after || precedes(after, rank))
+        .sort((a, b) => (precedes(a.rank, b.rank) ? -1 : 1));
+};

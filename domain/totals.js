@@ -56,6 +56,9 @@ export const emptyDay = (date) => dayFromStored({ date, sums: {}, safety: [] });
 
 export const isEmptyDay = (day) => day.sums.every((sum) => sum === 0);
 
+// Whole seconds, because sums of decimal hours would drift as entries come and go.
+export const secondsWorkedIn = ({ hours, people }) => Math.round(hours * 3600) * people;
+
 const SUMS_BY_KIND = {
     cost: (cost) => [
         ['bookedLines', lineOf(cost) === 'expected' ? 0 : 1],
@@ -63,8 +66,7 @@ const SUMS_BY_KIND = {
         ...PROJECT_WIDE.map((figure) => [figure, cost.share[figure]]),
         ...BY_CATEGORY.map((figure) => [`${cost.category}.${figure}`, cost.share[figure]]),
     ],
-    // Whole seconds, because sums of decimal hours would drift as entries come and go.
-    log: ({ units, hours, people }) => Object.entries({ units, seconds: Math.round(hours * 3600) * people }),
+    log: (log) => Object.entries({ units: log.units, seconds: secondsWorkedIn(log) }),
     cash: ({ direction, amountCents }) => [[direction === 'in' ? 'inCents' : 'outCents', amountCents]],
     safety: () => [],
 };

@@ -22,6 +22,7 @@ import { projectRoutes } from './projects/routes.js';
 import { acceptSockets, realtimeRoutes } from './realtime/routes.js';
 import { reportRoutes } from './reports/routes.js';
 import { createServices } from './services.js';
+import { spreadsheetRoutes } from './spreadsheet/routes.js';
 import { teamRoutes } from './teams/routes.js';
 import { SECOND } from './time.js';
 
@@ -37,6 +38,7 @@ const ROUTES = [
     alertRoutes,
     activityRoutes,
     reportRoutes,
+    spreadsheetRoutes,
     realtimeRoutes,
     webAppRoutes,
 ];

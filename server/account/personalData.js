@@ -60,11 +60,13 @@ export async function everythingStoredAbout({ db, now }, account) {
             const member = memberships.find((membership) => membership.teamId === teamId);
             // An entry's content is the firm's, so it is left out where the user may no longer see it.
             const present = (row) =>
-                member && seesProject(member, row.projectId) && seesEntryKind(member, row.kind)
+                member && seesProject(member, row.projectId)
                     ? presentEntry(row)
                     : pick(row, ['id', 'kind', 'date', 'createdAt']);
+            const isShown = ({ kind }) => seesEntryKind(member ?? {}, kind);
             for (const { id: projectId } of await projectIdRows(db, { teamId })) {
-                for await (const rows of everyEntryPage(db, { projectId, authorId: userId })) yield rows.map(present);
+                for await (const rows of everyEntryPage(db, { projectId, authorId: userId }))
+                    yield rows.filter(isShown).map(present);
             }
         }
     }

@@ -3,6 +3,7 @@ import { entryListOf } from '../entries/list.js';
 import { found } from '../errors.js';
 import { findProject } from '../projects/queries.js';
 import { reportDataOf } from '../reports/data.js';
+import { spreadsheetOf } from '../spreadsheet/firm.js';
 import { jsonPiecesOf } from './json.js';
 
 const asJson = (answerOf) => async (context, input) => jsonPiecesOf(await answerOf(context, input));
@@ -12,6 +13,7 @@ export const LONG_READS = {
     entryList: asJson(inProject(entryListOf)),
     personalData: asJson(everythingStoredAbout),
     report: asJson(inProject(reportDataOf)),
+    spreadsheet: spreadsheetOf,
 };
 
 // The project is read again, so that it belongs to the same instant as its entries.

@@ -26,12 +26,10 @@ async function newestPage(context, filters, query) {
     return projectPages.page(rows, page, (row) => cardOf(row, context.today));
 }
 
-async function rankedPage(context, filters, { sort = 'newest', only, cursor = '', limit }) {
+async function rankedPage(context, filters, { sort = 'newest', only, cursor, limit }) {
     const size = pageSizeOf({ limit });
     const outlines = await visibleOutlines(context, filters);
-    const rest = ranked(only ? outlines.filter(PROJECT_FOCUSES[only]) : outlines, sort).filter(
-        ({ rank }) => rank > cursor,
-    );
+    const rest = ranked(only ? outlines.filter(PROJECT_FOCUSES[only]) : outlines, sort, cursor);
     const rows = await rowsWithIds(
         context.db,
         rest.slice(0, size).map(({ project }) => project.id),

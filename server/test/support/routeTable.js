@@ -68,6 +68,7 @@ export const ROUTE_TABLE = {
     'POST /invites/:inviteId/revoke': [ADMINS],
     'GET /teams/:teamId/projects': [MEMBERS],
     'GET /teams/:teamId/summary': [MEMBERS],
+    'GET /teams/:teamId/spreadsheet': [MEMBERS],
     'POST /teams/:teamId/projects': [
         ADMINS,
         () => ({ ...PROJECT, ...options, id: randomUUID(), holidays: [], thresholds: {}, plannedHours: 1 }),
