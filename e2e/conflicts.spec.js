@@ -7,6 +7,7 @@ import {
     button,
     choose,
     COST_AMOUNT,
+    cutSocket,
     dialog,
     field,
     fill,
@@ -29,7 +30,7 @@ const pressAndLoseReply = async (page, label, method) => {
         return route.fetch().then(() => route.abort());
     });
     await button(page, label).click();
-    await expect(text(page, 'Il server non risponde')).toBeVisible();
+    await expect(text(page, 'Ora il server funziona, ma non ha confermato')).toBeVisible();
     await expect(button(page, label)).toBeEnabled();
 };
 
@@ -181,4 +182,29 @@ test('signing up again after a lost reply enters the account that was made', asy
     await pressAndLoseReply(page, 'Crea account', 'POST');
     await button(page, 'Crea account').click();
     await expect(field(page, 'E-mail')).toBeHidden();
+});
+
+test('the member and invite forms save without a ticked project that has been deleted', async ({
+    server,
+    openDevice,
+}) => {
+    const job = await openJob(server);
+    const school = await job.addProject({ name: 'Scuola Verdi' });
+    const elio = await job.hire('Elio', 'editor', [school.id]);
+    const member = await openDevice({ ...job.dashboard, path: `team/${job.team.id}/membri/${elio.id}` });
+    const invite = await openDevice({ ...job.dashboard, path: `team/${job.team.id}/invito` });
+    await cutSocket(invite);
+    await fill(invite, { 'E-mail': 'vera@example.com' });
+    await invite.getByRole('switch', { name: /^Scuola Verdi/ }).click();
+    for (const page of [member, invite]) await page.getByRole('switch', { name: /^Villa Bianchi/ }).click();
+    await expect(text(member, '2 progetti')).toBeVisible();
+
+    await job.owner.delete(`/projects/${school.id}`);
+    await expect(text(member, '1 progetto')).toBeVisible();
+    await saveForm(member);
+    await button(invite, 'Invia l’invito').click();
+    await expect(button(invite, 'Invia l’invito')).toBeHidden();
+    expect((await elio.get(job.teamUrl)).projectIds).toEqual([job.project.id]);
+    const [sent] = await job.owner.list(`${job.teamUrl}/invites`);
+    expect(sent).toMatchObject({ email: 'vera@example.com', projectIds: [job.project.id] });
 });

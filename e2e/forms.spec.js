@@ -1,4 +1,4 @@
-import { cost } from '../server/test/support/people.js';
+import { cost, entry } from '../server/test/support/people.js';
 import { expect, test } from './support/fixtures.js';
 import { openJob } from './support/jobs.js';
 import {
@@ -131,12 +131,96 @@ test('in the room that a keyboard leaves, amount, categories, effect and Salva a
     }
 });
 
-test('a bad threshold opens its folded section', async ({ server, openDevice }) => {
+test('a refused form shows its topmost error, folded away or on a field that takes no typing', async ({
+    server,
+    openDevice,
+}) => {
     const page = await openDevice((await openJob(server)).dashboard);
+    const errors = page.getByRole('alert');
     await projectAction(page, 'Modifica progetto');
+    for (const name of ['Lunedì', 'Martedì', 'Mercoledì', 'Giovedì', 'Venerdì'])
+        await page.getByRole('checkbox', { name }).click();
     await button(page, /^Soglie degli avvisi/).click();
     await fill(page, { 'Indice di sicurezza minimo': '120' });
     await button(page, /^Soglie degli avvisi/).click();
     await button(page, 'Salva').click();
-    await expect(page.getByRole('alert')).toHaveText('Deve essere tra 0 e 100');
+    await expect(errors).toHaveText([/giorno/, 'Deve essere tra 0 e 100']);
+    await expect(errors.first()).toBeInViewport({ ratio: 1 });
+
+    await page.getByRole('checkbox', { name: 'Lunedì' }).click();
+    await button(page, 'Salva').click();
+    await expect(errors).toBeInViewport({ ratio: 1 });
+    await expect(field(page, 'Indice di sicurezza minimo')).toBeFocused();
+});
+
+test('saving again after "Salva e aggiungi altro" invents nothing, and the toast covers no control', async ({
+    server,
+    openDevice,
+}) => {
+    const job = await openJob(server);
+    const page = await openDevice(job.dashboard);
+    await startEntry(page, 'Sicurezza');
+    await choose(page, 'Infortunio lieve');
+    await button(page, 'Salva e aggiungi altro').dblclick({ delay: 60 });
+    const parts = [tab(page, 'Sicurezza'), text(page, /Evento salvato|Salvato sul/), button(page, 'Salva')];
+    const [header, toast, pinned] = await Promise.all(parts.map((part) => part.boundingBox()));
+    expect([toast.y > header.y + header.height, toast.y + toast.height < pinned.y]).toEqual([true, true]);
+    await button(page, 'Salva').click();
+    await expect(page.getByRole('alert')).toHaveText(/Scegli/);
+    expect(await job.owner.list(job.entriesUrl)).toMatchObject([{ type: 'minor' }]);
+});
+
+test('what cannot be meant is asked about, and an entry saved unchanged records nothing', async ({
+    server,
+    openDevice,
+}) => {
+    const job = await openJob(server, { plannedUnits: 40 });
+    // No field shows these hours exactly.
+    await job.owner.post(job.entriesUrl, entry('log', { units: 60, hours: 7.333 }));
+    const page = await openDevice({ ...job.dashboard, path: `${job.dashboard.path}/indicatore/productivity` });
+    await button(page, /^60 pezzi posati/).click();
+    await saveForm(page);
+    await expect(text(page, 'Nessuna modifica da salvare')).toBeVisible();
+
+    await startEntry(page);
+    await fill(page, { 'Pezzi posati': '5', 'Ore a persona': '0' });
+    await button(page, 'Salva').click();
+    await expect(dialog(page)).toContainText('Pezzi posati in zero ore?');
+    await button(page, 'Salva comunque').click();
+    await expect(dialog(page)).toContainText('sono 65, su 40 da posare');
+    await button(page, 'Torna al modulo').click();
+    expect(await job.owner.list(job.entriesUrl)).toMatchObject([{ version: 1 }]);
+    await fill(page, { 'Ore a persona': ':30' });
+    await button(page, 'Salva').click();
+    await button(page, 'Salva comunque').click();
+    await expect.poll(() => job.owner.list(job.entriesUrl)).toMatchObject([{ units: 5, hours: 0.5 }, { version: 1 }]);
+});
+
+test('a Settings switch moves before the server answers, and a trial is no purchase to restore', async ({
+    server,
+    openDevice,
+}) => {
+    const job = await openJob(server);
+    const page = await openDevice({ ...job.dashboard, path: '' });
+    await tab(page, 'Impostazioni').click();
+    const budget = page.getByRole('switch', { name: /^Budget/ });
+    await expect(budget).toBeChecked();
+    const held = [];
+    await page.route('**/me', (route) => (route.request().method() === 'PATCH' ? held.push(route) : route.fallback()));
+    for (const checked of [false, true, false]) {
+        await budget.click();
+        await expect(budget).toBeChecked({ checked });
+    }
+    const refuse = (route) => route.fulfill({ status: 500, json: { code: 'internal', message: 'Errore del server' } });
+    for (const [index, reply] of [(route) => route.continue(), (route) => route.continue(), refuse].entries()) {
+        await expect.poll(() => held.length).toBe(index + 1);
+        await expect(budget).not.toBeChecked();
+        await reply(held[index]);
+    }
+    await expect(budget).toBeChecked();
+    expect((await job.owner.get('/me')).notifications.budget).toBe(true);
+
+    await button(page, 'Scopri l’abbonamento').click();
+    await button(page, 'Ripristina acquisti').click();
+    await expect(text(page, 'Non ci sono acquisti da ripristinare')).toBeVisible();
 });

@@ -1,7 +1,22 @@
 import { PASSWORD } from '../server/test/support/people.js';
+import { answer, outliveTrial } from './support/account.js';
 import { expect, test } from './support/fixtures.js';
 import { openJob } from './support/jobs.js';
-import { addEntry, button, COST_AMOUNT, dialog, economicTile, fill, kpiTile, saveForm, text } from './support/steps.js';
+import {
+    addEntry,
+    alertCard,
+    button,
+    COST_AMOUNT,
+    cutSocket,
+    dialog,
+    economicTile,
+    fill,
+    goBack,
+    kpiTile,
+    saveForm,
+    tab,
+    text,
+} from './support/steps.js';
 
 const unsent = (page) => page.getByRole('region', { name: 'Da inviare' });
 
@@ -124,4 +139,107 @@ test('queued entries outlive the sign-in, and are sent when their account return
     expect(await savedAmounts(job)).toEqual([]);
     await button(page, 'Accedi').click();
     await expect.poll(() => savedAmounts(job)).toEqual([700]);
+});
+
+test('waiting entries are corrected and removed, also those that had arrived unanswered', async ({
+    server,
+    openDevice,
+}) => {
+    const job = await openJob(server);
+    const page = await openDevice(job.dashboard);
+    await page.route('**/entries', (route) => route.fetch().then(() => route.abort()));
+    await addEntry(page, { [COST_AMOUNT]: '900' });
+    await page.context().setOffline(true);
+    await page.unrouteAll({ behavior: 'wait' });
+    await addEntry(page, { [COST_AMOUNT]: '5' });
+    expect(await savedAmounts(job)).toEqual([90_000]);
+
+    await button(unsent(page), /€.900,00/).click();
+    await fill(page, { [COST_AMOUNT]: '90' });
+    await saveForm(page);
+    await button(unsent(page), /€.5,00/).click();
+    await button(page, 'Elimina registrazione').click();
+    await answer(page, 'Scarta');
+    await expect(button(unsent(page), /In attesa di invio/)).toHaveText([/€.90,00/]);
+    await page.context().setOffline(false);
+    await expect(unsent(page)).toBeHidden();
+    expect(await savedAmounts(job)).toEqual([9000]);
+});
+
+test('an entry whose project is gone names its team, is read in full and moves to another job', async ({
+    server,
+    openDevice,
+}) => {
+    const job = await openJob(server);
+    const school = await job.addProject({ name: 'Scuola Verdi' });
+    const notes = `${'Posati i telai del piano. '.repeat(12)}Manca una maniglia.`;
+    const page = await openDevice(job.dashboard);
+    await expect(button(page, 'Aggiungi registrazione')).toBeVisible();
+    await page.context().setOffline(true);
+    await addEntry(page, { kind: 'Posa', 'Ore a persona': '8', Note: notes });
+    await goBack(page);
+    await job.owner.delete(job.projectUrl);
+    await page.context().setOffline(false);
+
+    await button(page, /1 rifiutata/).click();
+    await expect(text(page, 'Il progetto è stato eliminato')).toBeVisible();
+    await expect(text(page, job.team.name)).toBeVisible();
+    await button(page, 'Apri').click();
+    await expect(button(page, 'Apri')).toBeHidden();
+    expect(
+        await page
+            .getByText(notes)
+            .last()
+            .evaluate((node) => node.scrollHeight - node.clientHeight),
+    ).toBe(0);
+    await button(page, 'Sposta in un altro progetto').click();
+    await answer(page, /^Scuola Verdi/);
+    await expect(text(page, 'Tutto inviato')).toBeVisible();
+    expect(await job.owner.list(`/projects/${school.id}/entries`)).toMatchObject([{ hours: 8, notes }]);
+});
+
+test('an entry refused for the subscription goes by itself once that is back', async ({ server, openDevice }) => {
+    const job = await openJob(server);
+    const page = await openDevice({ ...job.dashboard, as: await job.hire('Elio', 'editor', [job.project.id]) });
+    await expect(button(page, 'Aggiungi registrazione')).toBeVisible();
+    await page.context().setOffline(true);
+    await addEntry(page, { [COST_AMOUNT]: '7' });
+    outliveTrial(server);
+    await page.context().setOffline(false);
+    await expect(unsent(page)).toContainText('L’abbonamento del team è scaduto');
+    await job.owner.post('/me/entitlement/purchase');
+    await expect(unsent(page)).toBeHidden();
+    expect(await savedAmounts(job)).toEqual([700]);
+});
+
+test('a full or broken server is named as such, and the entry waits for it', async ({ server, openDevice }) => {
+    const job = await openJob(server);
+    const page = await openDevice(job.dashboard);
+    await expect(button(page, 'Aggiungi registrazione')).toBeVisible();
+    const failWith = (status, code) =>
+        page.route(/\/(entries|health)$/, (route) => route.fulfill({ status, json: { code, message: code } }));
+    await failWith(507, 'storage_full');
+    await addEntry(page, { [COST_AMOUNT]: '7' });
+    await expect(text(page, 'Salvato sul dispositivo. Il server ha finito lo spazio')).toBeVisible();
+    await expect(text(page, 'Spazio esaurito sul server')).toBeVisible();
+    await failWith(503, 'unavailable');
+    await expect(text(page, 'Server guasto · dati del')).toBeVisible({ timeout: 20_000 });
+    await page.unrouteAll();
+    await expect(unsent(page)).toBeHidden({ timeout: 20_000 });
+    await expect(text(page, 'Server guasto')).toBeHidden();
+    expect(await savedAmounts(job)).toEqual([700]);
+});
+
+test('with the socket down, the user’s own entry still reaches Avvisi and Attività', async ({ server, openDevice }) => {
+    const job = await openJob(server);
+    const page = await openDevice({ ...job.dashboard, path: '' });
+    await cutSocket(page);
+    for (const name of ['Avvisi', 'Attività', 'Progetti']) await tab(page, name).click();
+    await button(page, /^Villa Bianchi/).click();
+    await addEntry(page, { [COST_AMOUNT]: '9.500' });
+    await goBack(page);
+    await tab(page, 'Avvisi').click();
+    await expect(alertCard(page, /Budget/)).toContainText('Budget usato al 95%');
+    await tab(page, 'Attività').click();
+    await expect(text(page, 'ha registrato un costo')).toBeVisible();
 });

@@ -70,10 +70,13 @@ test('format 1 opens; a damaged record or a later format is left untouched', asy
         '{"accountId":"anna","teamId":"t","projectId":"p","projectName":"Villa","entry":{"id":"a","kind":"cash"},"position":1,"rejection":null}';
     disk.records
         .set('queue.a', `{"version":1,"item":${item}}`)
-        .set('queue.y', '{"version":2}')
+        .set('queue.y', '{"version":3,"item":{"entry":{"id":"y"}}}')
         .set('queue.z', '{"vers');
     const app = await launch(disk);
     await app.enqueue(itemOf('b'));
     expect(app.ids()).toEqual(['a', 'b']);
-    expect([disk.records.get('queue.y'), disk.records.get('queue.z')]).toEqual(['{"version":2}', '{"vers']);
+    expect([disk.records.get('queue.y'), disk.records.get('queue.z')]).toEqual([
+        '{"version":3,"item":{"entry":{"id":"y"}}}',
+        '{"vers',
+    ]);
 });

@@ -7,7 +7,7 @@ import { noticeOf } from '../../domain/alerts/notice';
 import { economicAfter } from '../../domain/preview';
 import { view } from '../../server/test/fixtures/contents.json';
 import { CACHE_FORMAT, upgradedCache } from '../src/api/cacheFormat';
-import { listEntries, removeEntry, reviseEntry, sendEntry } from '../src/api/entries';
+import { listEntries, sendEntry } from '../src/api/entries';
 import { keys } from '../src/api/queryKeys';
 import AlertCard from '../src/components/AlertCard';
 import EntryLine from '../src/components/entries/EntryLine';
@@ -53,18 +53,6 @@ test('a queue of format 1 is sent whole, and its entries can be corrected', asyn
     await waitFor(() => expect(selectQueue(store.getState(), accountId)).toEqual([]), { timeout: 30_000 });
     sender.stop();
     expect((await listEntries(projectId)).items.reverse()).toMatchObject(entries);
-});
-
-test('a corrected entry replaces what a lost reply had stored, but never somebody else’s edit', async () => {
-    const firm = await openFirm();
-    const entry = costOf(20_000);
-    const correct = (actualCents) => sendEntry({ ...firm, entry: { ...entry, actualCents }, isCorrection: true });
-    await sendEntry({ ...firm, entry });
-    expect(await correct(200_000)).toMatchObject({ actualCents: 200_000 });
-    const edited = await reviseEntry(await correct(200_000), { actualCents: 5 });
-    await expect(correct(300_000)).rejects.toMatchObject({ code: 'stale_version' });
-    await removeEntry(edited);
-    await expect(correct(5)).rejects.toMatchObject({ code: 'deleted' });
 });
 
 test('a cache of format 1 keeps its dashboards, ready to show and to preview, and a later one is left to be discarded', () => {

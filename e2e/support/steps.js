@@ -54,3 +54,9 @@ export const projectAction = async (page, name) => {
 };
 
 export const goBack = (page) => button(page, 'Indietro').click();
+
+/** From here on requests work, but the device hears no event. */
+export const cutSocket = async (page) => {
+    await page.routeWebSocket(/\/ws/, () => {});
+    await page.reload();
+};

@@ -1,8 +1,8 @@
 /** `status` is 0 when the server did not answer. `message` is Italian and ready to show. */
 export class ApiError extends Error {
-    constructor({ status, code, message, fields }) {
+    constructor({ status, code, message, fields, retryAfterMs = 0 }) {
         super(message);
-        Object.assign(this, { status, code, fields });
+        Object.assign(this, { status, code, fields, retryAfterMs });
     }
 
     /** Whether sending the same request later may succeed. */

@@ -1,4 +1,4 @@
-import { useIsOnline } from '../hooks/useIsOnline';
+import { useIsOnline, useTrouble } from '../hooks/useIsOnline';
 import { t } from '../locales';
 import Button from './Button';
 import LoadingCards from './LoadingCards';
@@ -7,8 +7,11 @@ import MessageCard from './MessageCard';
 /** Stands in for a query's data while there is none: loading, offline, gone or failed. */
 const NoDataYet = ({ query, count }) => {
     const isOnline = useIsOnline();
-    if (!isOnline)
-        return <MessageCard icon="wifi-off" tone="warn" title={t('offline.noCopy')} hint={t('offline.noCopyHint')} />;
+    const trouble = useTrouble() ?? 'offline';
+    if (!isOnline) {
+        const icon = trouble === 'offline' ? 'wifi-off' : 'server';
+        return <MessageCard icon={icon} tone="warn" title={t(`${trouble}.noCopy`)} hint={t(`${trouble}.noCopyHint`)} />;
+    }
     if (!query.isError) return <LoadingCards count={count} />;
     if (query.error.status === 404)
         return <MessageCard icon="eye-off" title={t('errors.gone')} hint={t('errors.goneHint')} />;

@@ -1,6 +1,6 @@
 import { showInstant } from '../../../domain/display';
 import { RADIUS, SPACE } from '../constants/layout';
-import { useIsOnline } from '../hooks/useIsOnline';
+import { useTrouble } from '../hooks/useIsOnline';
 import { themedStyles } from '../hooks/useTheme';
 import { t } from '../locales';
 import AppText from './AppText';
@@ -10,12 +10,15 @@ import Row from './Row';
 /** `dataAt` is when the screen's data was last read from the server. */
 const OfflineBanner = ({ dataAt }) => {
     const styles = useStyles();
-    if (useIsOnline()) return null;
+    const trouble = useTrouble();
+    if (!trouble) return null;
+    const banner = t(`${trouble}.banner`);
+    const isDated = dataAt && trouble !== 'serverFull';
     return (
         <Row role="status" style={styles.banner}>
-            <Icon name="wifi-off" tone="warn" size={15} />
+            <Icon name={trouble === 'offline' ? 'wifi-off' : 'server'} tone="warn" size={15} />
             <AppText variant="captionStrong" tone="warn" style={styles.text}>
-                {dataAt ? t('offline.bannerWithTime', { time: showInstant(dataAt) }) : t('offline.banner')}
+                {isDated ? t('offline.withTime', { banner, time: showInstant(dataAt) }) : banner}
             </AppText>
         </Row>
     );

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { actionToChange, may, needsEntitlement } from '../../../domain/permissions';
 import { t } from '../locales';
 import { useAccountId } from './useAccountId';
-import { useIsOnline } from './useIsOnline';
+import { useIsOnline, useTrouble } from './useIsOnline';
 import { useTeam } from './useTeams';
 
 /** What the user may do in a team, by the table that the server enforces. */
@@ -11,6 +11,7 @@ export const useAccess = (teamId) => {
     const accountId = useAccountId();
     const navigation = useNavigation();
     const isOnline = useIsOnline();
+    const trouble = useTrouble() ?? 'offline';
     return {
         team,
         can: (action) => may(team ?? {}, action),
@@ -21,6 +22,6 @@ export const useAccess = (teamId) => {
                 ? navigation.navigate('Paywall', { teamId })
                 : proceed(),
         /** Why a control that needs the server is disabled; undefined while online. */
-        offlineReason: isOnline ? undefined : t('offline.needsConnection'),
+        offlineReason: isOnline ? undefined : t(`${trouble}.needsConnection`),
     };
 };

@@ -21,13 +21,17 @@ export const useRefusal = (teamId) => {
     };
 };
 
-/** A write started by a button. `stale` lists the query keys it outdates; `done` is the toast. Forms use useTypedForm. */
-export const useAction = (write, { teamId, stale = [], done, onDone } = {}) => {
+/**
+ * A write started by a button. `stale` lists the query keys it outdates; `done` is the toast; writes with the same
+ * `scope` run one at a time, in order. Forms use useTypedForm.
+ */
+export const useAction = (write, { teamId, stale = [], done, onDone, scope } = {}) => {
     const { toast } = useFeedback();
     const refetch = useRefetch();
     const onRefusal = useRefusal(teamId);
     const { mutate, isPending } = useMutation({
         mutationFn: (input) => write(input),
+        scope: scope && { id: scope },
         onSuccess: (result, input) => {
             feelSuccess();
             if (done) toast(typeof done === 'function' ? done(input) : done);

@@ -11,7 +11,7 @@ import { NO_PARENT, typedUnder } from '../utils/costForm';
 import { costTitleOf, describeEntry } from '../utils/entryText';
 import { questionFrom } from '../utils/questions';
 import { useDebounced } from './useDebounced';
-import { useFeedback } from './useFeedback';
+import { useSaveQuestion } from './useSaveQuestion';
 
 const ORDERS_ASKED_ABOUT = 3;
 
@@ -37,13 +37,8 @@ const asDeposit = (cost, orderId) => {
  * save: the cost, perhaps after an order with that id. It throws Abandoned when the user goes back to the form.
  */
 export const useCostQuestions = ({ form, project, known, saved }) => {
-    const { confirm } = useFeedback();
+    const ask = useSaveQuestion();
     const numbered = useCostsNumbered(project.id, form.control);
-    const ask = async (question) => {
-        const answer = await confirm({ cancelLabel: t('conflict.back'), ...question });
-        if (!answer) throw new Abandoned();
-        return answer;
-    };
 
     const askIfRepeated = (cost) => {
         const twin = lookalikeOf(cost, [...known, ...numbered.filter(({ id }) => id !== cost.id)]);

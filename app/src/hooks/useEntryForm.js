@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
 import { isOrder } from '../../../domain/costLines';
+import { changesBetween } from '../../../domain/records';
 import { readEntry, reviseEntry } from '../api/entries';
 import { keysStaleAfter } from '../api/queryKeys';
 import { t } from '../locales';
@@ -11,35 +12,45 @@ import { revisionFieldsOf } from '../utils/entryFields';
 import { blankTypedEntry, entryRules, typedEntryOf } from '../utils/entryForm';
 import { newId } from '../utils/ids';
 import { todayInRome } from '../utils/today';
+import { cleanTyped } from '../utils/typedValues';
 import { useAccountId } from './useAccountId';
 import { useRefetch } from './useAction';
 import { useCostQuestions } from './useCostQuestions';
 import { useFeedback } from './useFeedback';
 import { useKnownCosts } from './useKnownCosts';
-import { useQueueEntry } from './useQueue';
+import { currentQueueDelay, useQueueEntry } from './useQueue';
 import { useRevision } from './useRevision';
+import { useEntryDoubts } from './useSaveQuestion';
 import { useTypedForm } from './useTypedForm';
 
 // Ids are made with the form, not with the tap, so saving it twice is one entry. The spare is for a deposit's order.
 const freshIds = () => ({ id: newId(), spareId: newId() });
 
-/** The form of a new entry (`preset`), a `saved` one with the `lines` of its purchase, or a `rejected` one from the queue. */
-export const useEntryForm = ({ project, preset, saved, lines, rejected }) => {
+const OUTCOME_TEXTS = {
+    sent: ({ kind }) => t(`entryForm.saved.${kind}`),
+    pending: () => `${t('queue.savedOnDevice')} ${t(`queue.delays.${currentQueueDelay()}`)}`,
+    unchanged: () => t('form.unchanged'),
+};
+
+/** The form of a new entry (`preset`), a `saved` one with the `lines` of its purchase, or a `queued` item. */
+export const useEntryForm = ({ dashboard, preset, saved, lines, queued }) => {
+    const { project } = dashboard;
     const navigation = useNavigation();
     const dispatch = useDispatch();
     const accountId = useAccountId();
     const lastKind = useSelector((state) => state.settings.lastEntryKinds[accountId]);
     const { toast } = useFeedback();
     const refetch = useRefetch();
-    const queueEntry = useQueueEntry(project);
+    const queueEntry = useQueueEntry(project, queued);
     const revise = useRevision();
     const { teamId, id: projectId } = project;
     // The version the user started from: a live update must not silently become the base of their edit.
     const [opened] = useState(saved);
+    const before = opened ?? queued?.entry;
     const [defaultValues] = useState(() => ({
         ...freshIds(),
-        ...(saved || rejected
-            ? typedEntryOf(saved ?? rejected)
+        ...(before
+            ? typedEntryOf(before)
             : { ...blankTypedEntry(todayInRome()), ...(lastKind && { kind: lastKind }), ...preset }),
     }));
     const costs = useKnownCosts(projectId, lines);
@@ -48,27 +59,32 @@ export const useEntryForm = ({ project, preset, saved, lines, rejected }) => {
     const { form, submitWith } = useTypedForm({ defaultValues, rulesFor, teamId });
     const [id, spareId] = useWatch({ control: form.control, name: ['id', 'spareId'] });
     const known = othersThan({ id, spareId });
-    const review = useCostQuestions({ form, project, known, saved: opened });
+    const review = useCostQuestions({ form, project, known, saved: before });
+    const askIfMeant = useEntryDoubts(dashboard, opened);
 
-    const store = async (entry) => {
-        if (entry.id !== opened?.id) return queueEntry(entry, { isCorrection: entry.id === rejected?.id });
-        await revise(opened, entry, {
+    const store = async (entry, untouched) => {
+        if (entry.id !== opened?.id) return queueEntry(entry);
+        // A field cannot show every stored value exactly, so only what the user has changed is a change.
+        const stored = await revise(opened, changesBetween(untouched, entry), {
             fields: revisionFieldsOf(opened.kind, known),
             readLatest: () => readEntry(opened),
             write: (changes) => reviseEntry(opened, changes),
             // Billing an order leaves its version alone.
             readsFirst: isOrder(opened),
         });
+        if (stored === opened) return 'unchanged';
         refetch(keysStaleAfter({ type: 'entry.updated', teamId, projectId }));
         return 'sent';
     };
     const saveThen = (next) =>
         submitWith(async (entry) => {
+            const untouched = (before && cleanTyped(defaultValues, rulesFor(defaultValues)).value) ?? {};
+            await askIfMeant(entry, untouched);
             let outcome;
             for (const line of entry.kind === 'cost' ? await review(entry, spareId) : [entry])
-                outcome = await store(line);
-            if (!opened) dispatch(entryKindUsed({ accountId, kind: entry.kind }));
-            toast(outcome === 'sent' ? t(`entryForm.saved.${entry.kind}`) : t('queue.savedOnDevice'));
+                outcome = await store(line, untouched);
+            if (!before) dispatch(entryKindUsed({ accountId, kind: entry.kind }));
+            toast(OUTCOME_TEXTS[outcome](entry));
             next();
         });
 

@@ -33,7 +33,7 @@ const parentsNamedIn = (lines) =>
 export const useKnownCosts = (projectId, lines = []) => {
     const recent = useQuery(recentPurchasesQueryOf(projectId)).data?.lines ?? [];
     const queued = useQueue()
-        .filter((item) => item.projectId === projectId && !item.rejection)
+        .filter((item) => item.projectId === projectId && !item.rejection && !item.isRemoval)
         .map(({ entry }) => ({ ...entry, isQueued: true }));
     const leastSureFirst = [...parentsNamedIn(lines), ...queued, ...recent, ...lines].map(asCost);
     const byId = new Map(leastSureFirst.filter(({ kind }) => kind === 'cost').map((line) => [line.id, line]));

@@ -8,7 +8,8 @@ const MAYBE_STALE = ['stale_version', 'invalid'];
 
 /**
  * Gives `revise(base, wanted, record)`, which saves the user's changes to a record that has a `version`. If somebody
- * else got there first, their values are shown and nothing is saved until the user chooses.
+ * else got there first, their values are shown and nothing is saved until the user chooses. With nothing to save it
+ * resolves to `base` itself.
  * `record` is `{ fields, readLatest, write, readsFirst }`, where `readsFirst` is for fields that change without the version.
  */
 export const useRevision = () => {
@@ -26,11 +27,13 @@ export const useRevision = () => {
         return write(versions.theirs, mergedOf(fields, { ...versions, base }, choices), record);
     };
 
+    const isUnchanged = (base, mine) =>
+        unanswered.current.length === 0 && Object.keys(changesBetween(base, mine)).length === 0;
+
     const write = async (base, mine, record) => {
-        const changes = changesBetween(base, mine);
-        if (Object.keys(changes).length === 0 && unanswered.current.length === 0) return base;
+        if (isUnchanged(base, mine)) return base;
         try {
-            return await record.write({ ...changes, version: base.version });
+            return await record.write({ ...changesBetween(base, mine), version: base.version });
         } catch (error) {
             if (error.isPassing) unanswered.current.push(mine);
             if (!MAYBE_STALE.includes(error.code)) throw error;
@@ -42,7 +45,7 @@ export const useRevision = () => {
 
     return async (base, wanted, record) => {
         const mine = { ...base, ...wanted };
-        if (!record.readsFirst) return write(base, mine, record);
+        if (!record.readsFirst || isUnchanged(base, mine)) return write(base, mine, record);
         return reconcile({ base, mine, theirs: await record.readLatest() }, record);
     };
 };

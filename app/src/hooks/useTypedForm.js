@@ -20,17 +20,19 @@ export const useTypedForm = ({ defaultValues, rulesFor, teamId }) => {
     const isSaving = useRef(false);
     const form = useForm({
         defaultValues,
+        // FormScreen goes to the topmost error, on whatever kind of field.
+        shouldFocusError: false,
         resolver: (typed) => {
             const { value, fields } = cleanTyped(typed, rulesFor(typed));
             return fields ? { values: {}, errors: errorsOf(fields) } : { values: value, errors: {} };
         },
     });
 
-    const showErrors = (errors, fallbackMessage) => {
+    const showErrors = (errors, ofWholeForm) => {
         const typed = form.getValues();
         const onFields = Object.entries(errors).filter(([name]) => name in typed);
-        onFields.forEach(([name, error], index) => form.setError(name, error, { shouldFocus: index === 0 }));
-        if (onFields.length === 0) form.setError('root', { message: fallbackMessage });
+        for (const [name, error] of onFields) form.setError(name, error);
+        if (onFields.length === 0) form.setError('root', ofWholeForm);
     };
 
     const submitWith = (save) => async () => {
@@ -47,7 +49,7 @@ export const useTypedForm = ({ defaultValues, rulesFor, teamId }) => {
                     const isOurs = error.fields || error.status !== undefined;
                     const message = isOurs ? error.message : t('errors.unexpected');
                     // The Paywall says it, and the message would outlive the subscribing.
-                    if (error.status !== 402) showErrors(errorsOf(error.fields ?? {}), message);
+                    if (error.status !== 402) showErrors(errorsOf(error.fields ?? {}), { type: error.code, message });
                     onRefusal(error);
                 }
             })();

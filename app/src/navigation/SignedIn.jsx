@@ -3,6 +3,7 @@ import { useAccountTheme } from '../hooks/useAccountTheme';
 import { useAlertNotices } from '../hooks/useAlertNotices';
 import { useGreeting } from '../hooks/useGreeting';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
+import { useQueueRenewal } from '../hooks/useQueue';
 import { discardMyData } from '../utils/myDataFile';
 import { silenceDevice } from '../utils/notifications';
 
@@ -11,6 +12,7 @@ onAccountChange(({ previousAccountId }) => previousAccountId && Promise.allSettl
 /** Draws nothing: it holds the work that goes on behind every screen of a signed-in account. */
 const SignedIn = ({ accountId }) => {
     useLiveUpdates(accountId);
+    useQueueRenewal(accountId);
     useAccountTheme(accountId);
     useAlertNotices();
     useGreeting();

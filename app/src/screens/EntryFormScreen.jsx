@@ -3,11 +3,18 @@ import { showAmount } from '../../../domain/display';
 import { COST_CATEGORIES, ENTRY_KINDS } from '../../../domain/vocabulary';
 import EntryDetails from '../components/entries/EntryDetails';
 import EntryEditor from '../components/entries/EntryEditor';
+import QueuedEntryDetails from '../components/entries/QueuedEntryDetails';
 import WithEntry from '../components/entries/WithEntry';
+import MessageCard from '../components/MessageCard';
+import PendingScreen from '../components/PendingScreen';
+import Screen from '../components/Screen';
+import ScrollBody from '../components/ScrollBody';
 import WithDashboard from '../components/WithDashboard';
 import { useEntryLinks } from '../hooks/useEntries';
+import { useDashboard } from '../hooks/useProject';
 import { useQueue } from '../hooks/useQueue';
 import { t } from '../locales';
+import { isStranded } from '../store/queueChanges';
 import { typedUnder } from '../utils/costForm';
 
 const SavedEntry = ({ entry, ...purchase }) =>
@@ -16,6 +23,24 @@ const SavedEntry = ({ entry, ...purchase }) =>
     ) : (
         <EntryDetails entry={entry} {...purchase} />
     );
+
+const UnsentEntry = ({ projectId, id, title }) => {
+    // Kept from the first render: the entry may be sent, and leave the queue, at any moment.
+    const [item] = useState(useQueue().find(({ entry, isRemoval }) => entry.id === id && !isRemoval));
+    const query = useDashboard(item?.projectId ?? projectId);
+    if (!item) {
+        return (
+            <Screen title={title}>
+                <ScrollBody>
+                    <MessageCard icon="upload-cloud" title={t('queue.left')} hint={t('queue.leftHint')} />
+                </ScrollBody>
+            </Screen>
+        );
+    }
+    if (isStranded(item)) return <QueuedEntryDetails item={item} />;
+    if (query.data) return <EntryEditor dashboard={query.data} queued={item} />;
+    return query.isLoading ? <PendingScreen query={query} title={title} /> : <QueuedEntryDetails item={item} />;
+};
 
 const presetOf = ({ kind, category }) => ({
     ...(ENTRY_KINDS.includes(kind) && { kind }),
@@ -29,12 +54,10 @@ const presetUnder = (parent, line) => ({
 });
 
 const EntryFormScreen = ({ route: { params } }) => {
-    const { projectId, entryId, parentId, rejectedId } = params;
-    const queue = useQueue();
-    // Kept from the first render: saving takes the entry out of the queue.
-    const [rejected] = useState(queue.find((item) => item.entry.id === rejectedId && item.rejection)?.entry);
+    const { projectId, entryId, parentId, queuedId } = params;
     const title = t('entryForm.title');
 
+    if (queuedId) return <UnsentEntry projectId={projectId} id={queuedId} title={title} />;
     if (entryId || parentId) {
         return (
             <WithEntry projectId={projectId} entryId={entryId ?? parentId} title={title}>
@@ -50,7 +73,7 @@ const EntryFormScreen = ({ route: { params } }) => {
     }
     return (
         <WithDashboard projectId={projectId} title={title}>
-            {(query) => <EntryEditor dashboard={query.data} preset={presetOf(params)} rejected={rejected} />}
+            {(query) => <EntryEditor dashboard={query.data} preset={presetOf(params)} />}
         </WithDashboard>
     );
 };

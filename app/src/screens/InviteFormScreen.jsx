@@ -11,6 +11,7 @@ import { useAccess } from '../hooks/useAccess';
 import { useRefetch } from '../hooks/useAction';
 import { useCreation } from '../hooks/useCreation';
 import { useFeedback } from '../hooks/useFeedback';
+import { withoutDeletedProjects } from '../hooks/useGrants';
 import { useSchemaForm } from '../hooks/useSchemaForm';
 import { t } from '../locales';
 
@@ -25,7 +26,7 @@ const InviteFormScreen = ({ route, navigation }) => {
     const refetch = useRefetch();
     const create = useCreation();
     const { form, submitWith } = useSchemaForm(inviteSchema, { email: '', role: 'editor', projectIds: [] }, teamId);
-    const send = submitWith(async (invite) => {
+    const send = async (invite) => {
         const wanted = { ...invite, projectIds: seesEveryProject(invite.role) ? [] : invite.projectIds };
         const { mailFailed } = await create(wanted, {
             send: (body) => sendInvite(teamId, body).catch(underEmailField),
@@ -34,13 +35,13 @@ const InviteFormScreen = ({ route, navigation }) => {
         refetch([keys.invites(teamId)]);
         toast(t(mailFailed ? 'invites.savedWithoutMail' : 'invites.sent'));
         navigation.goBack();
-    });
+    };
     return (
         <FormScreen
             form={form}
             title={t('invites.newTitle')}
             subtitle={team?.name}
-            submit={{ label: t('invites.send'), onPress: send }}
+            submit={{ label: t('invites.send'), onPress: submitWith(withoutDeletedProjects(teamId, send)) }}
             summary={<AccessSummary />}
             disabledReason={offlineReason}
         >

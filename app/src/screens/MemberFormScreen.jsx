@@ -12,6 +12,7 @@ import AccessSummary from '../components/teams/AccessSummary';
 import { useAccess } from '../hooks/useAccess';
 import { useRefetch } from '../hooks/useAction';
 import { useFeedback } from '../hooks/useFeedback';
+import { withoutDeletedProjects } from '../hooks/useGrants';
 import { useMembers, useProjectNames } from '../hooks/useMembers';
 import { useRevision } from '../hooks/useRevision';
 import { useSchemaForm } from '../hooks/useSchemaForm';
@@ -34,23 +35,26 @@ const MemberForm = ({ member, onSaved }) => {
     const fields = accessFieldsOf(useProjectNames(teamId).data);
     const [opened] = useState(member);
     const { form, submitWith } = useSchemaForm(membershipSchema, { role, projectIds }, teamId);
-    const save = submitWith(async (access) => {
-        await revise(opened, access, {
+    const save = async (access) => {
+        // A project's deletion takes its grants away and leaves the version alone.
+        const base = member.version === opened.version ? member : opened;
+        const wanted = { ...access, projectIds: [...access.projectIds].sort() };
+        const stored = await revise(base, wanted, {
             fields,
             readLatest: async () =>
                 (await listMembers(teamId)).find(({ userId }) => userId === opened.userId) ?? opened,
             write: (changes) => reviseMember(opened, changes),
         });
         refetch([keys.members(teamId)]);
-        toast(t('members.saved'));
+        toast(t(stored === base ? 'form.unchanged' : 'members.saved'));
         onSaved();
-    });
+    };
     return (
         <FormScreen
             form={form}
             title={t('members.access')}
             subtitle={member.displayName}
-            submit={{ label: t('common.save'), onPress: save }}
+            submit={{ label: t('common.save'), onPress: submitWith(withoutDeletedProjects(teamId, save)) }}
             summary={<AccessSummary />}
             disabledReason={offlineReason}
         >

@@ -1,10 +1,27 @@
+import AppText from '../components/AppText';
 import Card from '../components/Card';
+import Column from '../components/Column';
 import QueuedEntry from '../components/entries/QueuedEntry';
 import MessageCard from '../components/MessageCard';
 import Screen from '../components/Screen';
 import ScrollBody from '../components/ScrollBody';
 import { useQueue } from '../hooks/useQueue';
+import { useTeam } from '../hooks/useTeams';
 import { t } from '../locales';
+
+const QueueCard = ({ item }) => (
+    <Card>
+        <Column>
+            <AppText variant="heading" role="heading" aria-level={2}>
+                {item.projectName}
+            </AppText>
+            <AppText variant="caption" tone="muted">
+                {useTeam(item.teamId)?.name ?? item.teamName ?? t('queue.teamGone')}
+            </AppText>
+        </Column>
+        <QueuedEntry item={item} />
+    </Card>
+);
 
 const QueueScreen = () => {
     const queue = useQueue();
@@ -15,9 +32,7 @@ const QueueScreen = () => {
                     <MessageCard icon="check-circle" tone="good" title={t('queue.empty')} hint={t('queue.emptyHint')} />
                 )}
                 {queue.map((item) => (
-                    <Card key={item.entry.id} title={item.projectName}>
-                        <QueuedEntry item={item} />
-                    </Card>
+                    <QueueCard key={item.entry.id} item={item} />
                 ))}
             </ScrollBody>
         </Screen>

@@ -1,11 +1,13 @@
+import { isSame } from '../../../domain/records';
 import { backoffMs } from '../utils/backoff';
-import { entryDropped, entryRejected, selectQueue } from './queueSlice';
+import { entryDropped, entryRejected, lineHeldUp, selectQueue } from './queueSlice';
 
 const LONGEST_WAIT_MS = 60_000;
 
 /**
- * Sends one account's entries one at a time, in order. A passing failure holds the line and is tried again;
- * a refusal is put aside with its reason. The server knows an id it has seen, so a repeat is never counted twice.
+ * Sends one account's entries one at a time, in order. A passing failure holds the line and is tried again, no
+ * sooner than the server asks; a refusal is put aside with its reason.
+ * The server knows an id it has seen, so a repeat is never counted twice.
  */
 export const startQueueSender = ({ store, accountId, send, onSent }) => {
     let isBusy = false;
@@ -13,18 +15,28 @@ export const startQueueSender = ({ store, accountId, send, onSent }) => {
     let failures = 0;
     let retry = null;
 
-    const nextItem = () => selectQueue(store.getState(), accountId).find((item) => !item.rejection);
+    const nextItem = () => {
+        const [first, ...rest] = selectQueue(store.getState(), accountId).filter((item) => !item.rejection);
+        // A correction keeps its place, and may have been linked to an order that was queued after it.
+        return rest.find(({ entry }) => entry.id === first.entry.parentId) ?? first;
+    };
 
     const deliver = async (item) => {
         const { id } = item.entry;
+        // An item that was changed on its way has yet to be sent as it is now.
+        const settle = (action) => {
+            failures = 0;
+            store.dispatch(lineHeldUp(null));
+            if (isSame(store.getState().queue.items[id], item)) store.dispatch(action);
+        };
         try {
             await send(item);
-            failures = 0;
             onSent(item);
-            store.dispatch(entryDropped(id));
-        } catch ({ isPassing = true, status, message, fields }) {
-            if (isPassing) retry = setTimeout(sendNow, backoffMs(failures++, LONGEST_WAIT_MS));
-            else store.dispatch(entryRejected({ id, rejection: { status, message, fields } }));
+            settle(entryDropped(id));
+        } catch ({ isPassing = true, retryAfterMs = 0, status = 0, message, fields, stored }) {
+            if (!isPassing) return settle(entryRejected({ id, rejection: { status, message, fields, stored } }));
+            retry = setTimeout(sendNow, retryAfterMs + backoffMs(failures++, LONGEST_WAIT_MS));
+            store.dispatch(lineHeldUp(status));
         }
     };
 

@@ -1,9 +1,12 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 
-/** `items` by entry id: `{ accountId, teamId, projectId, projectName, entry, isCorrection, position, rejection }`. */
+/**
+ * `items` by entry id: `{ accountId, teamId, teamName, projectId, projectName, entry, earlier, isRemoval, position,
+ * rejection }`. `holdUp`, which is not stored, is the status of the passing failure that the line is waiting on.
+ */
 const queueSlice = createSlice({
     name: 'queue',
-    initialState: { items: {} },
+    initialState: { items: {}, holdUp: null },
     reducers: {
         // Queuing an id again replaces the item and keeps its place: a double tap, a retry, a correction.
         entryQueued: {
@@ -21,6 +24,9 @@ const queueSlice = createSlice({
         entryDropped: ({ items }, { payload: id }) => {
             delete items[id];
         },
+        lineHeldUp: (queue, { payload: status }) => {
+            queue.holdUp = status;
+        },
         changedElsewhere: ({ items }, { payload: { written, removedIds } }) => {
             Object.assign(items, written);
             for (const id of removedIds) delete items[id];
@@ -28,7 +34,7 @@ const queueSlice = createSlice({
     },
 });
 
-export const { entryQueued, entryRejected, entryDropped, changedElsewhere } = queueSlice.actions;
+export const { entryQueued, entryRejected, entryDropped, lineHeldUp, changedElsewhere } = queueSlice.actions;
 
 /** One account's entries, in the order they are sent. */
 export const selectQueue = createSelector(

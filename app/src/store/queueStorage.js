@@ -1,13 +1,15 @@
 // The queue's storage engine for redux-persist: one key per entry, and only differences are written.
 // So two browser tabs cannot overwrite each other, and a failed read can never be followed by a wipe.
 export const QUEUE_KEY_PREFIX = 'queue.';
-const FORMAT_VERSION = 1;
+// Format 2 only adds fields, but a release that ignored them would save an entry that is waiting to be removed.
+const FORMAT_VERSION = 2;
+const READABLE_VERSIONS = [1, FORMAT_VERSION];
 
 // A record that is damaged, or from a later release, is left on the device untouched.
 const itemIn = (text) => {
     try {
         const { version, item } = JSON.parse(text);
-        return version === FORMAT_VERSION && item.entry.id ? item : null;
+        return READABLE_VERSIONS.includes(version) && item.entry.id ? item : null;
     } catch {
         return null;
     }

@@ -4,7 +4,7 @@ import { checkEntry } from '../../../domain/schemas/entry';
 import { readAmount, readDate, readHours, readWholeNumber } from '../../../domain/typed';
 import { BLANK_COST, costRules, typedCostOf } from './costForm';
 
-// One form holds all four kinds, so that changing segment loses nothing.
+// One form holds all four kinds, so that changing segment loses nothing. Blank, none of them can be saved.
 export const blankTypedEntry = (date) => ({
     kind: 'cost',
     date: showDate(date),
@@ -16,7 +16,7 @@ export const blankTypedEntry = (date) => ({
     people: '1',
     direction: 'in',
     amountCents: '',
-    type: 'near_miss',
+    type: '',
 });
 
 const TYPED_BY_KIND = {

@@ -1,9 +1,8 @@
 import { Linking } from 'react-native';
 import { ALERT_KINDS } from '../../../../domain/vocabulary';
 import { useAccess } from '../../hooks/useAccess';
-import { useAction } from '../../hooks/useAction';
 import { useNotifyPermission } from '../../hooks/useAlertNotices';
-import { useReviseMe } from '../../hooks/useMe';
+import { useNotificationToggles } from '../../hooks/useNotificationToggles';
 import { t } from '../../locales';
 import Button from '../Button';
 import Card from '../Card';
@@ -14,7 +13,7 @@ import SwitchRow from '../SwitchRow';
 const NotificationsCard = ({ toggles }) => {
     const { status, ask } = useNotifyPermission();
     const { offlineReason } = useAccess();
-    const revision = useAction(useReviseMe());
+    const { shown, turn } = useNotificationToggles(toggles);
     const remedy = { askable: ask, denied: () => Linking.openSettings() }[status];
     return (
         <Card title={t('notifications.title')} gap="sm">
@@ -35,8 +34,8 @@ const NotificationsCard = ({ toggles }) => {
                         title={t(`alert.kinds.${kind}`)}
                         hint={t(`notifications.hints.${kind}`)}
                         disabledReason={offlineReason}
-                        value={toggles[kind]}
-                        onChange={(isOn) => revision.run({ notifications: { [kind]: isOn } })}
+                        value={shown[kind]}
+                        onChange={(isOn) => turn(kind, isOn)}
                     />
                 ))}
             </Column>

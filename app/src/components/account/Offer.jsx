@@ -14,6 +14,8 @@ import Notice from '../Notice';
 
 const BENEFIT_ICONS = { kpis: 'trending-up', alerts: 'bell', team: 'users' };
 
+const isPaid = ({ active, trial }) => active && !trial;
+
 /** The trial while it is unused, else the subscription. `onClose` also follows a success. */
 const Offer = ({ entitlement, onClose }) => {
     const { trialAvailable, trialDays, priceCents, renews } = entitlement;
@@ -21,9 +23,11 @@ const Offer = ({ entitlement, onClose }) => {
     const refetch = useRefetch();
     // The screen underneath must know that it may write before it shows again.
     const activate = async (call) => {
-        const { active } = await billingService[call]();
+        const after = await billingService[call]();
         await refetch([keys.teams, keys.entitlement]);
-        if (!active) throw new Error(t('billing.nothingActive'));
+        if (!after.active) throw new Error(t('billing.nothingActive'));
+        const isRestored = isPaid(after) && !isPaid(entitlement);
+        if (call === 'restore' && !isRestored) throw new Error(t('errors.nothingToRestore'));
     };
     const options = { done: (call) => t(`billing.done.${call}`), onDone: onClose };
     const purchase = useAction(activate, options);

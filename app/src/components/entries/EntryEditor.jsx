@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useFormState, useWatch } from 'react-hook-form';
 import { isOrder } from '../../../../domain/costLines';
 import { ENTRY_KINDS } from '../../../../domain/vocabulary';
 import { useAccess } from '../../hooks/useAccess';
 import { useEntryActions } from '../../hooks/useEntryActions';
 import { useEntryForm } from '../../hooks/useEntryForm';
+import { useQueuedActions } from '../../hooks/useQueuedActions';
 import { optionsFrom, t } from '../../locales';
 import Column from '../Column';
 import Divider from '../Divider';
@@ -21,20 +23,22 @@ const titleOf = ({ isNew, preset, kind, line }) => {
     return t(preset.line === 'credit' ? 'costLines.credit' : 'purchase.bill');
 };
 
-const EntryEditor = ({ dashboard, preset, saved, lines, isPartial, rejected }) => {
+const EntryEditor = ({ dashboard, preset, saved, lines, isPartial, queued }) => {
     const { project } = dashboard;
     const { form, rulesFor, known, save, saveAndAddAnother } = useEntryForm({
-        project,
+        dashboard,
         preset,
         saved,
         lines,
-        rejected,
+        queued,
     });
-    const { askToDelete, askToMove, isBusy } = useEntryActions(project, saved);
+    const savedActions = useEntryActions(project, saved);
+    const queuedActions = useQueuedActions(queued, useNavigation().goBack);
+    const { askToDelete, askToMove, isBusy } = queued ? queuedActions : savedActions;
     const { offlineReason } = useAccess(project.teamId);
     const [id, kind, line] = useWatch({ control: form.control, name: ['id', 'kind', 'line'] });
     const { isDirty, isSubmitting } = useFormState({ control: form.control });
-    const isNew = !saved && !rejected;
+    const isNew = !saved && !queued;
     const isFree = isNew && !preset.parentId;
     // An order has these on its own screen.
     const hasActions = saved && !isOrder(saved);
@@ -60,7 +64,7 @@ const EntryEditor = ({ dashboard, preset, saved, lines, isPartial, rejected }) =
             title={titleOf({ isNew, preset, kind, line })}
             subtitle={project.name}
             right={
-                hasActions && (
+                (hasActions || queued) && (
                     <RoundButton
                         glass
                         icon="trash-2"
@@ -99,6 +103,16 @@ const EntryEditor = ({ dashboard, preset, saved, lines, isPartial, rejected }) =
                     <MoveEntryRow
                         project={project}
                         disabledReason={isDirty ? t('move.saveFirst') : offlineReason}
+                        onChoose={askToMove}
+                    />
+                </Column>
+            )}
+            {queued && (
+                <Column gap="xs">
+                    <Divider />
+                    <MoveEntryRow
+                        project={project}
+                        disabledReason={isDirty ? t('move.saveFirst') : undefined}
                         onChoose={askToMove}
                     />
                 </Column>

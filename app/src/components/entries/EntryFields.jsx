@@ -3,6 +3,7 @@ import { optionsFrom, t } from '../../locales';
 import CostFields from '../costs/CostFields';
 import ChoiceField from '../form/ChoiceField';
 import FieldPair from '../form/FieldPair';
+import { FIGURES_KEYPAD } from '../form/keypad';
 import TextField from '../form/TextField';
 import EntryDateField from './EntryDateField';
 
@@ -12,11 +13,11 @@ const LogFields = ({ project, autoFocus }) => (
             <TextField name="people" type="whole" large selectTextOnFocus label={t('entryForm.people')} />
             <TextField
                 name="hours"
-                keyboardType="numbers-and-punctuation"
+                keyboardType={FIGURES_KEYPAD.type}
                 large
                 autoFocus={autoFocus}
                 label={t('entryForm.hours')}
-                hint={t('entryForm.hoursHint')}
+                hint={t(`entryForm.hoursHints.${FIGURES_KEYPAD.keys}`)}
             />
         </FieldPair>
         <TextField name="units" type="whole" large selectTextOnFocus label={t('entryForm.units')} />

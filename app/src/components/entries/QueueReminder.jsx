@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQueue } from '../../hooks/useQueue';
+import { useQueue, useQueueDelay } from '../../hooks/useQueue';
 import { t } from '../../locales';
 import Card from '../Card';
 import MenuRow from '../MenuRow';
@@ -8,6 +8,8 @@ import MenuRow from '../MenuRow';
 const QueueReminder = () => {
     const navigation = useNavigation();
     const queue = useQueue();
+    const delay = useQueueDelay();
+    const entries = queue.filter((item) => !item.isRemoval).length;
     const rejected = queue.filter((item) => item.rejection).length;
     if (queue.length === 0) return null;
     return (
@@ -15,8 +17,12 @@ const QueueReminder = () => {
             <MenuRow
                 icon="upload-cloud"
                 tone="warn"
-                title={t('queue.count', { count: queue.length })}
-                hint={rejected > 0 ? t('queue.rejectedCount', { count: rejected }) : t('queue.sentWhenOnline')}
+                title={
+                    entries > 0
+                        ? t('queue.count', { count: entries })
+                        : t('queue.removalCount', { count: queue.length })
+                }
+                hint={rejected > 0 ? t('queue.rejectedCount', { count: rejected }) : t(`queue.delays.${delay}`)}
                 onPress={() => navigation.navigate('Queue')}
             />
         </Card>

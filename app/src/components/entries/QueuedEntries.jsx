@@ -12,7 +12,10 @@ const SHOWN_IN_PLACE = 3;
 const QueuedEntries = ({ projectId, kind, parentId }) => {
     const navigation = useNavigation();
     const matches = (entry) => (!kind || entry.kind === kind) && (!parentId || entry.parentId === parentId);
-    const items = useQueue().filter((item) => item.projectId === projectId && matches(item.entry));
+    const isDiscarded = (item) => item.isRemoval && !item.rejection;
+    const items = useQueue().filter(
+        (item) => item.projectId === projectId && matches(item.entry) && !isDiscarded(item),
+    );
     if (items.length === 0) return null;
     return (
         <Card title={t('queue.title')} role="region" aria-label={t('queue.title')}>

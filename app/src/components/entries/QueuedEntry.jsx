@@ -1,49 +1,47 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
-import { useFeedback } from '../../hooks/useFeedback';
+import { useQueuedActions } from '../../hooks/useQueuedActions';
 import { t } from '../../locales';
-import { entryDropped, entryQueued } from '../../store/queueSlice';
-import { describeEntry } from '../../utils/entryText';
-import { questionFrom } from '../../utils/questions';
+import { isStranded } from '../../store/queueChanges';
+import { entryDropped } from '../../store/queueSlice';
 import Button from '../Button';
 import Column from '../Column';
-import Notice from '../Notice';
 import Row from '../Row';
+import Touchable from '../Touchable';
 import EntryLine from './EntryLine';
+import RejectionNotice from './RejectionNotice';
 
-// Only a rejected entry can be changed: a pending one may have reached the server with its reply lost.
 const QueuedEntry = ({ item }) => {
-    const { entry, projectId, rejection } = item;
+    const { entry, projectId, rejection, isRemoval } = item;
     const navigation = useNavigation();
     const dispatch = useDispatch();
-    const { confirm } = useFeedback();
-    if (!rejection)
-        return <EntryLine entry={entry} mark={{ label: t('queue.pending'), icon: 'upload-cloud', tone: 'warn' }} />;
+    const { retry, askToDelete } = useQueuedActions(item);
+    const open = () => navigation.navigate('EntryForm', { projectId, queuedId: entry.id });
 
-    const discard = async () => {
-        const question = questionFrom('discardEntry', { entry: describeEntry(entry) });
-        if (await confirm({ ...question, icon: 'trash-2', danger: true })) dispatch(entryDropped(entry.id));
-    };
+    if (!rejection && isRemoval)
+        return <EntryLine entry={entry} mark={{ label: t('queue.removing'), icon: 'trash-2' }} />;
+    if (!rejection) {
+        return (
+            <Touchable onPress={open}>
+                <EntryLine entry={entry} mark={{ label: t('queue.pending'), icon: 'upload-cloud', tone: 'warn' }} />
+            </Touchable>
+        );
+    }
+
+    const choices = isRemoval
+        ? [{ label: t('queue.keep'), onPress: () => dispatch(entryDropped(entry.id)) }]
+        : [
+              { label: t(isStranded(item) ? 'queue.open' : 'common.edit'), onPress: open },
+              { label: t('queue.discard'), variant: 'softDanger', onPress: askToDelete },
+          ];
     return (
         <Column gap="sm">
             <EntryLine entry={entry} mark={null} />
-            <Notice tone="bad" title={t('queue.rejected')} message={rejection.message} />
+            <RejectionNotice item={item} />
             <Row wrap>
-                <Button
-                    small
-                    grow
-                    variant="secondary"
-                    label={t('common.retry')}
-                    onPress={() => dispatch(entryQueued(item))}
-                />
-                <Button
-                    small
-                    grow
-                    variant="secondary"
-                    label={t('common.edit')}
-                    onPress={() => navigation.navigate('EntryForm', { projectId, rejectedId: entry.id })}
-                />
-                <Button small grow variant="softDanger" label={t('queue.discard')} onPress={discard} />
+                {[{ label: t('common.retry'), onPress: retry }, ...choices].map((choice) => (
+                    <Button key={choice.label} small grow variant="secondary" {...choice} />
+                ))}
             </Row>
         </Column>
     );

@@ -7,7 +7,15 @@ const DateField = ({ name, ...inputProps }) => {
         fieldState: { error },
     } = useController({ name });
     return (
-        <DateInput ref={ref} value={value} onChange={onChange} onBlur={onBlur} error={error?.message} {...inputProps} />
+        <DateInput
+            ref={ref}
+            name={name}
+            value={value}
+            onChange={onChange}
+            onBlur={onBlur}
+            error={error?.message}
+            {...inputProps}
+        />
     );
 };
 

@@ -5,6 +5,7 @@ import { todayInRome } from '../../utils/today';
 import { readOrNull } from '../../utils/typedValues';
 import CalendarButton from './CalendarButton';
 import InputBox from './InputBox';
+import { FIGURES_KEYPAD } from './keypad';
 
 /** A date that can be typed or picked. `value` is the text; on leaving the field it is respelled as it was read. */
 const DateInput = ({ value, onChange, onBlur, ...inputProps }) => {
@@ -25,8 +26,8 @@ const DateInput = ({ value, onChange, onBlur, ...inputProps }) => {
             value={value}
             onChangeText={onChange}
             onBlur={respell}
-            placeholder={t('form.datePlaceholder')}
-            keyboardType="numbers-and-punctuation"
+            placeholder={t(`form.datePlaceholders.${FIGURES_KEYPAD.keys}`)}
+            keyboardType={FIGURES_KEYPAD.type}
             autoCorrect={false}
             trailing={calendar}
             {...inputProps}

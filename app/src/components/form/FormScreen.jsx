@@ -2,14 +2,17 @@ import { FormProvider, useFormState } from 'react-hook-form';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '../../constants/layout';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
+import { ShownErrorsContext, useErrorsInView } from '../../hooks/useErrorsInView';
 import { useIsCramped } from '../../hooks/useIsCramped';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { themedStyles } from '../../hooks/useTheme';
+import { useToastArea } from '../../hooks/useToastFloor';
 import Button from '../Button';
 import Column from '../Column';
 import Notice from '../Notice';
 import Row from '../Row';
 import Screen from '../Screen';
+import FormError from './FormError';
 
 // An iPhone's number pad has no key that closes it.
 const DISMISS_MODE = Platform.OS === 'ios' ? 'interactive' : 'none';
@@ -32,6 +35,8 @@ const FormScreen = ({
     const { errors, isSubmitting } = useFormState({ control: form.control });
     const isCramped = useIsCramped();
     const clearance = useBottomClearance();
+    const { shown, scrollProps } = useErrorsInView(form);
+    const toastArea = useToastArea();
     useLeaveGuard(form.control, asksBeforeLeaving);
     const disabled = Boolean(disabledReason) || isSubmitting;
 
@@ -40,23 +45,26 @@ const FormScreen = ({
             <KeyboardAvoidingView behavior="padding" style={styles.fill}>
                 <Screen squareHeader {...screenProps}>
                     <View style={styles.panel}>
-                        <ScrollView
-                            keyboardShouldPersistTaps="handled"
-                            keyboardDismissMode={DISMISS_MODE}
-                            contentContainerStyle={[styles.readable, styles.fields, isCramped && styles.crampedFields]}
-                        >
-                            {children}
-                        </ScrollView>
+                        <View style={styles.fill} {...toastArea}>
+                            <ScrollView
+                                {...scrollProps}
+                                keyboardShouldPersistTaps="handled"
+                                keyboardDismissMode={DISMISS_MODE}
+                                contentContainerStyle={[
+                                    styles.readable,
+                                    styles.fields,
+                                    isCramped && styles.crampedFields,
+                                ]}
+                            >
+                                <ShownErrorsContext value={shown}>{children}</ShownErrorsContext>
+                            </ScrollView>
+                        </View>
                         {submit && (
                             <View
                                 style={[styles.footer, isCramped ? styles.crampedFooter : { paddingBottom: clearance }]}
                             >
                                 <Column gap="sm" style={styles.readable}>
-                                    {errors.root ? (
-                                        <Notice role="alert" tone="bad" message={errors.root.message} />
-                                    ) : (
-                                        summary
-                                    )}
+                                    {errors.root ? <FormError error={errors.root} /> : summary}
                                     {disabledReason && <Notice tone="warn" message={disabledReason} />}
                                     <Row wrap>
                                         {secondary && (

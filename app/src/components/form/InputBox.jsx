@@ -7,7 +7,7 @@ import AppText from '../AppText';
 import Row from '../Row';
 import Labelled from './Labelled';
 
-const InputBox = ({ label, hint, error, unit, trailing, large, style, onBlur, ...inputProps }) => {
+const InputBox = ({ name, label, hint, error, unit, trailing, large, style, onBlur, ...inputProps }) => {
     const styles = useStyles();
     const colors = useColors();
     const [isFocused, setIsFocused] = useState(false);
@@ -17,7 +17,7 @@ const InputBox = ({ label, hint, error, unit, trailing, large, style, onBlur, ..
     };
     const isLocked = inputProps.readOnly;
     return (
-        <Labelled label={label} hint={hint} error={error} style={style}>
+        <Labelled label={label} hint={hint} error={error} focusName={name} style={style}>
             <Row
                 gap="xs"
                 style={[

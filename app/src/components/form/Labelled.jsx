@@ -1,9 +1,10 @@
+import { useShownError } from '../../hooks/useErrorsInView';
 import AppText from '../AppText';
 import Column from '../Column';
 
 /** A control's bold label above, and its error, or else its hint, below. */
-const Labelled = ({ label, hint, error, style, children }) => (
-    <Column gap="xs" style={style}>
+const Labelled = ({ label, hint, error, focusName, style, children }) => (
+    <Column ref={useShownError(error, focusName)} gap="xs" style={style}>
         <AppText variant="strong">{label}</AppText>
         {children}
         {error ? (

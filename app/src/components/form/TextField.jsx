@@ -17,6 +17,7 @@ const TextField = ({ name, type, ...inputProps }) => {
     return (
         <InputBox
             ref={ref}
+            name={name}
             value={value}
             onChangeText={onChange}
             onBlur={onBlur}

@@ -1,6 +1,7 @@
 import { useController, useFormContext } from 'react-hook-form';
 import { nationalHolidaysBetween, sortedUnique } from '../../../../domain/calendar';
 import { readDate } from '../../../../domain/typed';
+import { useShownError } from '../../hooks/useErrorsInView';
 import { useFeedback } from '../../hooks/useFeedback';
 import { t } from '../../locales';
 import { closureRules, runsOf, runTextOf } from '../../utils/projectForm';
@@ -20,6 +21,8 @@ const HolidaysField = ({ hasErrors }) => {
         field: { value: holidays, onChange },
         fieldState,
     } = useController({ name: 'holidays' });
+    const error = fieldState.error?.message;
+    const errorView = useShownError(error);
     const add = (dates) => onChange(sortedUnique([...holidays, ...dates]));
 
     const addNational = async () => {
@@ -57,7 +60,7 @@ const HolidaysField = ({ hasErrors }) => {
                 <DateField name="closedTo" label={t('holidays.to')} hint={t('holidays.toHint')} />
             </FieldPair>
             <Button small variant="secondary" icon="plus" label={t('holidays.addClosure')} onPress={addClosure} />
-            {fieldState.error && <Notice role="alert" tone="bad" message={fieldState.error.message} />}
+            {error && <Notice ref={errorView} role="alert" tone="bad" message={error} />}
             {holidays.length > 0 && (
                 <Row wrap>
                     {runsOf(holidays).map((run) => (

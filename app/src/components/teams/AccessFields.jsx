@@ -1,6 +1,7 @@
 import { useController } from 'react-hook-form';
 import { seesEveryProject } from '../../../../domain/permissions';
 import { ASSIGNABLE_ROLES } from '../../../../domain/vocabulary';
+import { useUntickDeleted } from '../../hooks/useGrants';
 import { useProjectNames } from '../../hooks/useMembers';
 import { t } from '../../locales';
 import { joinDetails } from '../../utils/entryText';
@@ -19,6 +20,7 @@ const GrantsField = ({ teamId }) => {
     const { field, fieldState } = useController({ name: 'projectIds' });
     const query = useProjectNames(teamId);
     const projects = query.data;
+    useUntickDeleted(projects);
     const granted = field.value;
     const hasAll = projects?.every(({ id }) => granted.includes(id));
     const grant = (id, isOn) => field.onChange(isOn ? [...granted, id] : granted.filter((other) => other !== id));

@@ -15,7 +15,8 @@ export default {
     tabs: { Projects: 'Progetti', Alerts: 'Avvisi', Activity: 'Attività', Settings: 'Impostazioni' },
     form: {
         optional: 'Facoltativo',
-        datePlaceholder: 'gg/mm/aaaa',
+        datePlaceholders: { punctuation: 'gg/mm/aaaa', digits: 'gg.mm.aaaa' },
+        unchanged: 'Nessuna modifica da salvare',
         openCalendar: 'Calendario: %{field}',
         useDate: 'Usa questa data',
         showCharacters: 'Mostra i caratteri',
@@ -38,7 +39,8 @@ export default {
     },
     errors: {
         deletedSince: 'Era già stato salvato, e nel frattempo è stato eliminato.',
-        unreachable: 'Il server non risponde. Controlla la connessione e riprova.',
+        unconfirmed: 'Ora il server funziona, ma non ha confermato l’operazione. Riprova.',
+        nothingToRestore: 'Non ci sono acquisti da ripristinare',
         signedOut: 'L’accesso è scaduto. Accedi di nuovo.',
         unexpected: 'Qualcosa non ha funzionato. Riprova.',
         crashed: 'Qualcosa non ha funzionato',
@@ -49,11 +51,20 @@ export default {
     },
     offline: {
         banner: 'Offline',
-        bannerWithTime: 'Offline · dati del %{time}',
+        withTime: '%{banner} · dati del %{time}',
+        noAnswer: 'Il server non risponde. Controlla la connessione e riprova.',
         needsConnection: 'Serve la connessione: ora sei offline.',
         noCopy: 'Non disponibile offline',
         noCopyHint: 'Questi dati non sono ancora sul dispositivo. Compariranno appena torna la connessione.',
     },
+    serverFault: {
+        banner: 'Server guasto',
+        noAnswer: 'Il server ha un guasto: la tua connessione funziona. Riprova più tardi.',
+        needsConnection: 'Il server ha un guasto: riprova più tardi.',
+        noCopy: 'Il server ha un guasto',
+        noCopyHint: 'La tua connessione funziona. Questi dati compariranno appena il guasto è risolto.',
+    },
+    serverFull: { banner: 'Spazio esaurito sul server: non può salvare' },
     periods: { last30Days: 'Ultimi 30 giorni', previousMonth: 'Mese scorso', wholeProject: 'Tutto il progetto' },
     weekdays: { 1: 'Lunedì', 2: 'Martedì', 3: 'Mercoledì', 4: 'Giovedì', 5: 'Venerdì', 6: 'Sabato', 7: 'Domenica' },
 };

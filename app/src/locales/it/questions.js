@@ -3,6 +3,10 @@ const ERASURE =
 
 const RECOUNTED = 'Gli indicatori saranno ricalcolati. Non si può annullare.';
 
+const DISCARD = { title: 'Scartare la registrazione?', confirmLabel: 'Scarta' };
+
+const doubt = (title, message) => ({ title, message, confirmLabel: 'Salva comunque' });
+
 const DELETE_PROJECT = { title: 'Eliminare il progetto?', confirmLabel: 'Elimina progetto' };
 
 export default {
@@ -25,20 +29,32 @@ export default {
             },
             confirmLabel: 'Sposta',
         },
-        repeatedCost: {
-            title: 'È già registrato?',
-            message: 'C’è già una voce che sembra la stessa: %{entry}.',
-            confirmLabel: 'Salva comunque',
-        },
+        repeatedCost: doubt('È già registrato?', 'C’è già una voce che sembra la stessa: %{entry}.'),
+        noAmount: doubt('L’importo è zero?', 'Un movimento di € 0,00 non cambia la cassa.'),
+        noWork: doubt('Nessun pezzo e nessuna ora?', 'Questo rapportino non registra alcun lavoro.'),
+        noHours: doubt('Pezzi posati in zero ore?', 'Senza le ore, la produttività risulta più alta di quella vera.'),
+        beyondPlan: doubt(
+            'Più pezzi del previsto?',
+            'Con questo rapportino i pezzi posati sono %{units}, su %{planned} da posare.',
+        ),
+        futureIncident: doubt(
+            'La data è nel futuro',
+            'Il %{date} deve ancora arrivare, ma l’evento abbassa subito l’indice di sicurezza.',
+        ),
         deleteChange: {
             title: 'Eliminare la variante?',
             message: '“%{description}”. I suoi importi saranno annullati: %{amounts}.',
             confirmLabel: 'Elimina',
         },
-        discardEntry: {
-            title: 'Scartare la registrazione?',
-            message: '%{entry}. Non è mai stata salvata sul server e andrà persa.',
-            confirmLabel: 'Scarta',
+        discardRefused: { ...DISCARD, message: '%{entry}. Non sarà più inviata e andrà persa.' },
+        discardWaiting: {
+            ...DISCARD,
+            message: '%{entry}. Andrà persa. Se era già arrivata al server, sarà eliminata anche lì appena possibile.',
+        },
+        discardChange: {
+            ...DISCARD,
+            title: 'Scartare la modifica?',
+            message: 'Sul server resta la registrazione già arrivata: %{entry}.',
         },
         deleteEmptyProject: {
             ...DELETE_PROJECT,
