@@ -1,18 +1,18 @@
-// Installs the package into an empty project, as an operator would, and uses it. It comes from `npm pack`, or with
-// --git from this repository's last commit.
+// Installs the package into an empty project, as the manual says, and uses it. It comes from `npm pack`, from the
+// tarball given, or with --git from this repository's last commit.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';
 import { spawnServer } from '../server/test/support/command.js';
 import { openFirm } from '../server/test/support/people.js';
 import { ROOT } from './expo.js';
 
-const { values } = parseArgs({ options: { git: { type: 'boolean' } } });
-const { name, version } = JSON.parse(readFileSync(join(ROOT, 'package.json')));
+const { values, positionals } = parseArgs({ options: { git: { type: 'boolean' } }, allowPositionals: true });
+const { name, version, allowScripts } = JSON.parse(readFileSync(join(ROOT, 'package.json')));
 const folder = mkdtempSync(join(tmpdir(), 'wpd-package-'));
 const command = join(folder, 'node_modules/.bin', name);
 const env = { PATH: process.env.PATH, DATA_DIR: join(folder, 'data'), PORT: '0' };
@@ -20,11 +20,17 @@ const env = { PATH: process.env.PATH, DATA_DIR: join(folder, 'data'), PORT: '0' 
 const npm = (cwd, ...args) => execFileSync('npm', args, { cwd, stdio: 'inherit' });
 const outputOf = (...args) => execFileSync(command, args, { cwd: folder, env, encoding: 'utf8' });
 
+function source() {
+    if (values.git) return ['--allow-git=root', `git+${pathToFileURL(ROOT)}`];
+    if (positionals.length > 0) return [resolve(positionals[0])];
+    npm(ROOT, 'pack', '--loglevel=warn', '--pack-destination', folder);
+    return [`./${name}-${version}.tgz`];
+}
+
 function install() {
     writeFileSync(join(folder, 'package.json'), '{ "private": true }');
-    if (!values.git) npm(ROOT, 'pack', '--loglevel=warn', '--pack-destination', folder);
-    const source = values.git ? `git+${pathToFileURL(ROOT)}` : `./${name}-${version}.tgz`;
-    npm(folder, 'install', '--no-audit', '--no-fund', source);
+    for (const addon of Object.keys(allowScripts)) npm(folder, 'pkg', 'set', '--json', `allowScripts.${addon}=true`);
+    npm(folder, 'install', '--no-audit', '--no-fund', ...source());
 }
 
 function checkContents() {
@@ -66,8 +72,9 @@ try {
     assert.equal(outputOf('--version').trim(), version);
     assert.match(outputOf('--help'), /snapshot restore/);
     await checkServer();
-    assert.match(outputOf('snapshot', 'restore', outputOf('snapshot', 'make').trim()), /Restored .*projects: 1/);
-    console.log(`The package from ${values.git ? 'git' : 'npm pack'} installs and works.`);
+    const snapshots = outputOf('snapshot', 'make').trim().split('\n');
+    assert.match(snapshots.map((file) => outputOf('snapshot', 'restore', file)).join(), /Restored .*projects: 1/);
+    console.log(`The package from ${values.git ? 'git' : 'npm pack'} installs and works on Node ${process.version}.`);
 } finally {
     rmSync(folder, { recursive: true });
 }

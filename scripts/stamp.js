@@ -17,10 +17,11 @@ const fingerprintOf = (sources) =>
         .reduce((hash, file) => hash.update(file).update(readFileSync(join(ROOT, file))), createHash('sha256'))
         .digest('hex');
 
-/** Runs `work` unless the stamp file says that it was done for these very sources. */
+/** Runs `work` unless the stamp file says that it was done for these very sources, by this major version of Node. */
 export const whenChanged = (sources, stampFile, work) => {
     const stamp = join(ROOT, stampFile);
-    const fingerprint = fingerprintOf(sources);
+    // The SQLite addon loads only in the Node that it was built for.
+    const fingerprint = `${fingerprintOf(sources)} ${process.versions.modules}`;
     if (existsSync(stamp) && readFileSync(stamp, 'utf8') === fingerprint) return;
     work();
     writeFileSync(stamp, fingerprint);
