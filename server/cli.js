@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
+import { explained } from './commands/faults.js';
 import { HELP } from './commands/help.js';
 import { serve } from './commands/serve.js';
 import * as snapshots from './commands/snapshots.js';
@@ -36,7 +37,6 @@ async function main() {
 }
 
 await main().catch((error) => {
-    const isActionable = error instanceof OperatorError || error.syscall || error.code?.startsWith('ERR_PARSE_ARGS');
-    console.error(isActionable ? error.message : error);
+    console.error(explained(error));
     process.exitCode = 1;
 });

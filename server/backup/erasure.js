@@ -1,6 +1,6 @@
 import { insertInto } from '../db/queries.js';
-import { ignoreMissing, removeAbandoned, storedSnapshots } from './folder.js';
-import { readSnapshot } from './format.js';
+import { ACCOUNTS, ignoreMissing, removeAbandoned, storedSnapshots } from './folder.js';
+import { readSnapshot, writeSnapshot } from './format.js';
 
 const insertErased = insertInto('erasedAccounts');
 
@@ -14,20 +14,27 @@ export async function recordErasure({ db, secrets, events, now }, { id, email, e
 
 export const erasedAccounts = (db) => db.selectFrom('erasedAccounts').selectAll().execute();
 
-/** A snapshot's head without the `erased` accounts, or the same object when it holds none of them. */
-export function withoutErased(head, erased, secrets) {
+/** Tells the accounts and the invites that went with the `erased` accounts. */
+export function erasureTests(erased, secrets) {
+    const ids = new Set(erased.map(({ id }) => id));
+    const byAddress = new Map(erased.map(({ addressDigest }) => [addressDigest, []]));
+    for (const erasure of erased) byAddress.get(erasure.addressDigest).push(erasure);
     // The address may have been invited or registered again since, and that is kept.
-    const erasuresOf = ({ email, createdAt }) => {
-        const digest = digestOf(secrets, email);
-        return erased.filter(({ addressDigest, erasedAt }) => addressDigest === digest && createdAt <= erasedAt);
+    const erasuresOf = ({ email, createdAt }) =>
+        (byAddress.get(digestOf(secrets, email)) ?? []).filter(({ erasedAt }) => createdAt <= erasedAt);
+    return {
+        // After a restore, the proven holder of an address may have had it under another id.
+        isErased: (user) =>
+            ids.has(user.id) ||
+            erasuresOf(user).some(({ emailVerified, erasedAt }) => emailVerified && user.createdAt < erasedAt),
+        isToErased: (invite) => erasuresOf(invite).length > 0,
     };
-    // After a restore, the proven holder of an address may have had it under another id.
-    const isErased = (user) =>
-        erased.some(({ id }) => id === user.id) ||
-        erasuresOf(user).some(({ emailVerified, erasedAt }) => emailVerified && user.createdAt < erasedAt);
+}
 
+/** The head of a team's snapshot without the erased accounts, or the same object when it holds none of them. */
+export function withoutErased(head, { isErased, isToErased }) {
     const users = head.users.filter((user) => !isErased(user));
-    const invites = head.invites.filter((invite) => erasuresOf(invite).length === 0);
+    const invites = head.invites.filter((invite) => !isToErased(invite));
     if (users.length === head.users.length && invites.length === head.invites.length) return head;
     const remains = ({ userId }) => users.some(({ id }) => id === userId);
     return {
@@ -39,26 +46,50 @@ export function withoutErased(head, erased, secrets) {
     };
 }
 
+const cleanTeam = (file, secrets, tests) =>
+    readSnapshot(file, secrets, async ({ head, replaceHead }) => {
+        const cleaned = withoutErased(head, tests);
+        if (cleaned !== head) await replaceHead(cleaned);
+    });
+
+async function cleanAccounts(file, secrets, { isErased }) {
+    async function holdsErased({ pages }) {
+        for await (const { table, rows } of pages()) if (table === 'users' && rows.some(isErased)) return true;
+        return false;
+    }
+    async function* cleaned(pages) {
+        for await (const { table, rows } of pages) {
+            yield { table, rows: table === 'users' ? rows.filter((user) => !isErased(user)) : rows };
+        }
+    }
+    if (!(await readSnapshot(file, secrets, holdsErased))) return;
+    await readSnapshot(file, secrets, ({ head, pages }) => writeSnapshot(file, secrets, head, cleaned(pages())));
+}
+
 /** Takes the deleted accounts out of this server's snapshots. One that fails is passed to `onFault`, and stops no other. */
-export async function eraseFromSnapshots({ database: { db, secrets }, settings }, onFault) {
+export async function eraseFromSnapshots({ database: { db, secrets }, settings }, onFault, signal) {
     await removeAbandoned(settings.dataDir);
     const erased = await erasedAccounts(db);
     if (erased.length === 0) return;
-    async function clean({ head, replaceHead }) {
-        const cleaned = withoutErased(head, erased, secrets);
-        if (cleaned !== head) await replaceHead(cleaned);
-    }
-    for (const { file } of await storedSnapshots(settings.dataDir)) {
-        await readSnapshot(file, secrets, clean).catch(ignoreMissing).catch(onFault);
+    const tests = erasureTests(erased, secrets);
+    for (const { file, subject } of await storedSnapshots(settings.dataDir)) {
+        if (signal?.aborted) return;
+        const clean = subject === ACCOUNTS ? cleanAccounts : cleanTeam;
+        await clean(file, secrets, tests).catch(ignoreMissing).catch(onFault);
     }
 }
 
-/** Runs `eraseFromSnapshots` whenever any server deletes an account, one run at a time. */
+/**
+ * Runs `eraseFromSnapshots` whenever any server deletes an account, one run at a time. What `stop` cuts short is
+ * finished at the next start.
+ */
 export function createEraser(services) {
     const { bus, log } = services;
     const onFault = (error) => log.error({ err: error }, 'A snapshot could not be checked for deleted accounts');
+    const shutdown = new AbortController();
+    const erase = () => shutdown.signal.aborted || eraseFromSnapshots(services, onFault, shutdown.signal);
     let running = Promise.resolve();
-    const run = () => (running = running.then(() => eraseFromSnapshots(services, onFault)).catch(onFault));
+    const run = () => (running = running.then(erase).catch(onFault));
     bus.subscribe((events) => events.some((event) => event.accountErased || event.missedEvents) && run());
-    return { run, idle: () => running };
+    return { run, idle: () => running, stop: () => shutdown.abort() };
 }

@@ -1,35 +1,37 @@
 import { randomBytes } from 'node:crypto';
-import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
-import { basename, dirname, join } from 'node:path';
-import { DAY, later, MINUTE } from '../time.js';
+import { mkdir, open, opendir, rename, rm, stat } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { MINUTE } from '../time.js';
 
-const KEPT = 30 * DAY;
+/** A snapshot's subject is a team, named by its id, or this: the accounts of the whole server. */
+export const ACCOUNTS = 'accounts';
+
 const ABANDONED_AFTER = 10 * MINUTE;
-const SNAPSHOT_NAME = /^([\da-f-]{36})_(\d{4}-\d\d-\d\dT\d\d)-(\d\d)-(\d\d\.\d{3}Z)_[\da-f]+\.snapshot$/;
+const SNAPSHOT_NAME = /^([\da-f-]{36}|accounts)_(\d{4}-\d\d-\d\dT\d\d)-(\d\d)-(\d\d\.\d{3}Z)_[\da-f]+\.snapshot$/;
 
 export const snapshotsDir = (dataDir) => join(dataDir, 'snapshots');
 
 const uniquePart = () => randomBytes(4).toString('hex');
 
-export const newSnapshotFile = (dataDir, teamId, takenAt) =>
-    join(snapshotsDir(dataDir), `${teamId}_${takenAt.replaceAll(':', '-')}_${uniquePart()}.snapshot`);
+export const newSnapshotFile = (dataDir, subject, takenAt) =>
+    join(snapshotsDir(dataDir), `${subject}_${takenAt.replaceAll(':', '-')}_${uniquePart()}.snapshot`);
 
 /** For a `catch`: another server may have removed the file from a shared folder. */
 export function ignoreMissing(error) {
     if (error.code !== 'ENOENT') throw error;
 }
 
-async function filesIn(dataDir) {
-    const names = (await readdir(snapshotsDir(dataDir)).catch(ignoreMissing)) ?? [];
-    return names.sort().map((name) => join(snapshotsDir(dataDir), name));
-}
+// Read a few at a time, so that requests are answered meanwhile: there are some 30 files for each team.
+const entriesIn = async (dataDir) => (await opendir(snapshotsDir(dataDir)).catch(ignoreMissing)) ?? [];
 
-/** `{ file, teamId, takenAt }`, by team and then oldest first. */
+/** `{ file, subject, takenAt }`, by subject and then oldest first. */
 export async function storedSnapshots(dataDir) {
-    return (await filesIn(dataDir)).flatMap((file) => {
-        const [, teamId, ...time] = SNAPSHOT_NAME.exec(basename(file)) ?? [];
-        return teamId ? [{ file, teamId, takenAt: time.join(':') }] : [];
-    });
+    const found = [];
+    for await (const { name } of await entriesIn(dataDir)) {
+        const [, subject, ...time] = SNAPSHOT_NAME.exec(name) ?? [];
+        if (subject) found.push({ file: join(snapshotsDir(dataDir), name), subject, takenAt: time.join(':') });
+    }
+    return found.sort((one, other) => (one.file < other.file ? -1 : 1));
 }
 
 async function withFile(path, flags, work) {
@@ -51,15 +53,21 @@ export async function writeWhole(file, chunks) {
     if (process.platform !== 'win32') await withFile(dirname(file), 'r', (folder) => folder.sync());
 }
 
-export async function removeExpired(dataDir, now) {
-    for (const { file, takenAt } of await storedSnapshots(dataDir)) {
-        if (takenAt < later(now, -KEPT)) await rm(file, { force: true });
+/** Each of the `live` subjects keeps its newest, however old. One dated in the future does not count as that. */
+export async function removeExpired(dataDir, { expiredBefore, now, live }) {
+    const stored = (await storedSnapshots(dataDir)).filter(({ takenAt }) => takenAt <= now);
+    const newest = new Map(stored.map(({ subject, file }) => [subject, file]));
+    const spared = new Set(live.map((subject) => newest.get(subject)));
+    for (const { file, takenAt } of stored) {
+        if (takenAt < expiredBefore && !spared.has(file)) await rm(file, { force: true });
     }
 }
 
 /** What a crash left half written. A recent one may be another process's work in progress. */
 export async function removeAbandoned(dataDir) {
-    for (const file of (await filesIn(dataDir)).filter((name) => name.endsWith('.partial'))) {
+    for await (const { name } of await entriesIn(dataDir)) {
+        if (!name.endsWith('.partial')) continue;
+        const file = join(snapshotsDir(dataDir), name);
         const found = await stat(file).catch(ignoreMissing);
         if (found && Date.now() - found.mtimeMs > ABANDONED_AFTER) await rm(file, { force: true });
     }

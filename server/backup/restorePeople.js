@@ -3,7 +3,7 @@ import { insertInto } from '../db/queries.js';
 import { OperatorError } from '../errors.js';
 import { insertInvite } from '../invites/queries.js';
 import { insertMembership } from '../teams/members.js';
-import { insertTeam } from '../teams/queries.js';
+import { insertTeam, removeTeam } from '../teams/queries.js';
 
 const PERSON_COLUMNS = ['userId', 'authorId', 'actorId', 'targetId', 'createdBy', 'acknowledgedBy'];
 
@@ -14,11 +14,12 @@ const insertUser = insertInto('users');
  * today's, and the addresses `leftOut`: anyone can register an address, so its new account takes the old one's place
  * only if it has proved the mailbox, or the operator names it as the Owner.
  */
-export async function restoreAccounts(db, users, ownerEmail) {
+export async function addMissingAccounts(db, users, ownerEmail) {
     const idsToday = new Map();
     const leftOut = [];
     for (const user of users) {
-        const holder = await findUser(db, { email: user.email });
+        // By id first: the account may have another address by now.
+        const holder = (await findUser(db, { id: user.id })) ?? (await findUser(db, { email: user.email }));
         if (!holder) await insertUser(db, user);
         const isSamePerson = !holder || holder.id === user.id || holder.emailVerified || holder.email === ownerEmail;
         if (isSamePerson) idsToday.set(user.id, (holder ?? user).id);
@@ -52,6 +53,8 @@ export async function restoreTeam({ db, now }, head, idsToday, ownerEmail) {
     const memberships = ofToday(head.memberships);
     const isOwners = ({ userId }) => userId === ownerId;
 
+    // The server may have been stopped before it had purged the deleted team.
+    await removeTeam(db, teamId);
     await insertTeam(db, { ...head.team, ownerId });
     await insertMembership(db, {
         teamId,

@@ -3,10 +3,11 @@ export const HELP = `Usage: window-project-dashboard [command]
 With no command, starts the server and serves the web app.
 
 Commands:
-  snapshot make [team-id]     take a snapshot of one team, or of each; the server may be running
+  snapshot make [team-id]     take a snapshot of one team, or of the accounts and each team; the server may be running
   snapshot list [team-id]     list the snapshots in DATA_DIR/snapshots
   snapshot verify [file...]   read these snapshots, or all of them, to the end
   snapshot restore <file>     save the team as it is, then put it back as in the file; stop every server first
+                              (a snapshot of the accounts adds those that are missing)
       --owner <address>       the Owner of a team that is not there, in place of the snapshot's
   -h, --help                  show this text
   -v, --version               show the version

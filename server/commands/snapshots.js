@@ -1,15 +1,18 @@
 import { eraseFromSnapshots } from '../backup/erasure.js';
-import { snapshotsDir, storedSnapshots } from '../backup/folder.js';
+import { ACCOUNTS, snapshotsDir, storedSnapshots } from '../backup/folder.js';
 import { readSnapshot, verifySnapshot } from '../backup/format.js';
 import { restoreSnapshot } from '../backup/restore.js';
-import { everyTeamId, takeSnapshot } from '../backup/take.js';
+import { everySubject, takeSnapshot } from '../backup/take.js';
 import { openDatabase } from '../db/index.js';
 import { OperatorError } from '../errors.js';
 import { loadSecrets } from '../secrets.js';
 
 // A team's name is its Owner's text, so it is quoted and escaped before it reaches a terminal.
-const titleOf = ({ team, takenAt }) => `${JSON.stringify(team.name)} at ${takenAt}`;
-const summaryOf = ({ head, counts }) => `${titleOf(head)} (projects: ${counts.projects}, entries: ${counts.entries})`;
+const titleOf = ({ team, takenAt }) => `${team ? JSON.stringify(team.name) : 'the accounts'} at ${takenAt}`;
+
+function summaryOf({ head, counts: { projects, entries, users } }) {
+    return `${titleOf(head)} (${head.team ? `projects: ${projects}, entries: ${entries}` : `accounts: ${users}`})`;
+}
 
 function reportFault(error) {
     console.error(error.message);
@@ -23,13 +26,14 @@ async function describeEach(settings, files, describe) {
         await describe(file, secrets).then((text) => console.log(`${file}  ${text}`), reportFault);
 }
 
-export async function make({ settings, clock }, [teamId]) {
+export async function make({ settings, clock }, [subject]) {
     const database = await openDatabase(settings, 'reader');
     try {
-        for (const id of teamId ? [teamId] : await everyTeamId(database.db)) {
-            const file = await takeSnapshot({ database, settings, clock }, id);
+        for (const each of subject ? [subject] : await everySubject(database.db)) {
+            const file = await takeSnapshot({ database, settings, clock }, each);
             if (file) console.log(file);
-            else if (teamId) throw new OperatorError(`There is no team with the id ${teamId}.`);
+            else if (subject && subject !== ACCOUNTS)
+                throw new OperatorError(`There is no team with the id ${subject}.`);
         }
         // An account may have been deleted while its team was being read.
         await eraseFromSnapshots({ database, settings }, (error) => console.error(error.message));
@@ -38,8 +42,8 @@ export async function make({ settings, clock }, [teamId]) {
     }
 }
 
-export async function list({ settings }, [teamId]) {
-    const stored = (await storedSnapshots(settings.dataDir)).filter((found) => !teamId || found.teamId === teamId);
+export async function list({ settings }, [subject]) {
+    const stored = (await storedSnapshots(settings.dataDir)).filter((found) => !subject || found.subject === subject);
     if (stored.length === 0) return console.log(`No snapshots in ${snapshotsDir(settings.dataDir)}`);
     const files = stored.map(({ file }) => file);
     await describeEach(settings, files, (file, secrets) => readSnapshot(file, secrets, ({ head }) => titleOf(head)));

@@ -4,46 +4,33 @@ import { removeExpiredCodes } from '../auth/codes.js';
 import { removeLapsedAttempts } from '../auth/rateLimits.js';
 import { removeIdleSessions } from '../auth/sessions.js';
 import { removeExpired, storedSnapshots } from '../backup/folder.js';
-import { everyTeamId, takeSnapshot } from '../backup/take.js';
-import { command, manyRows, oneRow, updateById } from '../db/queries.js';
-import { findProject, lockProject } from '../projects/queries.js';
-import { settleProject } from '../projects/settle.js';
+import { everySubject, takeSnapshot } from '../backup/take.js';
+import { manyRows } from '../db/queries.js';
+import { evaluateProject } from '../projects/catchUp.js';
 import { DAY, later, SECOND } from '../time.js';
+import { addRun, findRun, provenTimes, removeFutureRuns, updateRun } from './runs.js';
 
 const SCHEDULE = ['0 6 * * *', { timezone: 'Europe/Rome' }];
 // Small enough that requests are answered between one commit and the next.
 const PROJECTS_PER_COMMIT = 20;
 const ASK_AGAIN_AFTER = SECOND / 2;
+const REMOVERS = [removeExpiredCodes, removeLapsedAttempts, removeIdleSessions];
 
 const unarchivedAfter = manyRows((db, { afterId }) =>
     db
         .selectFrom('projects')
         .select('id')
         .where('archived', '=', 0)
+        .where('teamId', 'not in', db.selectFrom('teams').select('id').where('deletedAt', 'is not', null))
         .where('id', '>', afterId)
         .orderBy('id')
         .limit(PROJECTS_PER_COMMIT),
-);
-
-const findRun = oneRow((db, { id }) => db.selectFrom('nightlyRuns').selectAll().where('id', '=', id));
-const updateRun = updateById('nightlyRuns');
-const addRun = command((db, run) =>
-    db
-        .insertInto('nightlyRuns')
-        .values(run)
-        .onConflict((clash) => clash.doNothing()),
 );
 
 /** The latest 06:00 in Rome that is not after `now`, which names a night's run. */
 function nightOf(now) {
     const candidates = new Cron(...SCHEDULE).nextRuns(3, new Date(later(now, -2 * DAY)));
     return candidates.map((date) => date.toISOString()).findLast((instant) => instant <= now);
-}
-
-async function evaluateProject(context, id) {
-    await lockProject(context.db, { id });
-    const project = await findProject(context.db, id);
-    if (project) await settleProject({ ...context, team: { id: project.teamId }, project });
 }
 
 export function createNightly(services) {
@@ -73,31 +60,38 @@ export function createNightly(services) {
         // One dated in the future, by a clock that was wrong, does not count.
         const isRecent = ({ takenAt }) => takenAt >= night && takenAt <= clock().toISOString();
         const recent = (await storedSnapshots(settings.dataDir)).filter(isRecent);
-        const done = new Set(recent.map(({ teamId }) => teamId));
+        const done = new Set(recent.map(({ subject }) => subject));
         let failed = 0;
-        for (const teamId of await everyTeamId(db)) {
-            if (isClosing || done.has(teamId)) continue;
-            await takeSnapshot(services, teamId).catch((error) => {
+        for (const subject of await everySubject(db)) {
+            if (isClosing || done.has(subject)) continue;
+            await takeSnapshot(services, subject).catch((error) => {
                 failed += 1;
-                log.error({ err: error, teamId }, 'A snapshot could not be made');
+                log.error({ err: error, subject }, 'A snapshot could not be made');
             });
         }
         return failed;
     }
 
+    async function removeLapsedRows(context) {
+        const { provenNow } = await provenTimes(context.db, context.now);
+        if (!provenNow) return;
+        for (const remove of REMOVERS) await remove({ ...context, now: provenNow });
+    }
+
     /** The work that one server does for all. */
     async function runShared(isForced) {
+        await write(removeFutureRuns);
         const startedAt = clock().toISOString();
         const id = nightOf(startedAt);
         if (!isForced && (await findRun(db, { id }))?.finishedAt) return;
         await write((context) => addRun(context.db, { id, startedAt }));
-        const failed = (await evaluateAll()) + (await snapshotAll(id));
+        const isEvaluated = (await evaluateAll()) === 0;
+        const isBackedUp = (await snapshotAll(id)) === 0 && !isClosing;
         await write(async (context) => {
-            await removeExpiredCodes(context);
-            await removeLapsedAttempts(context);
-            await removeIdleSessions(context);
+            if (isBackedUp) await updateRun(context.db, { id, backedUp: 1 });
             // A run that was cut short or left something out is made again at the next start.
-            if (!isClosing && failed === 0) await updateRun(context.db, { id, finishedAt: context.now });
+            if (isBackedUp && isEvaluated) await updateRun(context.db, { id, finishedAt: context.now });
+            await removeLapsedRows(context);
         });
     }
 
@@ -109,7 +103,8 @@ export function createNightly(services) {
     /** Each server does this for its own data folder, also after a failed run: the disk may be full. */
     async function tidyFolder() {
         const now = clock().toISOString();
-        await removeExpired(settings.dataDir, now);
+        const { expiredBefore } = await provenTimes(db, now);
+        if (expiredBefore) await removeExpired(settings.dataDir, { expiredBefore, now, live: await everySubject(db) });
         await eraser.run();
         await mailer.removeOldMail(now);
     }
@@ -122,13 +117,16 @@ export function createNightly(services) {
 
     return {
         run: () => run(true),
-        async start() {
-            await run(false);
+        /** A missed night is made up in the background, so that the server listens at once. */
+        start() {
+            run(false);
             timer = new Cron(SCHEDULE[0], { ...SCHEDULE[1], unref: true, catch: true }, () => run(false));
         },
+        idle: () => running,
         close() {
             isClosing = true;
             timer?.stop();
+            eraser.stop();
             return running;
         },
     };

@@ -1,12 +1,22 @@
 import assert from 'node:assert/strict';
 import { readFile, writeFile } from 'node:fs/promises';
 import { test } from 'node:test';
+import { updateUser } from '../account/queries.js';
 import { restoreSnapshot } from '../backup/restore.js';
 import { openDatabase } from '../db/index.js';
 import { DAY, SECOND } from '../time.js';
 import { assertRefused, cost, openFirm, proveMailbox, signUp } from './support/people.js';
 import { ONLY_ON_POSTGRES } from './support/postgres.js';
-import { busyFirm, filesOf, restoreOn, signInTo, snapshotOf, startKeyed, viewOf } from './support/snapshots.js';
+import {
+    busyFirm,
+    filesOf,
+    restoreOn,
+    signInTo,
+    snapshotOf,
+    snapshotOfAccounts,
+    startKeyed,
+    viewOf,
+} from './support/snapshots.js';
 
 const rolesIn = async (person, teamUrl) =>
     (await person.list(`${teamUrl}/members`)).map(({ displayName, role }) => `${displayName} ${role}`).sort();
@@ -77,6 +87,38 @@ test('a deleted team comes back with today’s alerts, and without an account de
     assert.equal(budget.severity, 'critical');
 });
 
+test('what is deleted and not yet purged is in no snapshot, and in no restore’s way', async (t) => {
+    const server = await startKeyed(t);
+    const { owner, team, teamUrl, projectUrl } = await busyFirm(server);
+    const [before, whole] = [await viewOf(owner, team.id), await snapshotOf(server, team)];
+    t.mock.method(server.app.services.purger, 'start', async () => {});
+    await owner.delete(projectUrl);
+    const lessened = await snapshotOf(server, team);
+    await owner.delete(teamUrl);
+    assert.equal(await snapshotOf(server, team), undefined);
+
+    await restoreOn(server, whole);
+    assert.deepEqual(await viewOf(owner, team.id), before);
+    const { counts } = await restoreOn(server, lessened);
+    assert.deepEqual([counts.projects, counts.entries, counts.alerts], [1, 0, undefined]);
+});
+
+test('a restore explains the resolved alerts that format 1 did not, and revokes a deleted Admin’s invites', async (t) => {
+    const server = await startKeyed(t);
+    const { owner, team, teamUrl, entriesUrl, hire } = await openFirm(server);
+    const admin = await hire('Aldo', 'admin');
+    const invite = await admin.post(`${teamUrl}/invites`, { email: 'atteso@example.com', role: 'viewer' });
+    for (const cents of [950_000, 60_000]) await owner.post(entriesUrl, cost(cents));
+    await server.app.services.write(({ db }) => db.updateTable('alerts').set({ resolution: null }).execute());
+    const file = await snapshotOf(server, team);
+    await owner.delete(teamUrl);
+    await admin.delete('/me');
+
+    await restoreOn(server, file);
+    assert.equal((await owner.list('/alerts?status=resolved'))[0].resolution, 'worsened');
+    assert.equal((await owner.list(`${teamUrl}/invites`)).find(({ id }) => id === invite.id).status, 'revoked');
+});
+
 test('a team whose Owner has deleted their account needs a new one named', async (t) => {
     const server = await startKeyed(t);
     const { owner, team, teamUrl, elio } = await busyFirm(server);
@@ -112,6 +154,38 @@ test('an address’s new account takes the old one’s place only if it has prov
     await franca.delete('/me');
     await restoreOn(server, file);
     assert.doesNotMatch(JSON.stringify(await server.dump()), /franca/i);
+});
+
+test('restoring the accounts changes none that exists, and brings back none that was deleted', async (t) => {
+    const [server, empty] = [await startKeyed(t), await startKeyed(t)];
+    const [anna, bruno] = [await signUp(server, 'Anna'), await signUp(server, 'Bruno')];
+    const old = await snapshotOfAccounts(server);
+    const copyKeptElsewhere = await readFile(old);
+    await anna.patch('/me', { displayName: 'Anna Neri' });
+    await bruno.delete('/me');
+    const restoreOld = (target) => writeFile(old, copyKeptElsewhere).then(() => restoreOn(target, old));
+
+    const before = await server.dump();
+    await restoreOld(server);
+    assert.deepEqual(await server.dump(), before);
+    await assert.rejects(restoreOn(server, old, { ownerEmail: anna.email }), /not a team/);
+
+    await restoreOn(empty, await snapshotOfAccounts(server));
+    await restoreOld(empty);
+    assert.deepEqual((await empty.dump()).users, before.users);
+});
+
+test('an account that has changed its address keeps its place, and the old address’s holder gets none', async (t) => {
+    const server = await startKeyed(t);
+    const { owner, team, teamUrl } = await openFirm(server);
+    const file = await snapshotOf(server, team);
+    await owner.delete(teamUrl);
+    await server.app.services.write(({ db }) => updateUser(db, { id: owner.id, email: 'giusta@example.com' }));
+    const stranger = await signUp(server, 'Anna');
+    await proveMailbox(server, stranger);
+
+    await restoreOn(server, file);
+    assert.deepEqual([(await owner.get(teamUrl)).role, await stranger.list('/teams')], ['owner', []]);
 });
 
 test('a restore that fails half-way changes nothing', async (t) => {

@@ -78,7 +78,7 @@ onPostgres('a server that loses its connections has its apps reconnect, and hear
 onPostgres('the night’s work is done by one server, and the others wait for it', async (t) => {
     const servers = await startTogether(t, 3);
     await openFirm(servers[0]);
-    const snapshotCount = async () => (await Promise.all(servers.map(filesOf))).flat().length;
+    const snapshotCount = async () => (await Promise.all(servers.map((server) => filesOf(server)))).flat().length;
     servers.forEach((server) => server.advance(DAY));
     const countsAtStart = servers.map((server) => server.restart().then(snapshotCount));
     assert.deepEqual(await Promise.all(countsAtStart), [1, 1, 1]);

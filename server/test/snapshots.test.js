@@ -2,19 +2,28 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { readdir, readFile, rm, stat, utimes, writeFile } from 'node:fs/promises';
 import { test } from 'node:test';
-import { snapshotsDir } from '../backup/folder.js';
+import { ACCOUNTS, snapshotsDir } from '../backup/folder.js';
 import { verifySnapshot } from '../backup/format.js';
 import { SAVED_TABLES } from '../backup/tables.js';
 import { DAY, HOUR, SECOND } from '../time.js';
-import { cost, openFirm } from './support/people.js';
-import { busyFirm, contentsOf, filesOf, restoreOn, snapshotOf, startKeyed, viewOf } from './support/snapshots.js';
+import { cost, openFirm, proveMailbox, signUp } from './support/people.js';
+import {
+    busyFirm,
+    contentsOf,
+    filesOf,
+    restoreOn,
+    snapshotOf,
+    snapshotOfAccounts,
+    startKeyed,
+    viewOf,
+} from './support/snapshots.js';
 
 async function startAfter(server, milliseconds) {
     server.advance(milliseconds);
     await server.restart();
 }
 
-test('each team gets one encrypted snapshot a night, at start-up if it was missed, and keeps it 30 days', async (t) => {
+test('each team gets one encrypted snapshot a night, at start-up if it was missed', async (t) => {
     const server = await startKeyed(t);
     const [anna, rita] = [await openFirm(server), await openFirm(server, { ownerName: 'Rita' })];
     await startAfter(server, HOUR);
@@ -30,13 +39,50 @@ test('each team gets one encrypted snapshot a night, at start-up if it was misse
         assert.doesNotMatch(await readFile(first[index], 'latin1'), /Bianchi|Cantiere|example\.com/);
         assert.equal((await stat(first[index])).mode & 0o077, 0);
     }
+});
 
-    await rita.owner.delete(rita.teamUrl);
-    await startAfter(server, 30 * DAY);
-    assert.equal((await filesOf(server)).length, 3);
-    await startAfter(server, SECOND);
-    const [last, ...others] = await filesOf(server);
-    assert.deepEqual([first.includes(last), others], [false, []]);
+test('an account without a team is in the night’s snapshot of the accounts, until it is deleted', async (t) => {
+    const server = await startKeyed(t);
+    assert.deepEqual(await filesOf(server, ACCOUNTS), []);
+    const [anna, sola] = [await signUp(server, 'Anna'), await signUp(server, 'Sola')];
+    await startAfter(server, DAY);
+    const [file] = await filesOf(server, ACCOUNTS);
+    const saved = async () => (await contentsOf(file)).users.map(({ email }) => email);
+    assert.deepEqual(await saved(), [anna.email, sola.email]);
+    assert.doesNotMatch(await readFile(file, 'latin1'), /example\.com/);
+
+    await sola.delete('/me');
+    assert.deepEqual(await saved(), [anna.email]);
+    await anna.delete('/me');
+    assert.deepEqual(await saved(), []);
+    assert.equal((await restoreOn(server, file)).counts.users, 0);
+});
+
+test('a snapshot of the accounts has each of many pages of them once', async (t) => {
+    const server = await startKeyed(t);
+    await signUp(server, 'Anna');
+    const anna = JSON.parse((await server.dump()).users[0]);
+    const copies = Array.from({ length: 1100 }, (_, n) => ({ ...anna, id: randomUUID(), email: `${n}@example.com` }));
+    await server.app.services.write(({ db }) => db.insertInto('users').values(copies).execute());
+    const { users } = await contentsOf(await snapshotOfAccounts(server));
+    assert.deepEqual(users.map((user) => JSON.stringify(user)).sort(), (await server.dump()).users);
+});
+
+test('a team’s snapshot has the accounts of those who have been members, and of nobody else', async (t) => {
+    const server = await startKeyed(t);
+    const { owner, team, teamUrl, hire } = await openFirm(server);
+    const [heir, removed] = [await hire('Aldo', 'admin'), await hire('Bice', 'viewer')];
+    const [declining, stranger] = [await signUp(server, 'Dino'), await signUp(server, 'Ugo')];
+    const invite = await owner.post(`${teamUrl}/invites`, { email: declining.email, role: 'viewer' });
+    await proveMailbox(server, declining);
+    await declining.post(`/invites/${invite.id}/decline`);
+    await owner.post(`${teamUrl}/invites`, { id: stranger.id, email: 'altro@example.com', role: 'viewer' });
+    await owner.delete(`${teamUrl}/members/${removed.id}`);
+    await owner.post(`${teamUrl}/transfer`, { userId: heir.id });
+    await owner.delete(`${teamUrl}/members/${owner.id}`);
+
+    const { users } = await contentsOf(await snapshotOf(server, team));
+    assert.deepEqual(users.map(({ displayName }) => displayName).sort(), ['Aldo', 'Anna', 'Bice']);
 });
 
 test('a snapshot dated by a clock that ran ahead does not stand in for the night’s', async (t) => {
@@ -90,12 +136,14 @@ test('every table is in a snapshot, or is recounted, or belongs to no team', asy
     const {
         teams,
         sessions,
+        endedSessions,
         signInCodes,
         attempts,
         nightlyRuns,
         erasedAccounts,
         retiredIds,
         keyCheck,
+        probes,
         days,
         ...tables
     } = await server.dump();

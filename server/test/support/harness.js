@@ -54,13 +54,17 @@ export async function startServer(t, { env, settings: overrides, durable = false
     let now = new Date(at);
     const logged = [];
     const routes = new Set();
-    const build = () =>
-        buildServer({
+    async function build() {
+        const app = await buildServer({
             settings,
             clock: () => now,
             logStream: { write: (line) => logged.push(line) },
             onRoute: ({ method, url }) => method !== 'HEAD' && routes.add(`${method} ${url}`),
         });
+        // A missed night is made up in the background, where it would race with the test.
+        await app.services.nightly.idle();
+        return app;
+    }
 
     const server = {
         app: await build(),

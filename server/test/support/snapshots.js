@@ -1,4 +1,4 @@
-import { storedSnapshots } from '../../backup/folder.js';
+import { ACCOUNTS, storedSnapshots } from '../../backup/folder.js';
 import { readSnapshot } from '../../backup/format.js';
 import { restoreSnapshot } from '../../backup/restore.js';
 import { takeSnapshot } from '../../backup/take.js';
@@ -14,7 +14,13 @@ export const startKeyed = (t, env, options) =>
 
 export const snapshotOf = (server, team) => takeSnapshot(server.app.services, team.id);
 
-export const filesOf = async (server) => (await storedSnapshots(server.settings.dataDir)).map(({ file }) => file);
+export const snapshotOfAccounts = (server) => takeSnapshot(server.app.services, ACCOUNTS);
+
+/** The snapshots of one subject, or of every team. */
+export const filesOf = async (server, wanted) =>
+    (await storedSnapshots(server.settings.dataDir))
+        .filter(({ subject }) => (wanted ? subject === wanted : subject !== ACCOUNTS))
+        .map(({ file }) => file);
 
 /** Stops the server for the restore, as its operator would. */
 export async function restoreOn(server, file, options) {
