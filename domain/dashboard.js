@@ -24,7 +24,7 @@ const kpisWithTrends = (history) => {
     const [kpis, earlier] = [history, weekAgo].map(({ project, days, today }) => kpisOf(project, days, today));
     for (const [name, trend, figure] of TRENDS) {
         const [now, before] = [kpis[name][figure], earlier[name][figure]];
-        kpis[name][trend] = now === null || before === null ? null : now - before;
+        kpis[name][trend] = now === null || before === null || history.project.archivedOn ? null : now - before;
     }
     return kpis;
 };

@@ -47,6 +47,12 @@ export const showHours = (hours) => {
     return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
 };
 
+/** Hours to be read, with their unit: `7,5 h`, `1.439 h 20 min`. */
+export const showDuration = (hours) => {
+    const [whole, minutes] = showHours(hours).split(':');
+    return minutes ? `${showNumber(Number(whole))} h ${Number(minutes)} min` : `${whole} h`;
+};
+
 export const showDate = (date) => date.split('-').reverse().join('/');
 
 export const showInstant = (instant) => {

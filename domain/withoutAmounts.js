@@ -45,6 +45,9 @@ export const dashboardWithoutAmounts = ({ project, alerts, today, kpis, entryCou
     entryCounts: pick(entryCounts, ENTRY_KINDS),
 });
 
+/** Whom a dashboard was made for. It tells a change of access before the member's own record is read again. */
+export const readerOf = ({ kpis }) => ({ seesAmounts: 'economic' in kpis });
+
 export const summaryWithoutAmounts = (summary) => pick(summary, ['projectCount', 'attentionCount']);
 
 const whole = (details) => details;

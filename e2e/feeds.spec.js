@@ -65,3 +65,20 @@ test('Activity shows old and new amounts, and filters by project', async ({ serv
     await choose(page, 'Scuola Manzoni');
     await expect(button(page, /^Anna ha/)).toHaveText([/ha creato il progetto/]);
 });
+
+test('an alert that turned critical is not among the resolved, and an archived job’s is not “Risolto”', async ({
+    server,
+    openDevice,
+}) => {
+    const job = await openJob(server);
+    await job.owner.post(job.entriesUrl, cost(950_000));
+    await job.owner.post(job.entriesUrl, cost(150_000));
+    const page = await openDevice({ ...job.dashboard, path: 'avvisi' });
+    await tab(page, 'Risolti').click();
+    await expect(text(page, 'Nessun avviso risolto')).toBeVisible();
+
+    await job.owner.post(`${job.projectUrl}/archive`);
+    await alertCard(page, 'Budget').getByText('Progetto archiviato').click();
+    await expect(economicTile(page)).toContainText(/Archiviato.*110%/);
+    await expect(text(page, /In linea|Nessun avviso|7\sgg/)).toBeHidden();
+});

@@ -3,7 +3,7 @@ import { cost, entry } from '../server/test/support/people.js';
 import { expect, test } from './support/fixtures.js';
 import { openCondominium, openJob } from './support/jobs.js';
 import { printReport } from './support/reports.js';
-import { button, choose, field, fill, projectAction, text } from './support/steps.js';
+import { button, choose, field, fill, projectAction, text, toggle } from './support/steps.js';
 
 const AWKWARD = "D'Amico & Figli <b>più</b> 100% _x_";
 const COST_HEADER = 'Data Voce Preventivo Effettivo Scostamento Da fatturare';
@@ -147,4 +147,28 @@ test('a Viewer of an expired team shares an archived project’s last export, bu
     await expect(text(page, 'Serve la connessione: ora sei offline.')).toBeVisible();
     await expect(button(page, 'Crea il PDF')).toBeDisabled();
     await expect(button(page, 'Condividi di nuovo')).toBeDisabled();
+});
+
+test('a report lists the period’s safety events, is shared again for its audience, and only by its author', async ({
+    server,
+    openDevice,
+}) => {
+    const job = await openJob(server, { startDate: '2026-09-01' });
+    await job.owner.post(job.entriesUrl, entry('safety', { type: 'lost_time', date: '2026-09-15', notes: 'Frattura' }));
+    const page = await openDevice({ ...job.dashboard, path: `${job.dashboard.path}/esporta` });
+    await choose(page, 'Per il cliente');
+    await toggle(page, /^Produttività/);
+    const { words } = await printReport(page);
+    expect(words).toContain('15/09/2026 Infortunio con assenza');
+    expect(words).not.toContain('Frattura');
+    expect((await printReport(page, 'Condividi di nuovo')).words).not.toContain('Uso interno');
+
+    await choose(page, 'Altre date');
+    await fill(page, { Dal: '1/1/2020', Al: '31/1/2020' });
+    await button(page, 'Crea il PDF').click();
+    await expect(text(page, 'Il periodo è tutto fuori dal progetto')).toBeInViewport();
+
+    const vera = await job.hire('Vera', 'viewer', [job.project.id]);
+    const viewer = await openDevice({ as: vera, team: job.team, path: `${job.dashboard.path}/esporta` });
+    await expect(text(viewer, 'Ancora nessuna')).toBeVisible();
 });

@@ -180,3 +180,38 @@ test('offline, member actions are disabled with the reason', async ({ server, op
     await expect(button(page, 'Invita una persona')).toBeDisabled();
     await expect(button(page, /^Elimina team Serve la connessione/)).toBeDisabled();
 });
+
+test('declining asks for the mailed code, and an invite that has expired leaves the list', async ({
+    server,
+    openDevice,
+}) => {
+    const firm = await openFirm(server);
+    const vera = await signUp(server, 'Vera');
+    const inviteVera = () => firm.owner.post(`${firm.teamUrl}/invites`, { email: vera.email, role: 'viewer' });
+    await inviteVera();
+    const page = await openDevice({ as: vera });
+    await button(page, 'Rifiuta').click();
+    await answer(page, 'Rifiuta');
+    await typeMailedCode(page, server, vera.email);
+    await button(page, 'Conferma e rifiuta').click();
+    await expect(text(page, 'Nessun team')).toBeVisible();
+
+    await inviteVera();
+    await expect(button(page, 'Accetta')).toBeVisible();
+    server.advance(8 * DAY);
+    await button(page, 'Accetta').click();
+    await expect(text(page, /scaduto/)).toBeVisible();
+    await expect(button(page, 'Accetta')).toBeHidden();
+});
+
+test('a changed or deleted name reaches an open screen', async ({ server, openDevice }) => {
+    const job = await openJob(server);
+    const elio = await job.hire('Elio', 'editor', [job.project.id]);
+    await elio.post(job.entriesUrl, cost(100));
+    const page = await openDevice({ ...job.dashboard, path: `${job.dashboard.path}/costi` });
+    await expect(page.getByRole('article')).toContainText('Elio');
+    await elio.patch('/me', { displayName: 'Elio Verdi' });
+    await expect(page.getByRole('article')).toContainText('Elio Verdi');
+    await elio.delete('/me');
+    await expect(page.getByRole('article')).toContainText('Utente eliminato');
+});

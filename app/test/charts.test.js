@@ -1,6 +1,6 @@
-import { addMonths } from '../../domain/dates';
+import { addDays, addMonths } from '../../domain/dates';
 import { cashChartOf, MARGIN_CHARTS } from '../src/utils/charts/content';
-import { chartGeometryOf } from '../src/utils/charts/geometry';
+import { AXIS_FONT_SIZE, chartGeometryOf } from '../src/utils/charts/geometry';
 
 const SIZE = { width: 294, height: 200 };
 
@@ -53,4 +53,18 @@ test('the text alternative reads out every figure', () => {
     expect(CHARTS['a fading forecast'].summary).toMatch(
         /aprile 2027: Obiettivo € 4\.000,00, Previsto a finire -€ 2\.000,00$/,
     );
+});
+
+test('the cash chart’s labels never touch, however many weeks it has', () => {
+    for (const width of [260, 294, 330, 640]) {
+        for (let weeks = 2; weeks <= 160; weeks++) {
+            const series = Array.from({ length: weeks }, (_, week) => ({
+                weekStart: addDays('2027-01-04', 7 * week),
+                balanceCents: 1_250_000,
+            }));
+            const { labels } = chartGeometryOf(cashChartOf(series), { width, height: 200 });
+            const gaps = labels.slice(1).map(({ x }, index) => x - labels[index].x);
+            expect(Math.min(...gaps)).toBeGreaterThan(labels[0].label.length * AXIS_FONT_SIZE * 0.6);
+        }
+    }
 });

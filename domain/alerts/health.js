@@ -16,7 +16,9 @@ export const healthOf = (unresolved) => {
 };
 
 /** A tile's colour follows its alerts. Productivity has none, and goes by its index. */
-export const kpiHealthOf = (name, { kpis, alerts }) => {
+export const kpiHealthOf = (name, { project, kpis, alerts }) => {
+    // Archiving resolves every alert, which says nothing of how the job went.
+    if (project?.status === 'archived') return 'archived';
     if (name === 'productivity') return isSlow(kpis.productivity) ? 'at_risk' : 'on_track';
     return healthOf(alerts.filter((alert) => KPI_OF_ALERT_KIND[alert.kind] === name));
 };

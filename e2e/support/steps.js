@@ -60,3 +60,9 @@ export const cutSocket = async (page) => {
     await page.routeWebSocket(/\/ws/, () => {});
     await page.reload();
 };
+
+export const SEARCH_PROJECTS = 'Cerca progetto o cliente';
+
+export const projectCards = (page) => button(page, /Tempo .* Avvisi \d+$/);
+
+export const toggle = (page, name) => page.getByRole('switch', { name }).click();

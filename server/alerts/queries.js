@@ -26,6 +26,9 @@ const matching = (db, query, slots) =>
     query
         .where(withinPart(db, 'alerts', slots))
         .where('resolved', '=', opaqueInteger(slots.resolved))
+        .$if(Boolean(slots.skipsSuperseded), (narrowed) =>
+            narrowed.where('resolution', 'not in', ['worsened', 'eased']),
+        )
         .$if(Boolean(slots.hidesAmounts), (narrowed) =>
             narrowed.where(
                 'kind',

@@ -16,10 +16,14 @@ const RESOLVED_FLAGS = { unresolved: [0], resolved: [1], any: [0, 1] };
 async function listVisibleAlerts(context) {
     const { db, request } = context;
     const query = queryOf(request);
-    const { status = 'any' } = check(alertFilters, query);
+    const { status = 'any', superseded } = check(alertFilters, query);
     const page = alertPages.read(query);
     const parts = visibleParts(context).flatMap((part) =>
-        RESOLVED_FLAGS[status].map((resolved) => ({ ...part, resolved })),
+        RESOLVED_FLAGS[status].map((resolved) => ({
+            ...part,
+            resolved,
+            skipsSuperseded: (resolved && superseded === 'false') || undefined,
+        })),
     );
     const lists = await Promise.all(parts.map((part) => listAlerts(db, { ...part, ...page })));
     const answer = alertPages.page(alertPages.merge(lists), page, presentAlert);

@@ -22,7 +22,10 @@ export const entryFilters = searchable.shape({
     to: date().optional(),
 });
 
-export const alertFilters = object({ status: optionalChoice(['unresolved', 'resolved']) });
+export const alertFilters = object({
+    status: optionalChoice(['unresolved', 'resolved']),
+    superseded: optionalChoice(['true', 'false']),
+});
 
 export const versionFilter = object({
     version: text(1, 15)

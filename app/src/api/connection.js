@@ -3,6 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import axios from 'axios';
 import { AppState } from 'react-native';
+import { SPREADSHEET_TYPE } from '../../../domain/spreadsheet';
 import { backoffMs } from '../utils/backoff';
 import { createEmitter } from '../utils/emitter';
 import { SERVER_URL } from './serverAddress';
@@ -38,7 +39,8 @@ const setTrouble = (next) => {
 export const isFromOurServer = (response) => {
     if (!response) return false;
     const { status, headers, data } = response;
-    return status === 204 || (/json/.test(headers['content-type']) && (status < 300 || Boolean(data?.code)));
+    if (status === 204 || headers['content-type'] === SPREADSHEET_TYPE) return true;
+    return /json/.test(headers['content-type']) && (status < 300 || Boolean(data?.code));
 };
 
 const troubleIn = (response) => {

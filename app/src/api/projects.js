@@ -18,3 +18,5 @@ export const moveProject = (projectId, step) => api.post(`/projects/${projectId}
 export const readDashboard = (projectId) => api.get(`/projects/${projectId}/dashboard`);
 
 export const readEconomics = (projectId) => api.get(`/projects/${projectId}/economics`);
+
+export const readSummary = (teamId) => api.get(`/teams/${teamId}/summary`);

@@ -87,6 +87,10 @@ export const forgetUnseen = (queryClient) => {
     return queryClient.invalidateQueries();
 };
 
+/** Also what is on screen: it must not outlast a connection that fails before it is read again. */
+export const forgetProjects = (queryClient) =>
+    queryClient.resetQueries({ predicate: ({ queryKey: [scope] }) => scope === 'team' || scope === 'project' });
+
 /** In one pass, so that a query under two of the keys is read once. Resolves when those on screen have been. */
 export const refetchUnder = (queryClient, queryKeys) =>
     queryClient.invalidateQueries({

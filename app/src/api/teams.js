@@ -4,6 +4,8 @@ export const listTeams = () => allItemsOf('/teams');
 
 export const addTeam = (team) => api.post('/teams', team);
 
+export const readTeam = (teamId) => api.get(`/teams/${teamId}`);
+
 export const reviseTeam = (teamId, changes) => api.patch(`/teams/${teamId}`, changes);
 
 export const removeTeam = (teamId) => api.delete(`/teams/${teamId}`);

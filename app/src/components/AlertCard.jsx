@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { KPI_OF_ALERT_KIND } from '../../../domain/alerts/health';
 import { showInstant } from '../../../domain/display';
-import { acknowledgeAlert } from '../api/alerts';
-import { keysStaleAfter } from '../api/queryKeys';
 import { HEALTH_LOOK, SEVERITY_LOOK } from '../constants/appearance';
 import { useAccess } from '../hooks/useAccess';
-import { useAction } from '../hooks/useAction';
+import { useAcknowledgement } from '../hooks/useAlerts';
 import { t } from '../locales';
 import { categoryNameOf, joinDetails } from '../utils/entryText';
 import AppText from './AppText';
@@ -23,17 +21,19 @@ const detailRouteOf = ({ kind, projectId }) => {
     return kpi === 'economic' ? ['Economic', { projectId }] : ['Kpi', { projectId, kpi }];
 };
 
+const lookOf = ({ status, severity, resolution }) => {
+    if (status !== 'resolved') return SEVERITY_LOOK[severity] ?? SEVERITY_LOOK.warning;
+    return HEALTH_LOOK[resolution === 'cleared' ? 'on_track' : 'archived'];
+};
+
 /** Tapping opens the KPI behind the alert; in a list of several projects, `onOpenProject` replaces that. */
 const AlertCard = ({ alert, onOpenProject }) => {
     const { teamId, projectId, category, status } = alert;
     const navigation = useNavigation();
     const { can, offlineReason } = useAccess(teamId);
-    const acknowledge = useAction(() => acknowledgeAlert(alert.id), {
-        teamId,
-        stale: keysStaleAfter({ type: 'alert.changed', teamId, projectId }),
-    });
+    const acknowledge = useAcknowledgement(alert);
     const isResolved = status === 'resolved';
-    const look = isResolved ? HEALTH_LOOK.on_track : (SEVERITY_LOOK[alert.severity] ?? SEVERITY_LOOK.warning);
+    const look = lookOf(alert);
     const showsCategory = Boolean(category) && !isResolved;
     const canAcknowledge = status === 'open' && can('alert.acknowledge');
 
@@ -46,7 +46,11 @@ const AlertCard = ({ alert, onOpenProject }) => {
                         <Row wrap spread>
                             <AppText variant="strong">{t(`alert.kinds.${alert.kind}`)}</AppText>
                             <Pill
-                                label={t(isResolved ? 'alert.resolved' : `alert.severities.${alert.severity}`)}
+                                label={t(
+                                    isResolved
+                                        ? `alert.resolutions.${alert.resolution}`
+                                        : `alert.severities.${alert.severity}`,
+                                )}
                                 tone={look.tone}
                             />
                         </Row>

@@ -1,17 +1,11 @@
 import { useState } from 'react';
 import Chip from './Chip';
-import Icon from './Icon';
-import MenuRow from './MenuRow';
-import Sheet from './Sheet';
+import ChoiceSheet from './ChoiceSheet';
 
 /** A filter that opens its `options` in a sheet. A `value` of undefined is "all", named by `allLabel`. */
 const FilterChip = ({ label, allLabel, options, value, onChange }) => {
     const [isOpen, setIsOpen] = useState(false);
     const chosen = options.find((option) => option.value === value);
-    const choose = (option) => {
-        setIsOpen(false);
-        onChange(option.value);
-    };
     return (
         <>
             <Chip
@@ -23,18 +17,13 @@ const FilterChip = ({ label, allLabel, options, value, onChange }) => {
                 onPress={() => setIsOpen(true)}
             />
             {isOpen && (
-                <Sheet title={label} onClose={() => setIsOpen(false)}>
-                    {[{ value: undefined, label: allLabel }, ...options].map((option) => (
-                        <MenuRow
-                            key={option.value ?? ''}
-                            role="radio"
-                            aria-checked={option.value === value}
-                            title={option.label}
-                            trailing={option.value === value ? <Icon name="check" /> : null}
-                            onPress={() => choose(option)}
-                        />
-                    ))}
-                </Sheet>
+                <ChoiceSheet
+                    title={label}
+                    options={[{ value: undefined, label: allLabel }, ...options]}
+                    value={value}
+                    onChange={onChange}
+                    onClose={() => setIsOpen(false)}
+                />
             )}
         </>
     );

@@ -1,11 +1,12 @@
 import { useIsOnline, useTrouble } from '../hooks/useIsOnline';
 import { t } from '../locales';
 import Button from './Button';
+import GoneCard from './GoneCard';
 import LoadingCards from './LoadingCards';
 import MessageCard from './MessageCard';
 
 /** Stands in for a query's data while there is none: loading, offline, gone or failed. */
-const NoDataYet = ({ query, count }) => {
+const NoDataYet = ({ query, count, onLeave }) => {
     const isOnline = useIsOnline();
     const trouble = useTrouble() ?? 'offline';
     if (!isOnline) {
@@ -13,8 +14,7 @@ const NoDataYet = ({ query, count }) => {
         return <MessageCard icon={icon} tone="warn" title={t(`${trouble}.noCopy`)} hint={t(`${trouble}.noCopyHint`)} />;
     }
     if (!query.isError) return <LoadingCards count={count} />;
-    if (query.error.status === 404)
-        return <MessageCard icon="eye-off" title={t('errors.gone')} hint={t('errors.goneHint')} />;
+    if (query.error.status === 404) return <GoneCard onLeave={onLeave} />;
     return (
         <MessageCard icon="alert-circle" tone="bad" title={t('errors.loadFailed')} hint={query.error.message}>
             <Button label={t('common.retry')} icon="refresh-cw" variant="secondary" onPress={query.refetch} />

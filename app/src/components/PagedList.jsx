@@ -1,42 +1,55 @@
+import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { SPACE } from '../constants/layout';
 import { useScrollProps } from '../hooks/useScrollProps';
+import { t } from '../locales';
 import Column from './Column';
 import NoDataYet from './NoDataYet';
+import Notice from './Notice';
 
 const Gap = () => <View style={styles.gap} />;
 
 const keyOf = (item) => item.id;
 
 /** A Screen's body for a `usePagedQuery` list. Only the rows near the viewport are drawn. */
-const PagedList = ({ list: { query, items }, renderRow, header, empty, hasAddButton, ...listProps }) => (
-    <FlatList
-        data={items}
-        keyExtractor={keyOf}
-        renderItem={({ item }) => renderRow(item)}
-        ItemSeparatorComponent={Gap}
-        ListHeaderComponent={
-            header ? (
-                <Column gap="md" style={styles.header}>
-                    {header}
-                </Column>
-            ) : null
-        }
-        ListEmptyComponent={query.data ? empty : <NoDataYet query={query} />}
-        ListFooterComponent={
-            query.hasNextPage ? (
-                <View style={styles.footer}>
-                    <NoDataYet query={query} count={1} />
-                </View>
-            ) : null
-        }
-        onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
-        onEndReachedThreshold={2}
-        windowSize={7}
-        {...useScrollProps({ onRefresh: query.refetch, hasAddButton })}
-        {...listProps}
-    />
-);
+const PagedList = ({ list, renderRow, header, footer, empty, hasAddButton, ...listProps }) => {
+    const { query, name, items, isKnown, isPartial } = list;
+    const scroller = useRef(null);
+
+    useEffect(() => {
+        scroller.current.scrollToOffset({ offset: 0, animated: false });
+    }, [name]);
+
+    const more = query.hasNextPage ? <NoDataYet query={query} count={1} /> : footer;
+    const caveat = isPartial && items.length > 0 && (
+        <Notice tone="warn" icon="wifi-off" message={t('offline.partial')} />
+    );
+
+    return (
+        <FlatList
+            ref={scroller}
+            data={items}
+            keyExtractor={keyOf}
+            renderItem={({ item }) => renderRow(item)}
+            ItemSeparatorComponent={Gap}
+            ListHeaderComponent={
+                header || caveat ? (
+                    <Column gap="md" style={styles.header}>
+                        {header}
+                        {caveat}
+                    </Column>
+                ) : null
+            }
+            ListEmptyComponent={isKnown ? empty : <NoDataYet query={query} />}
+            ListFooterComponent={more ? <View style={styles.footer}>{more}</View> : null}
+            onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+            onEndReachedThreshold={2}
+            windowSize={7}
+            {...useScrollProps({ onRefresh: query.refetch, hasAddButton })}
+            {...listProps}
+        />
+    );
+};
 
 const styles = StyleSheet.create({
     gap: { height: SPACE.sm },

@@ -1,11 +1,13 @@
+import GoneCard from './GoneCard';
 import NoDataYet from './NoDataYet';
 import Screen from './Screen';
 import ScrollBody from './ScrollBody';
 
-const PendingScreen = ({ query, ...screenProps }) => (
+/** A screen that lacks its data. `isGone` where the query has answered, but without what the screen is about. */
+const PendingScreen = ({ query, isGone, onLeave, ...screenProps }) => (
     <Screen {...screenProps}>
         <ScrollBody>
-            <NoDataYet query={query} />
+            {isGone ? <GoneCard onLeave={onLeave} /> : <NoDataYet query={query} onLeave={onLeave} />}
         </ScrollBody>
     </Screen>
 );

@@ -10,7 +10,15 @@ import HeaderBackdrop from './HeaderBackdrop';
 import OfflineBanner from './OfflineBanner';
 import Row from './Row';
 
-const LONG_TITLE = 22;
+const LINE_LENGTH = 22;
+const LONG_SUBTITLE = 28;
+const CRAMPED_LENGTH = 60;
+
+// Names are shown whole, in smaller type, because two jobs often differ only in their last word.
+const titleVariantOf = ({ length }) => ['title', 'heading'][Math.ceil(length / LINE_LENGTH) - 1] ?? 'strong';
+
+const withBothEnds = (name) =>
+    name.length > CRAMPED_LENGTH ? `${name.slice(0, CRAMPED_LENGTH / 2 - 1)}…${name.slice(-CRAMPED_LENGTH / 2)}` : name;
 
 /**
  * The gradient header and the body under it, whose first card overlaps the header's edge.
@@ -19,7 +27,8 @@ const LONG_TITLE = 22;
 const Screen = ({ title, subtitle, left = <BackButton />, right, below, dataAt, squareHeader, children }) => {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
-    const gap = useIsCramped() ? 'xs' : 'md';
+    const isCramped = useIsCramped();
+    const gap = isCramped ? 'xs' : 'md';
     const padding = SPACE[gap] + SPACE.xs;
     const sides = { paddingLeft: insets.left, paddingRight: insets.right };
     return (
@@ -37,11 +46,11 @@ const Screen = ({ title, subtitle, left = <BackButton />, right, below, dataAt, 
                         <View style={styles.side}>{left}</View>
                         <Column fill>
                             <AppText
-                                variant={title.length > LONG_TITLE ? 'heading' : 'title'}
+                                variant={titleVariantOf(title)}
                                 tone="onGradient"
                                 role="heading"
                                 aria-level={1}
-                                numberOfLines={2}
+
                                 maxFontSizeMultiplier={1.3}
                                 centered
                             >
@@ -49,13 +58,12 @@ const Screen = ({ title, subtitle, left = <BackButton />, right, below, dataAt, 
                             </AppText>
                             {subtitle ? (
                                 <AppText
-                                    variant="label"
+                                    variant={subtitle.length > LONG_SUBTITLE ? 'captionStrong' : 'label'}
                                     tone="onGradient"
-                                    numberOfLines={1}
                                     maxFontSizeMultiplier={1.3}
                                     centered
                                 >
-                                    {subtitle}
+                                    {isCramped ? withBothEnds(subtitle) : subtitle}
                                 </AppText>
                             ) : null}
                         </Column>

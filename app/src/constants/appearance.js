@@ -3,6 +3,7 @@ export const HEALTH_LOOK = {
     on_track: { tone: 'good', icon: 'check-circle' },
     at_risk: { tone: 'warn', icon: 'alert-triangle' },
     critical: { tone: 'bad', icon: 'alert-octagon' },
+    archived: { tone: 'primary', icon: 'archive' },
 };
 
 export const SEVERITY_LOOK = { warning: HEALTH_LOOK.at_risk, critical: HEALTH_LOOK.critical };

@@ -12,4 +12,5 @@ export const SIZE = {
     contentWidth: 820,
     listPane: 340,
     twoPanesFrom: 760,
+    tabletFrom: 600,
 };

@@ -57,8 +57,8 @@ const useRaising = (isAllowed) => {
         if (!isAllowed) return undefined;
         const notifiedIds = new Set();
         const notify = async (event) => {
-            const fresh = event.raised.filter(({ id }) => !notifiedIds.has(id));
-            fresh.forEach(({ id }) => notifiedIds.add(id));
+            const fresh = event.raised.filter(({ id, noticeId = id }) => !notifiedIds.has(noticeId));
+            fresh.forEach(({ id, noticeId = id }) => notifiedIds.add(noticeId));
             const { notifications: toggles } = await queryClient.ensureQueryData(ME_QUERY);
             for (const alert of fresh.filter(({ kind }) => toggles[kind])) {
                 await raiseNotification(noticeOf(event, alert));

@@ -1,15 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { hashKey, useQuery, useQueryClient } from '@tanstack/react-query';
 import { isOrder } from '../../../domain/costLines';
 import { isSame } from '../../../domain/records';
+import { entrySearchTextOf, isFoundBy } from '../../../domain/search';
 import { ENTRY_KINDS } from '../../../domain/vocabulary';
 import { listEntries, readPurchase } from '../api/entries';
 import { keys } from '../api/queryKeys';
 import { useAccess } from './useAccess';
 import { usePagedQuery } from './usePagedQuery';
 
-export const useEntries = (projectId, filter) =>
-    usePagedQuery(keys.entries(projectId), filter, (params) => listEntries(projectId, params));
+export const useEntries = (projectId, { q, ...filter }) =>
+    usePagedQuery(keys.entries(projectId), { ...filter, q }, (params) => listEntries(projectId, params), {
+        isWider: (params) => hashKey([params]) === hashKey([filter]),
+        narrow: (entries) => entries.filter((entry) => isFoundBy(q, entrySearchTextOf(entry))),
+    });
 
 /** `{ lines }`: an entry and those that share its purchase. `isPartial` while only the entry itself is known. */
 export const usePurchase = (projectId, id) =>

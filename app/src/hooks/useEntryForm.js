@@ -4,6 +4,8 @@ import { useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
 import { isOrder } from '../../../domain/costLines';
 import { changesBetween } from '../../../domain/records';
+import { ENTRY_KINDS } from '../../../domain/vocabulary';
+import { readerOf, seesEntryKind } from '../../../domain/withoutAmounts';
 import { readEntry, reviseEntry } from '../api/entries';
 import { keysStaleAfter } from '../api/queryKeys';
 import { t } from '../locales';
@@ -47,13 +49,13 @@ export const useEntryForm = ({ dashboard, preset, saved, lines, queued }) => {
     // The version the user started from: a live update must not silently become the base of their edit.
     const [opened] = useState(saved);
     const before = opened ?? queued?.entry;
+    const kinds = ENTRY_KINDS.filter((kind) => seesEntryKind(readerOf(dashboard), kind));
+    const firstKind = [preset?.kind, lastKind, ...kinds].find((kind) => kinds.includes(kind));
     const [defaultValues] = useState(() => ({
         ...freshIds(),
-        ...(before
-            ? typedEntryOf(before)
-            : { ...blankTypedEntry(todayInRome()), ...(lastKind && { kind: lastKind }), ...preset }),
+        ...(before ? typedEntryOf(before) : { ...blankTypedEntry(todayInRome()), ...preset, kind: firstKind }),
     }));
-    const costs = useKnownCosts(projectId, lines);
+    const costs = useKnownCosts(projectId, kinds.includes('cost'), lines);
     const othersThan = (typed) => costs.filter(({ id }) => id !== typed.id && id !== typed.spareId);
     const rulesFor = (typed) => entryRules(typed, { project, stored: opened, known: othersThan(typed) });
     const { form, submitWith } = useTypedForm({ defaultValues, rulesFor, teamId });
@@ -93,5 +95,12 @@ export const useEntryForm = ({ dashboard, preset, saved, lines, queued }) => {
         form.reset({ ...blankTypedEntry(todayInRome()), ...freshIds(), kind, date, category, line, direction, people });
     };
 
-    return { form, rulesFor, known, save: saveThen(navigation.goBack), saveAndAddAnother: saveThen(startAnother) };
+    return {
+        form,
+        rulesFor,
+        kinds,
+        known,
+        save: saveThen(navigation.goBack),
+        saveAndAddAnother: saveThen(startAnother),
+    };
 };

@@ -30,8 +30,8 @@ const parentsNamedIn = (lines) =>
  * The job's cost lines that this device knows, oldest first: open orders, the latest purchases, the `lines` of the one
  * on screen, and what is queued (`isQueued`).
  */
-export const useKnownCosts = (projectId, lines = []) => {
-    const recent = useQuery(recentPurchasesQueryOf(projectId)).data?.lines ?? [];
+export const useKnownCosts = (projectId, enabled, lines = []) => {
+    const recent = useQuery({ ...recentPurchasesQueryOf(projectId), enabled }).data?.lines ?? [];
     const queued = useQueue()
         .filter((item) => item.projectId === projectId && !item.rejection && !item.isRemoval)
         .map(({ entry }) => ({ ...entry, isQueued: true }));

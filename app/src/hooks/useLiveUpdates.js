@@ -1,12 +1,15 @@
 import { useEffect, useRef } from 'react';
 import { onlineManager, useQueryClient } from '@tanstack/react-query';
+import { may } from '../../../domain/permissions';
+import { isSame, pick } from '../../../domain/records';
 import { sendEntry } from '../api/entries';
-import { forgetUnseen, refetchUnder } from '../api/queryCache';
+import { forgetProjects, forgetUnseen, refetchUnder } from '../api/queryCache';
 import { keysStaleAfter } from '../api/queryKeys';
 import { createRefetchBatcher } from '../api/refetchBatcher';
 import { keepSocketOpen, serverEvents } from '../api/socket';
 import { catchUpQueue, store } from '../store';
 import { startQueueSender } from '../store/queueSender';
+import { discardPrivateFiles } from '../utils/privateFiles';
 import { useTeams } from './useTeams';
 
 const useSocket = (accountId) => {
@@ -43,15 +46,26 @@ const useQueueSender = (accountId) => {
     }, [accountId]);
 };
 
+const accessIn = (team) => pick(team, ['id', 'role', 'projectIds', 'allProjects', 'seesAmounts']);
+
 // Access can change while the device is offline and hears no event.
 const useAccessWatch = () => {
     const queryClient = useQueryClient();
-    const access = JSON.stringify(useTeams().data?.map(({ id, role, projectIds }) => [id, role, projectIds]));
-    const known = useRef(access);
+    const teams = useTeams().data;
+    const known = useRef(teams);
+
     useEffect(() => {
-        if (known.current && known.current !== access) forgetUnseen(queryClient);
-        known.current = access;
-    }, [access, queryClient]);
+        const before = known.current;
+        known.current = teams ?? before;
+        if (!before || !teams || isSame(before.map(accessIn), teams.map(accessIn))) return;
+
+        const hasLostAmounts = (team) =>
+            !may(team, 'amounts.read') && before.some((was) => was.id === team.id && may(was, 'amounts.read'));
+        forgetUnseen(queryClient);
+        if (!teams.some(hasLostAmounts)) return;
+        forgetProjects(queryClient);
+        discardPrivateFiles();
+    }, [teams, queryClient]);
 };
 
 /** Everything that keeps a signed-in device and the server in step. */

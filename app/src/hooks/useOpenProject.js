@@ -1,5 +1,5 @@
-import { useCallback } from 'react';
-import { useNavigation } from '@react-navigation/native';
+import { useCallback, useContext } from 'react';
+import { NavigationContainerRefContext, useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { teamChosen } from '../store/settingsSlice';
 import { useHasTwoPanes } from './useWidth';
@@ -17,4 +17,10 @@ export const useOpenProject = () => {
         },
         [dispatch, hasTwoPanes, navigation],
     );
+};
+
+/** Back to the list from a project that is no more, whichever layout shows it by then. */
+export const useCloseProject = () => {
+    const root = useContext(NavigationContainerRefContext);
+    return () => root.navigate('Tabs', { screen: 'Projects', params: { projectId: undefined } }, { pop: true });
 };

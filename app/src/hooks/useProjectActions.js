@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { readerOf } from '../../../domain/withoutAmounts';
 import { moveProject, removeProject } from '../api/projects';
 import { keys, keysStaleAfter } from '../api/queryKeys';
 import { t } from '../locales';
@@ -8,6 +9,7 @@ import { useAction } from './useAction';
 import { useChangeOrderActions } from './useChangeOrders';
 import { useConfirmedAction } from './useConfirmedAction';
 import { useFeedback } from './useFeedback';
+import { useCloseProject } from './useOpenProject';
 
 const contentsOf = (entryCounts) =>
     Object.entries(entryCounts)
@@ -16,7 +18,8 @@ const contentsOf = (entryCounts) =>
         .join(', ');
 
 /** MenuRow props for what the user can do with a project: `reading` for everyone, `managing` by role and status. */
-export const useProjectActions = ({ project, entryCounts }, onDeleted) => {
+export const useProjectActions = (dashboard) => {
+    const { project, entryCounts } = dashboard;
     const { id: projectId, teamId, name, status } = project;
     const navigation = useNavigation();
     const { confirm } = useFeedback();
@@ -36,9 +39,9 @@ export const useProjectActions = ({ project, entryCounts }, onDeleted) => {
     });
     const remove = useConfirmedAction(() => removeProject(projectId), {
         teamId,
-        stale: [keys.projects(teamId), keys.alerts(teamId), keys.project(projectId)],
+        stale: [keys.teams, keys.projects(teamId), keys.alerts(teamId), keys.project(projectId)],
         done: t('life.done.delete'),
-        onDone: onDeleted,
+        onDone: useCloseProject(),
     });
     const askToDelete = () => {
         const contents = contentsOf(entryCounts);
@@ -71,10 +74,10 @@ export const useProjectActions = ({ project, entryCounts }, onDeleted) => {
     const open = (route) => () => navigation.navigate(route, { projectId });
     return {
         reading: [
-            { icon: 'list', title: t('dashboard.allCosts'), onPress: open('Costs') },
+            readerOf(dashboard).seesAmounts && { icon: 'list', title: t('dashboard.allCosts'), onPress: open('Costs') },
             { icon: 'activity', title: t('dashboard.activity'), onPress: open('ProjectActivity') },
             { icon: 'share', title: t('dashboard.export'), disabledReason: offlineReason, onPress: open('Export') },
-        ],
+        ].filter(Boolean),
         managing: can('project.manage') ? managingActions.filter(Boolean) : [],
     };
 };

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { showAmount } from '../../../domain/display';
+import { isSame, pick } from '../../../domain/records';
 import { addProject, readProject, readProjectProposal, reviseProject } from '../api/projects';
 import { keys, keysStaleAfter } from '../api/queryKeys';
 import { PROJECT_REVISION_FIELDS } from '../utils/projectFields';
-import { blankProject, projectRules, typedProjectOf } from '../utils/projectForm';
+import { blankProject, projectRules, THRESHOLD_NAMES, typedProjectOf } from '../utils/projectForm';
 import { todayInRome } from '../utils/today';
 import { useRefetch } from './useAction';
 import { useCreation } from './useCreation';
@@ -13,15 +13,38 @@ import { useOpenProject } from './useOpenProject';
 import { useRevision } from './useRevision';
 import { useTypedForm } from './useTypedForm';
 
-/** Fills in the team's last hourly cost, unless the user has got to that field first. */
+const PROPOSED_FIELDS = ['workDays', 'holidays', 'hourlyCostCents', ...THRESHOLD_NAMES];
+
+/** Fills in what the team's last project had, but for the fields that the user has got to first. */
 const useProposal = (form, teamId, isNew) => {
-    const queryKey = [...keys.projects(teamId), 'proposal'];
-    const query = useQuery({ queryKey, queryFn: () => readProjectProposal(teamId), enabled: isNew, gcTime: 0 });
-    const cents = isNew ? query.data?.hourlyCostCents : null;
+    const queryKey = [...keys.team(teamId), 'proposal'];
+    const { data } = useQuery({
+        queryKey,
+        queryFn: () => readProjectProposal(teamId),
+        enabled: isNew,
+        gcTime: 0,
+        staleTime: 'static',
+    });
+    const proposal = isNew ? data : undefined;
+
     useEffect(() => {
-        const { isDirty, isTouched } = form.getFieldState('hourlyCostCents');
-        if (cents && !isDirty && !isTouched) form.resetField('hourlyCostCents', { defaultValue: showAmount(cents) });
-    }, [cents, form]);
+        if (!proposal) return;
+        const blank = blankProject(todayInRome());
+        const [untouched, proposed] = [blank, { ...blank, ...proposal }].map(typedProjectOf);
+        const values = form.getValues();
+        const taken = pick(
+            proposed,
+            PROPOSED_FIELDS.filter(
+                (name) => isSame(values[name], untouched[name]) && !form.getFieldState(name).isTouched,
+            ),
+        );
+        // As defaults too, so that leaving an untouched form asks nothing.
+        form.reset(
+            { ...untouched, ...taken },
+            { keepValues: true, keepErrors: true, keepIsSubmitted: true, keepSubmitCount: true, keepDirty: true },
+        );
+        for (const [name, value] of Object.entries(taken)) form.setValue(name, value);
+    }, [proposal, form]);
 };
 
 /** `project` is the one being edited, or undefined for a new one. */

@@ -30,7 +30,6 @@ const AlertsScreen = ({ team }) => {
             }
         >
             <PagedList
-                key={status}
                 list={list}
                 empty={
                     <MessageCard

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { sortedUnique } from '../../../domain/calendar';
 import { showEuro, showMonth, showNumber, withSign } from '../../../domain/display';
 import { COST_LINES } from '../../../domain/vocabulary';
 import Card from '../components/Card';
@@ -20,9 +21,15 @@ import { overrunMarkOf, overrunToneOf } from '../utils/economic/text';
 import { hoursSummaryOf } from '../utils/entryText';
 import { monthPeriod, PERIODS } from '../utils/periods';
 
-const periodOptionsOf = ({ today, charts }) => [
-    { value: 'last30Days', label: t('periods.last30Days'), ...PERIODS.last30Days(today) },
-    ...charts.margin.map(({ month }) => ({ value: month, label: showMonth(month), ...monthPeriod(month) })).reverse(),
+// The chart's months hold the cost of hours. A dashboard cached by an earlier release has no `costMonths`.
+const monthsOf = ({ charts, costMonths = [] }) =>
+    sortedUnique([...costMonths, ...charts.margin.map(({ month }) => month)]);
+
+const periodOptionsOf = (dashboard) => [
+    { value: 'last30Days', label: t('periods.last30Days'), ...PERIODS.last30Days(dashboard.today) },
+    ...monthsOf(dashboard)
+        .map((month) => ({ value: month, label: showMonth(month), ...monthPeriod(month) }))
+        .reverse(),
 ];
 
 const LINE_FILTERS = [...COST_LINES, 'closed', 'unforeseen', 'variance'];

@@ -7,7 +7,7 @@ import { useDashboard } from '../hooks/useProject';
 import { useHasTwoPanes } from '../hooks/useWidth';
 import { t } from '../locales';
 
-const DashboardScreen = ({ route, navigation }) => {
+const DashboardScreen = ({ route }) => {
     const { projectId } = route.params;
     const teamId = useDashboard(projectId).data?.project.teamId;
     const openProject = useOpenProject();
@@ -20,8 +20,8 @@ const DashboardScreen = ({ route, navigation }) => {
     }, [hasTwoPanes, isFocused, teamId, projectId, openProject]);
 
     return (
-        <WithDashboard key={projectId} projectId={projectId} title={t('dashboard.title')}>
-            {(query) => <ProjectOverview query={query} onDeleted={navigation.goBack} />}
+        <WithDashboard withoutAmounts key={projectId} projectId={projectId} title={t('dashboard.title')}>
+            {(query) => <ProjectOverview query={query} />}
         </WithDashboard>
     );
 };

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { showAmount } from '../../../domain/display';
 import { COST_CATEGORIES, ENTRY_KINDS } from '../../../domain/vocabulary';
+import GoneCard from '../components/GoneCard';
 import EntryDetails from '../components/entries/EntryDetails';
 import EntryEditor from '../components/entries/EntryEditor';
 import QueuedEntryDetails from '../components/entries/QueuedEntryDetails';
 import WithEntry from '../components/entries/WithEntry';
-import MessageCard from '../components/MessageCard';
 import PendingScreen from '../components/PendingScreen';
 import Screen from '../components/Screen';
 import ScrollBody from '../components/ScrollBody';
@@ -32,7 +32,7 @@ const UnsentEntry = ({ projectId, id, title }) => {
         return (
             <Screen title={title}>
                 <ScrollBody>
-                    <MessageCard icon="upload-cloud" title={t('queue.left')} hint={t('queue.leftHint')} />
+                    <GoneCard icon="upload-cloud" title={t('queue.left')} hint={t('queue.leftHint')} />
                 </ScrollBody>
             </Screen>
         );
@@ -72,7 +72,7 @@ const EntryFormScreen = ({ route: { params } }) => {
         );
     }
     return (
-        <WithDashboard projectId={projectId} title={title}>
+        <WithDashboard withoutAmounts projectId={projectId} title={title}>
             {(query) => <EntryEditor dashboard={query.data} preset={presetOf(params)} />}
         </WithDashboard>
     );

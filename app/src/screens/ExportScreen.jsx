@@ -1,7 +1,8 @@
-import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
+import { showDate } from '../../../domain/display';
 import { AUDIENCE_SECTIONS, moneySectionsOf } from '../../../domain/report';
-import { keys } from '../api/queryKeys';
+import { REPORT_SECTIONS } from '../../../domain/vocabulary';
+import { readerOf, seesSection } from '../../../domain/withoutAmounts';
 import Divider from '../components/Divider';
 import LastExport from '../components/export/LastExport';
 import PeriodFields from '../components/export/PeriodFields';
@@ -11,41 +12,37 @@ import FormScreen from '../components/form/FormScreen';
 import Notice from '../components/Notice';
 import WithDashboard from '../components/WithDashboard';
 import { useAccess } from '../hooks/useAccess';
-import { useRefetch } from '../hooks/useAction';
-import { useTypedForm } from '../hooks/useTypedForm';
+import { useExportForm } from '../hooks/useExports';
 import { t } from '../locales';
-import { newId } from '../utils/ids';
-import { blankChoiceOf, choiceRulesOf, sectionsText } from '../utils/report/choice';
-import { exportReport } from '../utils/report/exporting';
+import { PERIODS } from '../utils/periods';
+import { presetPeriodOf, PRESETS, sectionsText } from '../utils/report/choice';
 
 const AUDIENCE_ICONS = { internal: 'lock', client: 'user' };
 
+const periodHintOf = (period, dashboard) => {
+    if (!PERIODS[period]) return t(`export.periodHints.${period}`);
+    const { from, to } = presetPeriodOf(period, dashboard);
+    return t('export.periodHints.dates', { from: showDate(from), to: showDate(to) });
+};
+
 const ExportForm = ({ dashboard }) => {
     const { project } = dashboard;
-    const refetch = useRefetch();
     const { offlineReason } = useAccess(project.teamId);
-    const { form, submitWith } = useTypedForm({
-        defaultValues: blankChoiceOf(dashboard),
-        rulesFor: choiceRulesOf(dashboard),
-        teamId: project.teamId,
-    });
+    const { form, create } = useExportForm(dashboard);
+    const reader = readerOf(dashboard);
+    const offered = REPORT_SECTIONS.filter((section) => seesSection(reader, section));
     const { isSubmitting } = useFormState({ control: form.control });
     const [audience, sections] = useWatch({ control: form.control, name: ['audience', 'sections'] });
     const revealed = audience === 'client' ? moneySectionsOf(sections) : [];
 
     const chooseAudience = (chosen) => {
         form.setValue('audience', chosen);
-        form.setValue('sections', AUDIENCE_SECTIONS[chosen]);
+        form.setValue(
+            'sections',
+            AUDIENCE_SECTIONS[chosen].filter((section) => offered.includes(section)),
+        );
         form.clearErrors(['audience', 'sections', 'root']);
     };
-    // Renewed only by a success, so that trying again records no second export.
-    const [id, setId] = useState(newId);
-    const create = submitWith(async (choice) => {
-        await exportReport(project.id, { ...choice, id });
-        setId(newId());
-        refetch([keys.exports(project.id)]);
-    });
-
     return (
         <FormScreen
             form={form}
@@ -72,11 +69,15 @@ const ExportForm = ({ dashboard }) => {
                     icon,
                     label: t(`export.audiences.${value}`),
                 }))}
-                hint={t(`export.audienceHints.${audience ?? 'none'}`)}
+                hint={reader.seesAmounts && t(`export.audienceHints.${audience ?? 'none'}`)}
                 onChange={chooseAudience}
             />
-            <PeriodFields dashboard={dashboard} />
-            {audience && <SectionsField />}
+            <PeriodFields
+                presets={PRESETS}
+                names={['periodFrom', 'periodTo']}
+                hintOf={(period) => periodHintOf(period, dashboard)}
+            />
+            {audience && <SectionsField offered={offered} />}
             <Divider />
             <LastExport project={project} disabled={Boolean(offlineReason) || isSubmitting} />
         </FormScreen>
@@ -84,7 +85,7 @@ const ExportForm = ({ dashboard }) => {
 };
 
 const ExportScreen = ({ route }) => (
-    <WithDashboard projectId={route.params.projectId} title={t('export.title')}>
+    <WithDashboard withoutAmounts projectId={route.params.projectId} title={t('export.title')}>
         {(query) => <ExportForm dashboard={query.data} />}
     </WithDashboard>
 );

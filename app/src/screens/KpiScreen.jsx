@@ -1,4 +1,5 @@
 import { kpiHealthOf } from '../../../domain/alerts/health';
+import { seesSection } from '../../../domain/withoutAmounts';
 import AppText from '../components/AppText';
 import Card from '../components/Card';
 import CashChart from '../components/charts/CashChart';
@@ -77,7 +78,11 @@ const KpiDetail = ({ name, query }) => {
 const KpiScreen = ({ route: { params } }) => {
     const name = params.kpi in ENTRY_KIND_OF_KPI ? params.kpi : 'time';
     return (
-        <WithDashboard projectId={params.projectId} title={t(`kpi.names.${name}`)}>
+        <WithDashboard
+            withoutAmounts={seesSection({ seesAmounts: false }, name)}
+            projectId={params.projectId}
+            title={t(`kpi.names.${name}`)}
+        >
             {(query) => <KpiDetail name={name} query={query} />}
         </WithDashboard>
     );

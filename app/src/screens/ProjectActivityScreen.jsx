@@ -3,7 +3,7 @@ import WithDashboard from '../components/WithDashboard';
 import { t } from '../locales';
 
 const ProjectActivityScreen = ({ route }) => (
-    <WithDashboard projectId={route.params.projectId} title={t('tabs.Activity')}>
+    <WithDashboard withoutAmounts projectId={route.params.projectId} title={t('tabs.Activity')}>
         {({ data: { project } }) => (
             <ActivityFeed teamId={project.teamId} projectId={project.id} subtitle={project.name} />
         )}

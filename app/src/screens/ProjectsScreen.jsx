@@ -1,5 +1,3 @@
-import { useEffect } from 'react';
-import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
 import ProjectOverview from '../components/dashboard/ProjectOverview';
 import MessageCard from '../components/MessageCard';
@@ -8,15 +6,23 @@ import Screen from '../components/Screen';
 import ScrollBody from '../components/ScrollBody';
 import WithDashboard from '../components/WithDashboard';
 import { SIZE } from '../constants/layout';
-import { useProjects } from '../hooks/useProjects';
+import { useProjectList } from '../hooks/useProjectList';
+import { useProjectSelection } from '../hooks/useProjectSelection';
 import { themedStyles } from '../hooks/useTheme';
 import { useHasTwoPanes } from '../hooks/useWidth';
 import { t } from '../locales';
 
-const DashboardPane = ({ projectId, onDeleted }) =>
+const DashboardPane = ({ projectId, onLeave }) =>
     projectId ? (
-        <WithDashboard key={projectId} projectId={projectId} title={t('dashboard.title')} left={null}>
-            {(query) => <ProjectOverview query={query} left={null} onDeleted={onDeleted} />}
+        <WithDashboard
+            withoutAmounts
+            onLeave={onLeave}
+            key={projectId}
+            projectId={projectId}
+            title={t('dashboard.title')}
+            left={null}
+        >
+            {(query) => <ProjectOverview query={query} left={null} />}
         </WithDashboard>
     ) : (
         <Screen title={t('dashboard.title')} left={null}>
@@ -30,36 +36,24 @@ const DashboardPane = ({ projectId, onDeleted }) =>
         </Screen>
     );
 
-const ProjectsScreen = ({ team, route, navigation }) => {
+const ProjectsScreen = ({ team }) => {
     const styles = useStyles();
     const hasTwoPanes = useHasTwoPanes();
-    const isFocused = useIsFocused();
-    const chosenId = route.params?.projectId;
-    const { items, query } = useProjects(team.id, {});
-    const firstId = query.isFetching ? undefined : items[0]?.id;
-    const selectedId = hasTwoPanes ? chosenId : undefined;
-    const clearChoice = () => navigation.setParams({ projectId: undefined });
-
-    // The right pane starts on the first project, and stays on it when the list changes.
-    useEffect(() => {
-        if (hasTwoPanes && isFocused && !chosenId && firstId) navigation.setParams({ projectId: firstId });
-    }, [hasTwoPanes, isFocused, chosenId, firstId, navigation]);
-
-    // When the window narrows, the chosen project carries on as its own screen.
-    useEffect(() => {
-        if (hasTwoPanes || !isFocused || !chosenId) return;
-        navigation.setParams({ projectId: undefined });
-        navigation.navigate('Dashboard', { projectId: chosenId });
-    }, [hasTwoPanes, isFocused, chosenId, navigation]);
+    const view = useProjectList(team.id);
+    const { selectedId, clear } = useProjectSelection(team.id, view);
+    const changeTab = (isArchived) => {
+        view.setArchived(isArchived);
+        clear();
+    };
 
     return (
         <View style={styles.panes}>
             <View style={hasTwoPanes ? styles.listPane : styles.fill}>
-                <ProjectsPane team={team} selectedId={selectedId} />
+                <ProjectsPane team={team} view={view} selectedId={selectedId} onChangeTab={changeTab} />
             </View>
             {hasTwoPanes && (
                 <View style={styles.fill}>
-                    <DashboardPane projectId={selectedId} onDeleted={clearChoice} />
+                    <DashboardPane projectId={selectedId} onLeave={clear} />
                 </View>
             )}
         </View>

@@ -1,31 +1,20 @@
-import { teamSchema } from '../../../domain/schemas/team';
-import { keys } from '../api/queryKeys';
-import { addTeam, reviseTeam } from '../api/teams';
+import PendingScreen from '../components/PendingScreen';
 import FormScreen from '../components/form/FormScreen';
 import TextField from '../components/form/TextField';
 import { useAccess } from '../hooks/useAccess';
-import { useRefetch } from '../hooks/useAction';
-import { useCreation } from '../hooks/useCreation';
-import { useOpenTeam } from '../hooks/useOpenTeam';
-import { useSchemaForm } from '../hooks/useSchemaForm';
+import { useTeamForm } from '../hooks/useTeamForm';
+import { useTeam, useTeams } from '../hooks/useTeams';
 import { t } from '../locales';
 
-const TeamFormScreen = () => {
-    const refetch = useRefetch();
-    const openTeam = useOpenTeam();
-    const create = useCreation();
+const TeamForm = ({ team }) => {
     const { offlineReason } = useAccess();
-    const { form, submitWith } = useSchemaForm(teamSchema, { name: '' });
-    const save = submitWith(async (team) => {
-        const { id } = await create(team, { send: addTeam, amend: (stored) => reviseTeam(stored.id, team) });
-        await refetch([keys.teams, keys.entitlement]);
-        openTeam(id);
-    });
+    const { form, save } = useTeamForm(team);
+
     return (
         <FormScreen
             form={form}
-            title={t('teams.newTitle')}
-            submit={{ label: t('teams.create'), onPress: save }}
+            title={t(team ? 'teams.rename' : 'teams.newTitle')}
+            submit={{ label: t(team ? 'common.save' : 'teams.create'), onPress: save }}
             disabledReason={offlineReason}
         >
             <TextField
@@ -37,6 +26,14 @@ const TeamFormScreen = () => {
             />
         </FormScreen>
     );
+};
+
+const TeamFormScreen = ({ route }) => {
+    const teamId = route.params?.teamId;
+    const query = useTeams();
+    const team = useTeam(teamId);
+    if (teamId && !team) return <PendingScreen query={query} isGone={Boolean(query.data)} title={t('teams.rename')} />;
+    return <TeamForm team={team} />;
 };
 
 export default TeamFormScreen;

@@ -40,7 +40,15 @@ const TeamSettingsScreen = ({ route, navigation }) => {
                     {can('invite.send') && offlineReason && <Notice tone="warn" message={offlineReason} />}
                 </MembersCard>
                 {can('member.manage') && <SentInvitesCard teamId={teamId} />}
-                <Card>
+                <Card gap="xs">
+                    {can('team.rename') && (
+                        <MenuRow
+                            icon="edit-2"
+                            title={t('teams.rename')}
+                            disabledReason={offlineReason}
+                            onPress={paid('team.rename', () => navigation.navigate('TeamName', { teamId }))}
+                        />
+                    )}
                     <Fold icon="help-circle" title={t('members.rolesExplained')}>
                         <Column gap="xs">
                             {ROLES.map((role) => (

@@ -10,6 +10,7 @@ const settingsSlice = createSlice({
         // The `[route, params]` to open over the first screen after signing in.
         greeting: null,
         hasAskedToNotify: false,
+        projectSort: 'risk',
         // By account: the kind of entry on which the form opens.
         lastEntryKinds: {},
     },
@@ -21,6 +22,7 @@ const settingsSlice = createSlice({
         themeSaved: (settings, { payload }) =>
             settings.theme === payload ? { ...settings, themeOwedTo: null } : settings,
         teamChosen: (settings, { payload }) => ({ ...settings, teamId: payload }),
+        projectSortChosen: (settings, { payload }) => ({ ...settings, projectSort: payload }),
         greetingSet: (settings, { payload }) => ({ ...settings, greeting: payload }),
         entryKindUsed: ({ lastEntryKinds }, { payload: { accountId, kind } }) => {
             lastEntryKinds[accountId] = kind;
@@ -29,6 +31,7 @@ const settingsSlice = createSlice({
     },
 });
 
-export const { themeChosen, themeSaved, teamChosen, greetingSet, entryKindUsed, askedToNotify } = settingsSlice.actions;
+export const { themeChosen, themeSaved, teamChosen, projectSortChosen, greetingSet, entryKindUsed, askedToNotify } =
+    settingsSlice.actions;
 
 export default settingsSlice.reducer;

@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { onAccountChange } from '../api/session';
+import { onDiscardOfPrivateFiles } from './privateFiles';
 
 /**
  * Gives `(...path) => Directory` under a folder for the signed-in account's files, which goes when the account does.
@@ -7,8 +7,8 @@ import { onAccountChange } from '../api/session';
  */
 export const privateFolder = (name) => {
     const folderAt = (...path) => new Directory(Paths.cache, name, ...path);
-    onAccountChange(({ previousAccountId }) => {
-        if (previousAccountId && folderAt().exists) folderAt().delete();
+    onDiscardOfPrivateFiles(() => {
+        if (folderAt().exists) folderAt().delete();
     });
     return folderAt;
 };

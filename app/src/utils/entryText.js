@@ -1,5 +1,5 @@
 import { faceAmountOf } from '../../../domain/costLines';
-import { NO_VALUE, showDate, showEuro, showHours, showNumber, withSign } from '../../../domain/display';
+import { NO_VALUE, showDate, showDuration, showEuro, showNumber, withSign } from '../../../domain/display';
 import { isInspection } from '../../../domain/entries';
 import { SAFETY_POINTS } from '../../../domain/kpis/safety';
 import { COST_CATEGORY_NAMES } from '../../../domain/vocabulary';
@@ -28,8 +28,8 @@ const SUMMARIES = {
     cost: costSummaryOf,
     log: ({ units, hours, people = 1 }) => ({
         title: t('entries.unitsFitted', { count: units }),
-        detail: people > 1 && t('entries.crew', { people, hours: showHours(hours) }),
-        figure: `${showHours(hours * people)} h`,
+        detail: people > 1 && t('entries.crew', { people, hours: showDuration(hours) }),
+        figure: showDuration(Math.round(hours * people * 3600) / 3600),
     }),
     cash: ({ direction, amountCents, description }) => ({
         icon: direction === 'in' ? 'arrow-down-left' : 'arrow-up-right',

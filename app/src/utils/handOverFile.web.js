@@ -1,11 +1,11 @@
-import { onAccountChange } from '../api/session';
+import { onDiscardOfPrivateFiles } from './privateFiles';
 
 // It stays until the next file, because the browser goes on reading it after click() returns.
 let address = null;
 
 const discard = () => URL.revokeObjectURL(address);
 
-onAccountChange(discard);
+onDiscardOfPrivateFiles(discard);
 
 export const handOverFile = async ({ name, mimeType }, content) => {
     discard();

@@ -1,5 +1,5 @@
 // The four plain KPIs in words. Shared by the tiles, their detail screens and the report.
-import { NO_VALUE, showEuro, showHours, showNumber, showPercent, withSign } from '../../../domain/display';
+import { NO_VALUE, showDuration, showEuro, showNumber, showPercent, withSign } from '../../../domain/display';
 import { t } from '../locales';
 
 const days = (count) => t('kpi.days', { count });
@@ -27,7 +27,7 @@ const productivityText = ({ units, hours, unitsPerHour, indexPct }) => {
         caption: whyNoIndex || t('kpi.rate', { rate: showNumber(unitsPerHour, 2) }),
         facts: [
             [t('kpi.units'), showNumber(units)],
-            [t('kpi.hours'), showHours(hours)],
+            [t('kpi.hours'), showDuration(hours)],
             [t('kpi.unitsPerHour'), showNumber(unitsPerHour, 2), unitsPerHour === null && t('kpi.noHours')],
         ],
     };
@@ -53,8 +53,9 @@ export const kpiTextOf = (name, kpi) => TEXTS[name](kpi);
 
 const showPoints = (points) => t('entries.points', { points: showNumber(points, 1) });
 
+/** `{ sign, text }`. A change too small to show is none. */
 export const trendTextOf = (name, trend) => {
-    if (trend === 0) return t('kpi.steady');
+    const sign = Math.sign(Number(trend.toFixed(1))) || 0;
     const change = withSign(trend, name === 'economic' || name === 'cash' ? showEuro : showPoints);
-    return t('kpi.trend', { change });
+    return { sign, text: sign === 0 ? t('kpi.steady') : t('kpi.trend', { change }) };
 };

@@ -4,15 +4,16 @@ import { AppState } from 'react-native';
 import { ALERT_CHANNEL_ID } from '../../../domain/alerts/notice';
 import { t } from '../locales';
 
-const shownAlertIds = new Set();
+const shownIds = new Set();
 let hasPushToken = false;
 
 // While the app is open, an alert can arrive both from the socket and as a push: the first one is shown.
 Notifications.setNotificationHandler({
     handleNotification: async ({ request }) => {
-        const alertId = request.content.data?.alertId;
-        const isNew = !shownAlertIds.has(alertId);
-        shownAlertIds.add(alertId);
+        // An alert that asks to be seen again has a `noticeId` of its own.
+        const { alertId, noticeId = alertId } = request.content.data ?? {};
+        const isNew = !shownIds.has(noticeId);
+        shownIds.add(noticeId);
         return { shouldShowBanner: isNew, shouldShowList: isNew, shouldPlaySound: isNew, shouldSetBadge: false };
     },
 });
@@ -51,7 +52,7 @@ export const registerForPush = async (save) => {
 export const silenceDevice = async () => {
     const wasRegistered = hasPushToken;
     hasPushToken = false;
-    shownAlertIds.clear();
+    shownIds.clear();
     await Notifications.dismissAllNotificationsAsync();
     if (wasRegistered) await Notifications.unregisterForNotificationsAsync();
 };

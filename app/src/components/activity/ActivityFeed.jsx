@@ -13,7 +13,6 @@ const ActivityFeed = ({ teamId, projectId, onOpenProject, ...screenProps }) => {
     return (
         <Screen title={t('tabs.Activity')} dataAt={list.query.dataUpdatedAt} {...screenProps}>
             <PagedList
-                key={projectId}
                 list={list}
                 empty={<MessageCard icon="activity" title={t('activity.empty')} hint={t('activity.emptyHint')} />}
                 renderRow={(activity) => (

@@ -13,8 +13,8 @@ const AlertsAndCharts = ({ dashboard, alertsRef }) => (
                 ))}
             </Column>
         )}
-        <MarginChart dashboard={dashboard} />
-        <CashChart dashboard={dashboard} />
+        {dashboard.charts.margin && <MarginChart dashboard={dashboard} />}
+        {dashboard.charts.cash && <CashChart dashboard={dashboard} />}
     </>
 );
 

@@ -11,7 +11,7 @@ const KpiGrid = ({ dashboard }) => {
     const flexBasis = useWindowDimensions().fontScale >= LARGE_TEXT_FROM ? '100%' : '45%';
     return (
         <View style={styles.grid}>
-            {PLAIN_KPIS.map((kpi) => (
+            {PLAIN_KPIS.filter((kpi) => kpi in dashboard.kpis).map((kpi) => (
                 <View key={kpi} style={[styles.cell, { flexBasis }]}>
                     <KpiTile
                         name={kpi}

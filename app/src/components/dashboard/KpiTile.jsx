@@ -18,7 +18,7 @@ const KpiTile = ({ name, dashboard, onPress }) => {
     const { value, caption } = kpiTextOf(name, kpi);
     const health = kpiHealthOf(name, dashboard);
     const { tone } = HEALTH_LOOK[health];
-    const isFine = health === 'on_track';
+    const isFine = health === 'on_track' || health === 'archived';
     return (
         <Card gap="xs" onPress={onPress} style={styles.tile}>
             <Row gap="xs">

@@ -1,6 +1,7 @@
 import { useDeferredValue, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { showDate } from '../../../../domain/display';
+import { readerOf } from '../../../../domain/withoutAmounts';
 import { useEntryLinks } from '../../hooks/useEntries';
 import { usePurchasesAhead } from '../../hooks/useKnownCosts';
 import { useProjectActions } from '../../hooks/useProjectActions';
@@ -23,13 +24,14 @@ import AlertsAndCharts from './AlertsAndCharts';
 import KpiGrid from './KpiGrid';
 
 /** A project's dashboard, as a phone's screen or a tablet's right pane. */
-const ProjectOverview = ({ query, onDeleted, left }) => {
+const ProjectOverview = ({ query, left }) => {
     const dashboard = query.data;
     const { project, alerts } = dashboard;
     const [isMenuOpen, setIsMenuOpen] = useState(false);
-    const { reading, managing } = useProjectActions(dashboard, onDeleted);
+    const { reading, managing } = useProjectActions(dashboard);
+    const { seesAmounts } = readerOf(dashboard);
     const { add } = useEntryLinks(project);
-    usePurchasesAhead(project.id, query.dataUpdatedAt, Boolean(add));
+    usePurchasesAhead(project.id, query.dataUpdatedAt, Boolean(add) && seesAmounts);
     // What starts below the fold is drawn a moment later, so that the figures show sooner.
     const later = useDeferredValue(dashboard, null);
     const scroller = useRef(null);
@@ -70,7 +72,7 @@ const ProjectOverview = ({ query, onDeleted, left }) => {
             <ScrollBody ref={scroller} onRefresh={query.refetch} hasAddButton={Boolean(add)}>
                 {project.status === 'archived' && <Notice icon="archive" message={t('life.readOnly')} />}
                 <QueuedEntries projectId={project.id} />
-                <EconomicTile dashboard={dashboard} />
+                {seesAmounts && <EconomicTile dashboard={dashboard} />}
                 <KpiGrid dashboard={dashboard} />
                 {later && <AlertsAndCharts dashboard={later} alertsRef={alertsBlock} />}
                 <Card gap="xs">

@@ -3,16 +3,19 @@ import AppText from '../AppText';
 import Icon from '../Icon';
 import Row from '../Row';
 
-const ICONS = { '-1': 'arrow-down-right', 0: 'arrow-right', 1: 'arrow-up-right' };
+const ICONS = { '-1': 'arrow-down-right', 0: 'minus', 1: 'arrow-up-right' };
 
-const Trend = ({ name, trend }) =>
-    trend !== null && (
+const Trend = ({ name, trend }) => {
+    if (trend === null) return null;
+    const { sign, text } = trendTextOf(name, trend);
+    return (
         <Row gap="xs">
-            <Icon name={ICONS[Math.sign(trend)]} size={14} tone="muted" />
+            <Icon name={ICONS[sign]} size={14} tone="muted" />
             <AppText variant="caption" tone="muted" fill>
-                {trendTextOf(name, trend)}
+                {text}
             </AppText>
         </Row>
     );
+};
 
 export default Trend;

@@ -36,7 +36,9 @@ const EconomicTile = ({ dashboard }) => {
                     <AppText variant="heading">{t('kpi.names.economic')}</AppText>
                     <HealthPill
                         health={kpiHealthOf('economic', dashboard)}
-                        label={t(`economic.verdicts.${verdictOf(dashboard)}`)}
+                        label={
+                            project.status === 'archived' ? undefined : t(`economic.verdicts.${verdictOf(dashboard)}`)
+                        }
                     />
                 </Row>
                 <Icon name="chevron-right" tone="muted" />

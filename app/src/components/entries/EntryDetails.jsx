@@ -1,3 +1,4 @@
+import { clockOf } from '../../../../domain/history';
 import { t } from '../../locales';
 import Card from '../Card';
 import Notice from '../Notice';
@@ -11,7 +12,7 @@ const EntryDetails = ({ dashboard: { project, today }, entry, lines }) => (
     <Screen title={t(`entryForm.readTitles.${entry.kind}`)} subtitle={project.name}>
         <ScrollBody>
             <Card>
-                <EntryLine entry={entry} today={today} isWhole />
+                <EntryLine entry={entry} today={clockOf(project, today)} isWhole />
                 <PurchaseRow project={project} entry={entry} lines={lines} />
                 <Notice
                     icon="lock"

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFormState, useWatch } from 'react-hook-form';
 import { isOrder } from '../../../../domain/costLines';
-import { ENTRY_KINDS } from '../../../../domain/vocabulary';
 import { useAccess } from '../../hooks/useAccess';
 import { useEntryActions } from '../../hooks/useEntryActions';
 import { useEntryForm } from '../../hooks/useEntryForm';
@@ -25,7 +24,7 @@ const titleOf = ({ isNew, preset, kind, line }) => {
 
 const EntryEditor = ({ dashboard, preset, saved, lines, isPartial, queued }) => {
     const { project } = dashboard;
-    const { form, rulesFor, known, save, saveAndAddAnother } = useEntryForm({
+    const { form, rulesFor, kinds, known, save, saveAndAddAnother } = useEntryForm({
         dashboard,
         preset,
         saved,
@@ -48,7 +47,8 @@ const EntryEditor = ({ dashboard, preset, saved, lines, isPartial, queued }) => 
         form.clearErrors();
         form.reset({ ...form.getValues(), kind: next }, { keepDefaultValues: true, keepDirty: true });
     };
-    const effect = (kind === 'cost' || kind === 'log') && !(saved && isPartial) && (
+    const movesMoney = kinds.includes('cost') && (kind === 'cost' || kind === 'log');
+    const effect = movesMoney && !(saved && isPartial) && (
         <CostEffect
             dashboard={dashboard}
             rulesFor={rulesFor}
@@ -78,7 +78,7 @@ const EntryEditor = ({ dashboard, preset, saved, lines, isPartial, queued }) => 
                 isFree && (
                     <Segmented
                         label={t('entryForm.kind')}
-                        options={optionsFrom(ENTRY_KINDS, 'entryKinds')}
+                        options={optionsFrom(kinds, 'entryKinds')}
                         value={kind}
                         onChange={changeKind}
                     />

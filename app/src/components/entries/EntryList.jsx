@@ -1,6 +1,7 @@
 import { memo, useCallback, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { isOrder } from '../../../../domain/costLines';
+import { clockOf } from '../../../../domain/history';
 import { SPACE } from '../../constants/layout';
 import { useEntryLinks } from '../../hooks/useEntries';
 import { t } from '../../locales';
@@ -47,7 +48,7 @@ const EntryList = ({ dashboard: { project, today }, preset, ...listProps }) => {
                 renderRow={(entry) => (
                     <EntryCard
                         entry={entry}
-                        today={today}
+                        today={clockOf(project, today)}
                         canInvoice={isOrder(entry) && !entry.closed && Boolean(links.addUnder)}
                         follow={follow}
                     />

@@ -1,3 +1,4 @@
+import { readerOf, seesEntryKind } from '../../../../domain/withoutAmounts';
 import { usePurchase } from '../../hooks/useEntries';
 import PendingScreen from '../PendingScreen';
 import WithDashboard from '../WithDashboard';
@@ -7,9 +8,9 @@ const WithEntry = ({ projectId, entryId, title, children }) => {
     const purchase = usePurchase(projectId, entryId);
     const entry = purchase.data?.lines.find(({ id }) => id === entryId);
     return (
-        <WithDashboard projectId={projectId} title={title}>
+        <WithDashboard withoutAmounts projectId={projectId} title={title}>
             {({ data: dashboard }) =>
-                entry ? (
+                entry && seesEntryKind(readerOf(dashboard), entry.kind) ? (
                     children({ dashboard, entry, query: purchase, ...purchase.data })
                 ) : (
                     <PendingScreen query={purchase} title={title} />

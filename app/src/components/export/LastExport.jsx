@@ -1,14 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
 import { showInstant } from '../../../../domain/display';
 import { moneySectionsOf } from '../../../../domain/report';
-import { readLastExport } from '../../api/exports';
-import { keys } from '../../api/queryKeys';
-import { useAction } from '../../hooks/useAction';
+import { useLastExport } from '../../hooks/useExports';
 import { t } from '../../locales';
 import { joinDetails } from '../../utils/entryText';
 import { sectionsText } from '../../utils/report/choice';
 import { rangeText } from '../../utils/report/document';
-import { shareAgain } from '../../utils/report/exporting';
 import { storedPdfOf } from '../../utils/report/pdf';
 import AppText from '../AppText';
 import Button from '../Button';
@@ -20,9 +16,7 @@ import Pill from '../Pill';
 import Row from '../Row';
 
 const LastExport = ({ project, disabled }) => {
-    const queryKey = keys.exports(project.id);
-    const query = useQuery({ queryKey, queryFn: () => readLastExport(project.id) });
-    const sharing = useAction(shareAgain, { teamId: project.teamId, stale: [queryKey] });
+    const { query, sharing } = useLastExport(project);
     const last = query.data;
 
     return (
@@ -33,7 +27,10 @@ const LastExport = ({ project, disabled }) => {
                     <MenuRow
                         icon="file-text"
                         title={rangeText(last.periodFrom, last.periodTo)}
-                        hint={joinDetails([last.createdByName, showInstant(last.createdAt)])}
+                        hint={joinDetails([
+                            last.audience && t(`export.audiences.${last.audience}`),
+                            showInstant(last.createdAt),
+                        ])}
                     />
                     <AppText>{sectionsText(last.sections)}</AppText>
                     {moneySectionsOf(last.sections).length > 0 && (

@@ -4,13 +4,13 @@ import { t } from '../../locales';
 import Labelled from '../form/Labelled';
 import SwitchRow from '../SwitchRow';
 
-const SectionsField = () => {
+const SectionsField = ({ offered }) => {
     const { field, fieldState } = useController({ name: 'sections' });
     const turn = (section, isOn) =>
         field.onChange(REPORT_SECTIONS.filter((other) => (other === section ? isOn : field.value.includes(other))));
     return (
         <Labelled label={t('export.sections')} error={fieldState.error?.message}>
-            {REPORT_SECTIONS.map((section) => (
+            {offered.map((section) => (
                 <SwitchRow
                     key={section}
                     title={t(`export.sectionNames.${section}`)}

@@ -1,41 +1,54 @@
 import ProgressBar from 'react-native-progress/Bar';
-import { showPercent } from '../../../../domain/display';
+import { showEuro, showPercent } from '../../../../domain/display';
 import { useColors } from '../../hooks/useTheme';
 import { t } from '../../locales';
+import { forecastToneOf, signedText } from '../../utils/economic/text';
 import { joinDetails } from '../../utils/entryText';
 import AppText from '../AppText';
 import Card from '../Card';
 import Column from '../Column';
+import FactRow from '../FactRow';
 import Figure from '../Figure';
 import HealthPill from '../HealthPill';
-import Pill from '../Pill';
 import Row from '../Row';
 
-const marginToneOf = (pct) => (pct < 0 ? 'bad' : 'primary');
+const SUMMED_FIGURES = ['revenueCents', 'forecastMarginCents', 'balanceCents'];
 
-const ProjectListItem = ({ project, selected, onPress }) => {
-    const { name, client, status, timePct, marginPct, forecastMarginPct, alertCount } = project;
+const signToneOf = (value) => (value < 0 ? 'bad' : 'primary');
+
+/** `figure` names the figure of the summary that the user has tapped, of which the card then gives its share. */
+const ProjectListItem = ({ project, figure, selected, onPress }) => {
+    const { name, client, status, timePct, marginPct, forecastMarginPct, gapCents, alertCount } = project;
     const colors = useColors();
+    const share = (key, pct) =>
+        pct !== undefined && <Figure label={t(key)} value={showPercent(pct)} tone={signToneOf(pct)} />;
+
     return (
-        <Card selected={selected} aria-current={selected} onPress={onPress}>
-            <Row top>
-                <Column fill>
-                    <AppText variant="heading" numberOfLines={2}>
-                        {name}
-                    </AppText>
-                    <AppText variant="caption" tone="muted" numberOfLines={2}>
+        <Card gap="sm" selected={selected} aria-current={selected} onPress={onPress}>
+            <Column>
+                <AppText variant="heading">{name}</AppText>
+                <Row>
+                    <AppText variant="caption" tone="muted" numberOfLines={2} fill>
                         {joinDetails([
                             status === 'completed' && t('statuses.completed'),
                             client || t(`projectCategories.${project.category}`),
                         ])}
                     </AppText>
-                </Column>
-                {status === 'archived' ? (
-                    <Pill icon="archive" label={t('statuses.archived')} />
-                ) : (
-                    <HealthPill health={project.health} />
-                )}
-            </Row>
+                    <HealthPill health={status === 'archived' ? status : project.health} />
+                </Row>
+            </Column>
+            {SUMMED_FIGURES.includes(figure) && figure in project && (
+                <FactRow
+                    label={t(`summary.shares.${figure}`)}
+                    value={showEuro(project[figure])}
+                    tone={signToneOf(project[figure])}
+                />
+            )}
+            {gapCents !== undefined && (
+                <AppText variant="strong" tone={forecastToneOf(project)}>
+                    {signedText('economic.againstTarget', gapCents)}
+                </AppText>
+            )}
             <ProgressBar
                 aria-hidden
                 animated={false}
@@ -47,13 +60,9 @@ const ProjectListItem = ({ project, selected, onPress }) => {
                 unfilledColor={colors.border}
             />
             <Row wrap>
-                <Figure label={t('kpi.names.time')} value={showPercent(timePct)} tone="primary" />
-                <Figure label={t('projects.margin')} value={showPercent(marginPct)} tone={marginToneOf(marginPct)} />
-                <Figure
-                    label={t('projects.forecast')}
-                    value={showPercent(forecastMarginPct)}
-                    tone={marginToneOf(forecastMarginPct)}
-                />
+                {share('kpi.names.time', timePct)}
+                {share('projects.margin', marginPct)}
+                {share('projects.forecast', forecastMarginPct)}
                 <Figure label={t('tabs.Alerts')} value={String(alertCount)} tone={alertCount > 0 ? 'bad' : 'primary'} />
             </Row>
         </Card>

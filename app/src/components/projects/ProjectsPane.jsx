@@ -1,53 +1,85 @@
-import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useAccess } from '../../hooks/useAccess';
-import { useDebounced } from '../../hooks/useDebounced';
 import { useOpenProject } from '../../hooks/useOpenProject';
-import { useDashboardsAhead, useProjects } from '../../hooks/useProjects';
+import { useDashboardsAhead } from '../../hooks/useProjects';
 import { useQueue } from '../../hooks/useQueue';
+import { useSteadyOrder } from '../../hooks/useSteadyOrder';
+import { useHasTwoPanes } from '../../hooks/useWidth';
 import { optionsFrom, t } from '../../locales';
 import AddButton from '../AddButton';
 import AppText from '../AppText';
 import Button from '../Button';
-import QueueReminder from '../entries/QueueReminder';
+import Card from '../Card';
+import Column from '../Column';
+import MenuRow from '../MenuRow';
 import MessageCard from '../MessageCard';
 import PagedList from '../PagedList';
 import RoundButton from '../RoundButton';
+import Row from '../Row';
 import Screen from '../Screen';
 import SearchBox from '../SearchBox';
 import Segmented from '../Segmented';
+import QueueReminder from '../entries/QueueReminder';
+import FirmActions from './FirmActions';
+import FirmSummary from './FirmSummary';
 import ProjectListItem from './ProjectListItem';
+import SortButton from './SortButton';
 
 const SEARCH_FROM_PROJECTS = 6;
 
-const ProjectsPane = ({ team, selectedId }) => {
+const emptyCaseOf = ({ q, archived, focus }, canCreate) => {
+    if (q) return 'search';
+    if (archived) return 'archived';
+    if (focus?.only) return 'focus';
+    return canCreate ? 'manager' : 'member';
+};
+
+const ProjectsPane = ({ team, view, selectedId, onChangeTab }) => {
+    const { list, archived, q, focus } = view;
     const navigation = useNavigation();
     const openProject = useOpenProject();
+    const hasTwoPanes = useHasTwoPanes();
     const { can, paid, offlineReason } = useAccess(team.id);
-    const [tab, setTab] = useState('active');
-    const [search, setSearch] = useState('');
-    const q = useDebounced(search.trim());
-    const list = useProjects(team.id, { archived: tab === 'archived', q });
-    useDashboardsAhead(list.items, list.query.dataUpdatedAt);
+    const { items, onScroll, touchProps } = useSteadyOrder(list);
     const hasQueue = useQueue().length > 0;
+    useDashboardsAhead(list.items, list.query.dataUpdatedAt, can('amounts.read'));
 
-    const canCreate = tab === 'active' && can('project.create');
+    const canCreate = !archived && can('project.create');
     const create = {
         label: t('projects.create'),
         disabled: Boolean(offlineReason),
         onPress: paid('project.create', () => navigation.navigate('ProjectForm')),
     };
-    const hasAddButton = canCreate && list.items.length > 0;
-    const emptyCase = (q && 'search') || (tab === 'archived' && 'archived') || (canCreate ? 'manager' : 'member');
+    const emptyCase = emptyCaseOf(view, canCreate);
+    const hasAddButton = canCreate && (items.length > 0 || emptyCase !== 'manager');
+    const hasOverview = !q && (items.length > 0 || Boolean(focus)) && (!archived || can('amounts.read'));
+    const isSearchable = view.search !== '' || Math.max(items.length, team.projectCount) >= SEARCH_FROM_PROJECTS;
+
+    const overview = archived ? (
+        <Card>
+            <FirmActions teamId={team.id} exportOnly />
+        </Card>
+    ) : (
+        <FirmSummary teamId={team.id} focus={focus} onFocus={view.setFocus} />
+    );
     const empty = (
         <MessageCard
-            icon={tab === 'archived' ? 'archive' : 'briefcase'}
+            icon={archived ? 'archive' : 'briefcase'}
             title={t(`projects.empty.${emptyCase}`)}
             hint={t(`projects.emptyHints.${emptyCase}`)}
         >
             {emptyCase === 'manager' && <Button icon="plus" {...create} />}
             {emptyCase === 'manager' && offlineReason && <AppText tone="warn">{offlineReason}</AppText>}
         </MessageCard>
+    );
+    const toArchive = view.hasArchivedMatches && (
+        <Card>
+            <MenuRow
+                icon="archive"
+                title={t(`projects.inArchive.${items.length > 0 ? 'too' : 'only'}`)}
+                onPress={() => onChangeTab(true)}
+            />
+        </Card>
     );
 
     return (
@@ -73,32 +105,52 @@ const ProjectsPane = ({ team, selectedId }) => {
             }
             below={
                 <>
-                    <Segmented
-                        label={t('tabs.Projects')}
-                        options={optionsFrom(['active', 'archived'], 'projects.tabs')}
-                        value={tab}
-                        onChange={setTab}
-                    />
-                    {(search !== '' || q !== '' || list.items.length >= SEARCH_FROM_PROJECTS) && (
-                        <SearchBox label={t('projects.search')} value={search} onChange={setSearch} />
+                    <Row>
+                        <Column fill>
+                            <Segmented
+                                label={t('tabs.Projects')}
+                                options={optionsFrom(['active', 'archived'], 'projects.tabs')}
+                                value={archived ? 'archived' : 'active'}
+                                onChange={(tab) => onChangeTab(tab === 'archived')}
+                            />
+                        </Column>
+                        {team.projectCount > 1 && (
+                            <SortButton value={view.sort} disabled={archived} onChange={view.setSort} />
+                        )}
+                    </Row>
+                    {isSearchable && (
+                        <SearchBox label={t('projects.search')} value={view.search} onChange={view.setSearch} />
                     )}
                 </>
             }
         >
-            <PagedList
-                list={list}
-                header={hasQueue && <QueueReminder />}
-                empty={empty}
-                hasAddButton={hasAddButton}
-                renderRow={(project) => (
-                    <ProjectListItem
-                        project={project}
-                        selected={project.id === selectedId}
-                        onPress={() => openProject({ teamId: team.id, projectId: project.id })}
-                    />
-                )}
-            />
-            {hasAddButton && <AddButton {...create} disabledReason={offlineReason} />}
+            <Column fill {...touchProps}>
+                <PagedList
+                    list={{ ...list, items }}
+                    header={
+                        (hasQueue || hasOverview) && (
+                            <>
+                                {hasQueue && <QueueReminder />}
+                                {hasOverview && overview}
+                            </>
+                        )
+                    }
+                    footer={toArchive}
+                    empty={toArchive ? null : empty}
+                    hasAddButton={hasAddButton}
+                    initialNumToRender={hasTwoPanes ? 5 : 3}
+                    onScroll={onScroll}
+                    renderRow={(project) => (
+                        <ProjectListItem
+                            project={project}
+                            figure={focus?.figure}
+                            selected={project.id === selectedId}
+                            onPress={() => openProject({ teamId: team.id, projectId: project.id })}
+                        />
+                    )}
+                />
+            </Column>
+            {hasAddButton && <AddButton {...create} isNamed={hasTwoPanes} disabledReason={offlineReason} />}
         </Screen>
     );
 };

@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import { seesEveryProject } from '../../../../domain/permissions';
+import { needsGrants, seesEveryProject } from '../../../../domain/permissions';
 import { ASSIGNABLE_ROLES } from '../../../../domain/vocabulary';
 import { useUntickDeleted } from '../../hooks/useGrants';
 import { useProjectNames } from '../../hooks/useMembers';
@@ -51,9 +51,11 @@ const GrantsField = ({ teamId }) => {
     );
 };
 
-/** The `role` and `projectIds` of an invite or a member. */
+/** The role, amounts and projects of an invite or a member. */
 const AccessFields = ({ teamId }) => {
     const { field } = useController({ name: 'role' });
+    const { field: seesAmounts } = useController({ name: 'seesAmounts' });
+    const { field: allProjects } = useController({ name: 'allProjects' });
     return (
         <>
             <Labelled label={t('access.role')}>
@@ -69,8 +71,25 @@ const AccessFields = ({ teamId }) => {
                     ))}
                 </Column>
             </Labelled>
-            {field.value === 'viewer' && <Notice tone="warn" icon="eye" message={t('access.seesMargins')} />}
-            {!seesEveryProject(field.value) && <GrantsField teamId={teamId} />}
+            {!seesEveryProject(field.value) && (
+                <Column gap="xs">
+                    <SwitchRow
+                        title={t('access.seesAmounts')}
+                        hint={t(`access.seesAmountsHints.${seesAmounts.value ? 'on' : 'off'}`)}
+                        value={seesAmounts.value}
+                        onChange={seesAmounts.onChange}
+                    />
+                    {field.value === 'viewer' && seesAmounts.value && (
+                        <Notice tone="warn" icon="eye" message={t('access.seesMargins')} />
+                    )}
+                    <SwitchRow
+                        title={t('access.allProjects')}
+                        value={allProjects.value}
+                        onChange={allProjects.onChange}
+                    />
+                </Column>
+            )}
+            {needsGrants({ role: field.value, allProjects: allProjects.value }) && <GrantsField teamId={teamId} />}
         </>
     );
 };

@@ -1,16 +1,16 @@
 import { useWatch } from 'react-hook-form';
-import { seesEveryProject } from '../../../../domain/permissions';
+import { needsGrants, tidiedAccess } from '../../../../domain/permissions';
 import { t } from '../../locales';
 import { describeAccess } from '../../utils/accessText';
 import AppText from '../AppText';
 
 /** What AccessFields holds, said beside the button, since on a phone the projects are out of sight. */
 const AccessSummary = () => {
-    const [role, projectIds] = useWatch({ name: ['role', 'projectIds'] });
-    const seesNothing = !seesEveryProject(role) && projectIds.length === 0;
+    const access = tidiedAccess(useWatch());
+    const seesNothing = needsGrants(access) && access.projectIds.length === 0;
     return (
         <AppText variant="label" tone={seesNothing ? 'warn' : 'muted'} centered>
-            {seesNothing ? t('access.seesNothing') : describeAccess({ role, projectIds })}
+            {seesNothing ? t('access.seesNothing') : describeAccess(access)}
         </AppText>
     );
 };

@@ -1,12 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { showInstant } from '../../../../domain/display';
-import { mailCodeTo } from '../../api/auth';
-import { keys } from '../../api/queryKeys';
-import { moveInvite } from '../../api/teams';
 import { useAccess } from '../../hooks/useAccess';
-import { useAction } from '../../hooks/useAction';
-import { useConfirmedAction } from '../../hooks/useConfirmedAction';
-import { useJoinTeam } from '../../hooks/useInvites';
+import { useReceivedInvite } from '../../hooks/useInvites';
 import { t } from '../../locales';
 import { questionFrom } from '../../utils/questions';
 import AppText from '../AppText';
@@ -16,21 +10,9 @@ import MenuRow from '../MenuRow';
 import Row from '../Row';
 
 const ReceivedInvite = ({ invite }) => {
-    const { id, email, role, teamName, invitedByName, expiresAt } = invite;
-    const navigation = useNavigation();
-    const joinTeam = useJoinTeam();
+    const { role, teamName, invitedByName, expiresAt } = invite;
     const isOffline = Boolean(useAccess().offlineReason);
-
-    const proveMailboxFirst = async (error) => {
-        if (error.code !== 'email_unverified') throw error;
-        await mailCodeTo(email);
-        navigation.navigate('Mailbox', { inviteId: id });
-    };
-    const accepting = useAction(() => joinTeam(id).catch(proveMailboxFirst));
-    const declining = useConfirmedAction(() => moveInvite(id, 'decline'), {
-        stale: [keys.myInvites],
-        done: t('invites.declined'),
-    });
+    const { accepting, declining } = useReceivedInvite(invite);
 
     return (
         <Card selected gap="sm" role="article" aria-label={t('invites.to', { team: teamName })}>

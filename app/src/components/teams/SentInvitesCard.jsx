@@ -1,10 +1,7 @@
 import { useState } from 'react';
 import { showInstant } from '../../../../domain/display';
-import { keys } from '../../api/queryKeys';
-import { moveInvite } from '../../api/teams';
 import { useAccess } from '../../hooks/useAccess';
-import { useAction } from '../../hooks/useAction';
-import { useTeamInvites } from '../../hooks/useInvites';
+import { useSentInviteStep, useTeamInvites } from '../../hooks/useInvites';
 import { t } from '../../locales';
 import { describeAccess } from '../../utils/accessText';
 import ActionSheet from '../ActionSheet';
@@ -25,11 +22,8 @@ const SentInvitesCard = ({ teamId }) => {
     const query = useTeamInvites(teamId);
     const { paid, offlineReason } = useAccess(teamId);
     const [chosen, setChosen] = useState(null);
-    const move = useAction(({ id, step }) => moveInvite(id, step), {
-        teamId,
-        stale: [keys.invites(teamId)],
-        done: ({ step }) => t(`invites.done.${step}`),
-    });
+    const move = useSentInviteStep(teamId);
+
     if (!query.data) return <NoDataYet query={query} count={1} />;
     if (query.data.length === 0) return null;
 

@@ -4,6 +4,7 @@ export default {
     common: {
         appName: PRODUCT_NAME,
         back: 'Indietro',
+        goBack: 'Torna indietro',
         cancel: 'Annulla',
         clearSearch: 'Cancella la ricerca',
         close: 'Chiudi',
@@ -47,15 +48,16 @@ export default {
         crashedHint: 'I dati salvati e le registrazioni da inviare sono al sicuro.',
         loadFailed: 'Caricamento non riuscito',
         gone: 'Non più disponibile',
-        goneHint: 'È stato eliminato, oppure non hai più l’accesso. Torna indietro per vedere il resto.',
+        goneHint: 'È stato eliminato, oppure non hai più l’accesso.',
     },
     offline: {
         banner: 'Offline',
         withTime: '%{banner} · dati del %{time}',
         noAnswer: 'Il server non risponde. Controlla la connessione e riprova.',
         needsConnection: 'Serve la connessione: ora sei offline.',
+        partial: 'Senza connessione vedi solo quello che è già sul dispositivo: potrebbe mancare qualcosa.',
         noCopy: 'Non disponibile offline',
-        noCopyHint: 'Questi dati non sono ancora sul dispositivo. Compariranno appena torna la connessione.',
+        noCopyHint: 'Serve la connessione: questi dati non sono sul dispositivo. Compariranno appena torna.',
     },
     serverFault: {
         banner: 'Server guasto',
@@ -65,6 +67,13 @@ export default {
         noCopyHint: 'La tua connessione funziona. Questi dati compariranno appena il guasto è risolto.',
     },
     serverFull: { banner: 'Spazio esaurito sul server: non può salvare' },
-    periods: { last30Days: 'Ultimi 30 giorni', previousMonth: 'Mese scorso', wholeProject: 'Tutto il progetto' },
+    periods: {
+        last30Days: 'Ultimi 30 giorni',
+        previousMonth: 'Mese scorso',
+        thisMonth: 'Questo mese',
+        thisYear: 'Quest’anno',
+        allTime: 'Dall’inizio',
+        wholeProject: 'Tutto il progetto',
+    },
     weekdays: { 1: 'Lunedì', 2: 'Martedì', 3: 'Mercoledì', 4: 'Giovedì', 5: 'Venerdì', 6: 'Sabato', 7: 'Domenica' },
 };

@@ -18,7 +18,7 @@ export default {
     },
     entries: {
         unitsFitted: { zero: 'Nessun pezzo posato', one: '1 pezzo posato', other: '%{count} pezzi posati' },
-        crew: '%{people} persone × %{hours} h',
+        crew: '%{people} persone × %{hours}',
         documentNumber: 'n. %{number}',
         points: '%{points} punti',
         upcoming: 'Futuro: conta dalla sua data',
@@ -221,7 +221,7 @@ export default {
         teamGone: 'Un team di cui non fai più parte',
         quote: 'Preventivo: %{amount}',
         left: 'Non è più da inviare',
-        leftHint: 'È stata inviata oppure scartata. Torna indietro per vedere il resto.',
+        leftHint: 'È stata inviata oppure scartata.',
         open: 'Apri',
         keep: 'Lasciala dov’è',
         seeAll: 'Vedi tutte (%{count})',

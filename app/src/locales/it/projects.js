@@ -1,5 +1,5 @@
 export default {
-    health: { on_track: 'In linea', at_risk: 'A rischio', critical: 'Critico' },
+    health: { on_track: 'In linea', at_risk: 'A rischio', critical: 'Critico', archived: 'Archiviato' },
     statuses: { completed: 'Completato', archived: 'Archiviato' },
     projectCategories: {
         pvc: 'PVC',
@@ -21,6 +21,12 @@ export default {
         tabs: { active: 'Attivi', archived: 'Archiviati' },
         create: 'Crea progetto',
         search: 'Cerca progetto o cliente',
+        sort: 'Ordina',
+        sorts: { risk: 'Prima i più a rischio', due: 'Per data di consegna', newest: 'Prima i più recenti' },
+        inArchive: {
+            only: 'Nessun risultato tra gli attivi: guarda in Archiviati',
+            too: 'Altri risultati in Archiviati',
+        },
         switchTeam: 'Cambia team',
         teamSettings: 'Membri del team',
         margin: 'Margine',
@@ -31,13 +37,32 @@ export default {
             member: 'Nessun progetto',
             archived: 'Archivio vuoto',
             search: 'Nessun risultato',
+            focus: 'Nessun progetto',
         },
         emptyHints: {
             manager: 'Bastano nome, date, ricavo e budget: un minuto, e il cruscotto è pronto.',
             member: 'Chiedi a un amministratore del team di darti accesso a un progetto.',
             archived: 'I progetti archiviati restano qui, in sola lettura.',
+            focus: 'Ora nessun progetto è in questa situazione.',
             search: 'Prova con un’altra parte del nome del progetto o del cliente.',
         },
+    },
+    summary: {
+        title: 'Riepilogo',
+        attention: { zero: 'Tutto in linea', one: '1 da controllare', other: '%{count} da controllare' },
+        captions: {
+            forecastMarginCents: 'A finire %{share}',
+            gapCents: 'Dall’obiettivo',
+            revenueCents: 'Ricavo',
+            balanceCents: 'Cassa',
+        },
+        shares: { forecastMarginCents: 'Margine a finire', revenueCents: 'Ricavo', balanceCents: 'Saldo di cassa' },
+        focuses: {
+            attention: 'Solo da controllare',
+            below_target: 'Solo sotto l’obiettivo',
+            negative_cash: 'Solo con cassa negativa',
+        },
+        showAll: '%{focus}: mostra tutti',
     },
     projectFields: {
         name: 'Nome del progetto',
@@ -67,7 +92,7 @@ export default {
         unitsHint: 'Per l’avanzamento',
         hoursHint: 'Per la produttività',
         installStartHint: 'Facoltativo. Se la posa parte dopo l’arrivo dei serramenti, il ritardo si conta da qui.',
-        thresholdsHint: 'Già impostate sui valori più comuni',
+        thresholdsHint: 'Già impostate: cambiale solo se serve',
         split: 'Dividi il budget per categoria',
         splitHint: 'Facoltativo: vedi subito dove sfori',
         splitGap: { under: 'Restano da assegnare %{amount}.', over: 'Le categorie superano il budget di %{amount}.' },

@@ -45,8 +45,10 @@ export const chartGeometryOf = ({ points, lines }, { width, height }) => {
     const xOf = (index) => plot.left + band * (index + 0.5);
 
     const labelWidth = textWidthOf(points.map((point) => point.label));
-    const labelEvery = Math.ceil((labelWidth + LABEL_GAP * 2) / band);
     const lastIndex = points.length - 1;
+    // The last label is pulled in from the edge, towards its neighbour.
+    const pulledIn = Math.max(0, xOf(lastIndex) + labelWidth / 2 - width);
+    const labelEvery = Math.ceil((labelWidth + pulledIn + LABEL_GAP * 2) / band);
 
     return {
         plot,

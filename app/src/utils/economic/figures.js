@@ -3,7 +3,7 @@ import { NO_VALUE, showEuro, showNumber, showPercent, withSign } from '../../../
 import { isBelowMinimumMargin } from '../../../../domain/kpis/economic';
 import { t } from '../../locales';
 import { joinDetails } from '../entryText';
-import { shareOfRevenueText, signedText } from './text';
+import { forecastToneOf, shareOfRevenueText, signedText } from './text';
 
 const forecastBasisOf = (project, { actualCents, expectedCents, forecastCostCents, gapCents }) => {
     if (project.completedOn) return 'completed';
@@ -20,13 +20,6 @@ const performanceBasisOf = ({ costPerformance }, { progressPct }) => {
 const marginToneOf = (project, cents) => {
     if (cents < 0) return 'bad';
     return isBelowMinimumMargin(project, cents) ? 'warn' : undefined;
-};
-
-// A small gap, within the tolerance of the alert, is neither praised nor flagged.
-const forecastToneOf = ({ forecastMarginCents, earlyNotice, gapCents }) => {
-    if (forecastMarginCents < 0) return 'bad';
-    if (earlyNotice) return 'warn';
-    return gapCents < 0 ? 'primary' : 'good';
 };
 
 const forecastVerdictOf = (project, { gapCents, forecastMarginCents }) =>

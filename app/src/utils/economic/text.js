@@ -13,6 +13,13 @@ export const shareOfRevenueText = (pct) =>
 export const signedText = (group, cents) =>
     t(`${group}.${['under', 'even', 'over'][Math.sign(cents) + 1]}`, { amount: showEuro(Math.abs(cents)) });
 
+// A small gap, within the tolerance of the alert, is neither praised nor flagged.
+export const forecastToneOf = ({ forecastMarginCents, earlyNotice, gapCents }) => {
+    if (forecastMarginCents < 0) return 'bad';
+    if (earlyNotice) return 'warn';
+    return gapCents < 0 ? 'primary' : 'good';
+};
+
 export const overrunToneOf = (cents) => ['good', 'muted', 'bad'][Math.sign(cents) + 1];
 
 /** Pill props, or false when there is no variance. */

@@ -8,7 +8,7 @@ import { REPORT_SECTIONS } from '../../../../domain/vocabulary';
 import { t } from '../../locales';
 import { PERIODS } from '../periods';
 
-export const PRESETS = ['wholeProject', ...Object.keys(PERIODS)];
+export const PRESETS = ['wholeProject', 'last30Days', 'previousMonth'];
 
 /** An overdue job runs on to today, or its figures would stop at the due date. */
 export const presetPeriodOf = (preset, { project, today }) =>

@@ -7,7 +7,7 @@ import { contractTable, editsTable } from './contract';
 import { costTable, overrunsTable } from './costs';
 import { categoryTable, causesSection, figuresSection, outcomeTable } from './economic';
 import { html } from './html';
-import { kpiDetails, kpiTiles } from './kpis';
+import { kpiDetails, kpiTiles, safetyEventsTable } from './kpis';
 import { note } from './parts';
 import { stylesOf } from './styles';
 
@@ -60,6 +60,7 @@ const sectionsOf = (report) => {
         charts.margin && marginChartSections(charts),
         kpis.economic && [costs && overrunsTable(report), editsTable(report)],
         kpiDetails(report),
+        report.safetyEvents && safetyEventsTable(report),
         charts.cash && cashChartSection(charts),
         costs && costTable(report, sections.length === 1 ? HEADING_HEIGHT : 0),
     ];

@@ -4,6 +4,7 @@ import { t } from '../../locales';
 import { kpiTextOf, PLAIN_KPIS } from '../kpiText';
 import { html } from './html';
 import { bar, fact, note, section, tile } from './parts';
+import { column, table } from './table';
 
 // The app says "a oggi", which is wrong on paper: here the figures name their day.
 const headlineOf = (name, { kpis, asOf }) => {
@@ -57,3 +58,13 @@ const detailOf = (name, report) => {
 
 export const kpiDetails = (report) =>
     PLAIN_KPIS.filter((name) => report.kpis[name]).map((name) => detailOf(name, report));
+
+// The index forgets what is older than 90 days, and the period may be longer.
+export const safetyEventsTable = ({ safetyEvents }) =>
+    safetyEvents.length === 0
+        ? section(t('report.safetyEvents'), html`<p>${t('report.noSafetyEvents')}</p>`)
+        : table({
+              title: t('report.safetyEvents'),
+              columns: [column('date'), column('event', 'wide')],
+              rows: safetyEvents.map(({ date, type }) => ({ cells: [showDate(date), t(`safetyTypes.${type}`)] })),
+          });

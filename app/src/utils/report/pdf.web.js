@@ -1,10 +1,10 @@
 // A browser keeps no file: its print dialog saves the PDF. expo-print would print the app's own page there.
-import { onAccountChange } from '../../api/session';
+import { onDiscardOfPrivateFiles } from '../privateFiles';
 
 // It stays until the next report, because some browsers return from print() while their dialog still reads it.
 let frame = null;
 
-onAccountChange(() => frame?.remove());
+onDiscardOfPrivateFiles(() => frame?.remove());
 
 export const storedPdfOf = () => null;
 
