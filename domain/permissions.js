@@ -21,6 +21,7 @@ export const PERMISSIONS = {
     'entry.create': { from: 'editor', paid: true, withoutAmounts: true },
     'entry.changeOwn': { from: 'editor', paid: true, withoutAmounts: true },
     'entry.changeAny': { from: 'admin', paid: true },
+    'cost.import': { from: 'editor', paid: true },
     'alert.acknowledge': { from: 'editor', withoutAmounts: true },
 };
 

@@ -1,9 +1,12 @@
 import { object } from 'yup';
+import { vatNumber } from '../imports/schemas.js';
 import { LIMITS } from '../limits.js';
 import { ASSIGNABLE_ROLES } from '../vocabulary.js';
 import { choice, email, flag, isUuid, setOf, text, uuid } from './fields.js';
 
 export const teamSchema = object({ name: text(LIMITS.teamNameMin, LIMITS.teamName) });
+
+export const teamChangeSchema = teamSchema.shape({ vatNumber: vatNumber() });
 
 export const membershipSchema = object({
     role: choice(ASSIGNABLE_ROLES),

@@ -23,6 +23,7 @@ export const TABLES_OF_PROJECT = {
         rowFrom: (saved) => rowOf(withShares([entryFrom({ version: 1, parentId: null, ...saved })])[0]),
     },
     changeOrders: { order: ['date', 'createdAt', 'id'] },
+    imports: { order: ['id'] },
     spentIds: { order: ['id'] },
     exports: { order: ['createdAt', 'id'] },
 };

@@ -9,6 +9,7 @@ import * as signIn from './migrations/006-sign-in.js';
 import * as backups from './migrations/007-backups.js';
 import * as neighbours from './migrations/008-neighbours.js';
 import * as alertsAndAccess from './migrations/009-alerts-and-access.js';
+import * as imports from './migrations/010-imports.js';
 
 const MIGRATIONS = {
     '001-accounts': accounts,
@@ -20,6 +21,7 @@ const MIGRATIONS = {
     '007-backups': backups,
     '008-neighbours': neighbours,
     '009-alerts-and-access': alertsAndAccess,
+    '010-imports': imports,
 };
 
 export async function migrate(db) {

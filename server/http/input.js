@@ -5,7 +5,7 @@ import { invalidFields, Refusal } from '../errors.js';
 const MAX_DEPTH = 3;
 
 /** Refuses what no route takes and what would trip the code that reads it. */
-function checkShape(value, field, depth) {
+export function checkShape(value, field, depth = 1) {
     if (value === null || typeof value !== 'object') return;
     if (depth > MAX_DEPTH) throw invalidFields({ [field]: 'Valore non valido' });
     for (const [key, inner] of Object.entries(value)) {
@@ -37,12 +37,18 @@ export function sentId(request, field = 'id') {
     return isUuid(id) ? id.toLowerCase() : null;
 }
 
-export function bodyOf(request) {
+/** For a body too large to check at once. The route calls `checkShape` on each part that it reads. */
+export function largeBodyOf(request) {
     const body = uncheckedBody(request);
     if (request.json === null || typeof body !== 'object' || Array.isArray(body)) {
         throw new Refusal('invalid', { message: 'La richiesta deve contenere un oggetto JSON' });
     }
-    checkShape(body, undefined, 1);
+    return body;
+}
+
+export function bodyOf(request) {
+    const body = largeBodyOf(request);
+    checkShape(body);
     return body;
 }
 

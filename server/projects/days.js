@@ -4,18 +4,29 @@ import { clockOf } from '../../domain/history.js';
 import { isSame } from '../../domain/records.js';
 import { byDate, dayFromStored, dayWith, dayWithout, emptyDay, isEmptyDay, storedFormOf } from '../../domain/totals.js';
 import { changesOf } from '../changeOrders/queries.js';
-import { deleteBy, manyRows, upsertInto } from '../db/queries.js';
+import { overRows } from '../db/batches.js';
+import { deleteBy, manyRows } from '../db/queries.js';
 
 const CACHED_DAYS = 40_000;
 // What a cached dashboard weighs, counted in days.
 const DASHBOARD_WEIGHT = 20;
 
-const saveDay = upsertInto('days', ['projectId', 'date']);
+const saveDays = overRows((db, rows) =>
+    db
+        .insertInto('days')
+        .values(rows)
+        .onConflict((clash) =>
+            clash.columns(['projectId', 'date']).doUpdateSet((eb) => ({ totals: eb.ref('excluded.totals') })),
+        ),
+);
 const removeDay = deleteBy('days', 'projectId', 'date');
 const removeDays = deleteBy('days', 'projectId');
 
-const storeDay = ({ db, project }, day) =>
-    saveDay(db, { projectId: project.id, date: day.date, totals: JSON.stringify(storedFormOf(day)) });
+const dayRowOf = (project, day) => ({
+    projectId: project.id,
+    date: day.date,
+    totals: JSON.stringify(storedFormOf(day)),
+});
 
 // One statement, so that the days are the ones that go with the stamp.
 const stampedDays = manyRows((db, { projectId }) =>
@@ -68,28 +79,44 @@ export async function figuresOf(context) {
 export async function replaceDays(context, days) {
     const { db, project, daysCache } = context;
     await removeDays(db, { projectId: project.id });
-    for (const day of days) await storeDay(context, day);
+    await saveDays(
+        db,
+        Array.from(days, (day) => dayRowOf(project, day)),
+    );
     daysCache.delete(project.id);
 }
 
-/** Stores the days that change when the `removed` entries go and the `added` ones come, and gives all of them. */
-export async function shiftDays(context, { removed, added }) {
-    const { db, project } = context;
+/** All the `days` once the `removed` entries go and the `added` ones come, and what to write for those that change. */
+export async function planDays(context, { removed, added }) {
+    const { project, giveWay } = context;
     const { days } = await recordOf(context);
     const changed = new Map();
     const storedOn = (date) => days.findLast((day) => day.date === date);
     const dayOn = (date) => changed.get(date) ?? storedOn(date) ?? emptyDay(date);
-    for (const entry of removed) changed.set(entry.date, dayWithout(dayOn(entry.date), entry));
-    for (const entry of added) changed.set(entry.date, dayWith(dayOn(entry.date), entry));
+    for (const [entries, shift] of [
+        [removed, dayWithout],
+        [added, dayWith],
+    ]) {
+        for (const entry of entries) {
+            changed.set(entry.date, shift(dayOn(entry.date), entry));
+            if (giveWay) await giveWay();
+        }
+    }
 
-    const shifted = [...days];
+    const [shifted, rows, emptied] = [[...days], [], []];
     for (const [date, day] of changed) {
         const kept = isEmptyDay(day) ? [] : [day];
-        if (kept.length === 0) await removeDay(db, { projectId: project.id, date });
+        if (kept.length === 0) emptied.push(date);
         // Most lines of a purchase leave and come back unchanged.
-        else if (!isSame(day, storedOn(date))) await storeDay(context, day);
+        else if (!isSame(day, storedOn(date))) rows.push(dayRowOf(project, day));
         const place = shifted.findLastIndex((other) => other.date < date) + 1;
         shifted.splice(place, Number(shifted[place]?.date === date), ...kept);
     }
-    return shifted;
+    return { days: shifted, rows, emptied };
+}
+
+export async function shiftDays({ db, project }, { days, rows, emptied }) {
+    for (const date of emptied) await removeDay(db, { projectId: project.id, date });
+    await saveDays(db, rows);
+    return days;
 }

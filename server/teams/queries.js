@@ -64,6 +64,7 @@ export const teamsOf = manyRows((db, { userId, teamId, ...page }) =>
 export const presentTeam = (row, grants, now) => ({
     id: row.id,
     name: row.name,
+    vatNumber: row.vatNumber,
     ownerId: row.ownerId,
     ownerName: row.ownerName,
     createdAt: row.createdAt,

@@ -1,7 +1,7 @@
 import { v7 as newId } from 'uuid';
 import { mayBecomeOwner } from '../../domain/permissions.js';
 import { clientIdSchema } from '../../domain/schemas/project.js';
-import { teamSchema, transferSchema } from '../../domain/schemas/team.js';
+import { teamChangeSchema, teamSchema, transferSchema } from '../../domain/schemas/team.js';
 import { holdsNoAmounts } from '../access/amounts.js';
 import { needs, signedIn } from '../access/guardRoutes.js';
 import { lockedUser } from '../account/queries.js';
@@ -60,9 +60,10 @@ async function createTeam(context) {
     return showTeam(inTeam);
 }
 
-async function renameTeam(context) {
+async function editTeam(context) {
     const { db, team, request } = context;
-    const { name } = checkedBody(request, teamSchema, { base: team });
+    const { name, vatNumber } = checkedBody(request, teamChangeSchema, { base: await findTeam(db, { id: team.id }) });
+    await updateTeam(db, { id: team.id, vatNumber });
     if (name !== team.name) {
         await updateTeam(db, { id: team.id, name });
         await recordActivity(context, 'team.renamed', team.id);
@@ -103,7 +104,7 @@ export function teamRoutes(app) {
     app.get('/teams', signedIn(), listTeams);
     app.post('/teams', signedIn({ replay: replayTeam, isPaid: ({ caller }) => caller.trialUsed }), createTeam);
     app.get('/teams/:teamId', needs('team', 'team.read', { withoutAmounts: holdsNoAmounts }), showTeam);
-    app.patch('/teams/:teamId', needs('team', 'team.rename'), renameTeam);
+    app.patch('/teams/:teamId', needs('team', 'team.rename'), editTeam);
     app.delete('/teams/:teamId', needs('team', 'team.delete', {}, { afterCommit: purgeTeam }), dissolveTeam);
     app.post('/teams/:teamId/transfer', needs('team', 'team.transfer'), transferTeam);
     memberRoutes(app);

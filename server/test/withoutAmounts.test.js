@@ -14,6 +14,8 @@ import { openSocket } from './support/sockets.js';
 const MONEY =
     /(?<!price)Cents|€|(margin|budget|cost)\w*Pct|economic|"kind":"(cost|cash|budget|forecast|margin)"|"change\.|Fornitore segreto|\b73\.?519/i;
 
+const IMPORT_ROUTES = Object.keys(ROUTE_TABLE).filter((route) => /imports|ignored-suppliers/.test(route));
+
 // What a member without amounts is refused, of all that an Editor may do.
 const REFUSED = {
     'GET /teams/:teamId/spreadsheet': 403,
@@ -28,6 +30,7 @@ const REFUSED = {
     'POST /projects/:projectId/entries/:entryId/invoice': 403,
     'POST /alerts/:alertId/acknowledge': 404,
     'POST /projects/:projectId/export': 403,
+    ...Object.fromEntries(IMPORT_ROUTES.map((route) => [route, 403])),
 };
 
 const hideAmounts = (owner, teamId, { id }) => owner.patch(`/teams/${teamId}/members/${id}`, { seesAmounts: false });

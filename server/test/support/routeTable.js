@@ -29,6 +29,8 @@ const change = () => ({
     ...{ id: randomUUID(), date: '2027-03-01', description: 'Variante', reduces: false, covers: true },
     ...{ revenueCents: 2, budgetCents: 1, categoryBudgets: { other: 1 }, plannedUnits: 1, plannedHours: 1 },
 });
+const costImport = ({ ids: { projectId } }) => ({ id: randomUUID(), name: 'Marzo', rows: [cost(100, { projectId })] });
+const IMPORTERS = [OK, OK, OK, 403, OK, 403, 404, 401];
 const links = { parentId: null, final: false, quotedCents: null, supplier: '', supplierVat: '', documentNumber: '' };
 const options = { categoryBudgets: null, hourlyCostCents: 1, entriesUntil: null };
 
@@ -109,6 +111,19 @@ export const ROUTE_TABLE = {
     ],
     'DELETE /projects/:projectId/entries/:entryId': [WRITERS, undefined, PAID],
     'POST /projects/:projectId/entries/:entryId/invoice': [WRITERS, invoice, PAID],
+    'POST /teams/:teamId/imports/preview': [IMPORTERS, () => 'Data;Importo\n1/3/27;5', PAID],
+    'POST /teams/:teamId/imports/known': [IMPORTERS, () => ({ lookups: ['name neri'] }), PAID],
+    'POST /teams/:teamId/imports/effect': [WRITERS, costImport, PAID],
+    'POST /teams/:teamId/imports': [WRITERS, costImport, PAID],
+    'GET /teams/:teamId/imports': [IMPORTERS],
+    'GET /teams/:teamId/imports/:importId': [IMPORTERS.with(4, 404)],
+    'DELETE /teams/:teamId/imports/:importId': [IMPORTERS.with(4, 404), undefined, PAID],
+    'GET /teams/:teamId/ignored-suppliers': [IMPORTERS],
+    'POST /teams/:teamId/ignored-suppliers': [
+        IMPORTERS,
+        () => ({ supplier: 'Tel', supplierVat: '', ignored: true }),
+        PAID,
+    ],
     'GET /alerts': [READERS],
     'POST /alerts/:alertId/acknowledge': [WRITERS],
     'GET /activity': [READERS],
@@ -144,6 +159,7 @@ export async function populate(server) {
         alertId: (await owner.list('/alerts'))[0].id,
         exportId: (await world.viewer.post(`${projectUrl}/export`, period)).id,
     };
+    world.ids.importId = (await world.editor.post(`${teamUrl}/imports`, costImport(world))).id;
     return world;
 }
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { ACCOUNTS, storedSnapshots } from '../../backup/folder.js';
 import { readSnapshot } from '../../backup/format.js';
 import { restoreSnapshot } from '../../backup/restore.js';
@@ -47,7 +48,8 @@ export async function busyFirm(server) {
     await former.post(`/alerts/${(await former.list('/alerts'))[0].id}/acknowledge`);
     await owner.delete(`${teamUrl}/members/${former.id}`);
     const order = await owner.post(entriesUrl, cost(0, { estimatedCents: 9000, quotedCents: 8000, supplier: 'Neri' }));
-    await elio.post(entriesUrl, cost(3000, { parentId: order.id, documentNumber: '12/A', date: '2027-02-27' }));
+    const billed = cost(3000, { parentId: order.id, documentNumber: '12/A', date: '2027-02-27' });
+    await elio.post(`${teamUrl}/imports`, { id: randomUUID(), rows: [{ ...billed, projectId: project.id }] });
     const change = { date: '2027-03-01', description: 'Zanzariere', revenueCents: 900, budgetCents: 700, covers: true };
     await owner.post(`${projectUrl}/changes`, change);
     await elio.post(entriesUrl, entry('log', { units: 3, hours: 7.5, people: 2 }));
