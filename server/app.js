@@ -16,6 +16,7 @@ import { keepBodiesAsText } from './http/input.js';
 import { securityHeaders } from './http/securityHeaders.js';
 import { releaseConnectionsOnClose } from './http/shutdown.js';
 import { webAppRoutes } from './http/webApp.js';
+import { importRoutes } from './imports/routes.js';
 import { inviteRoutes } from './invites/routes.js';
 import { recountOutdated } from './projects/recount.js';
 import { projectRoutes } from './projects/routes.js';
@@ -35,6 +36,7 @@ const ROUTES = [
     projectRoutes,
     changeOrderRoutes,
     entryRoutes,
+    importRoutes,
     alertRoutes,
     activityRoutes,
     reportRoutes,
