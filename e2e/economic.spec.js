@@ -115,7 +115,7 @@ test('the condominium job, typed in by its manager, ends at the known figures', 
     }
     await goBack(page);
     await expectEconomicTile(page, kpis.economic);
-    await expect(kpiTile(page, 'Tempo')).toContainText('98,5%64 di 65 giorni');
+    await expect(kpiTile(page, 'Tempo')).toContainText('98,5%Tempo trascorso: 64 di 65 giorni');
     await expect(kpiTile(page, 'Produttività')).toContainText('137,8%');
     await expect(kpiTile(page, 'Cassa')).toContainText('€ 22.626,40');
 });

@@ -3,6 +3,8 @@ import { useEffect, useRef, useState } from 'react';
 
 const HELD_MS = 3000;
 
+const inOrderOf = (earlier, items) => [...new Map([...earlier, ...items].map((item) => [item.id, item])).values()];
+
 /**
  * Keeps a list's rows where they are while it is touched, and for a moment after. Their contents stay live, and new
  * rows wait at the end. `touchProps` are for the view around the list.
@@ -24,9 +26,8 @@ export const useSteadyOrder = ({ name, items }) => {
         release.current = setTimeout(() => setHeld(null), HELD_MS);
     };
 
-    const inHeldOrder = () => [...new Map([...held.items, ...items].map((item) => [item.id, item])).values()];
     return {
-        items: held?.name === name ? inHeldOrder() : items,
+        items: held?.name === name ? inOrderOf(held.items, items) : items,
         onScroll: holdBriefly,
         touchProps: {
             onTouchStart: hold,
