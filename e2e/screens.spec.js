@@ -1,7 +1,7 @@
 // With SCREENSHOT_DIR set, this also saves a picture of every stop.
 import { accessFaultsOf, enlargeText, layoutFaultsOf } from './support/audit.js';
 import { expect, PHONE, TABLET, test } from './support/fixtures.js';
-import { openTourFirm, SIGNED_OUT_STOPS, stopsOf } from './support/tour.js';
+import { fitterStopsOf, openTourFirm, SIGNED_OUT_STOPS, stopsOf } from './support/tour.js';
 
 const LARGE_TEXT = 1.3;
 
@@ -41,6 +41,9 @@ for (const [device, viewport] of Object.entries({ phone: PHONE, tablet: TABLET }
             for (const stop of SIGNED_OUT_STOPS) await visit(stranger, look, stop);
             const page = await openDevice({ ...firm.dashboard, viewport, colorScheme });
             for (const stop of stopsOf(firm)) await visit(page, look, stop);
+
+            const fitter = await openDevice({ as: firm.member, team: firm.team, viewport, colorScheme });
+            for (const stop of fitterStopsOf(firm)) await visit(fitter, look, stop);
         });
     }
 }

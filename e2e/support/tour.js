@@ -54,6 +54,7 @@ export const openTourFirm = async (server) => {
     ];
     for (const body of extremeEntries) await job.owner.post(`/projects/${extreme.id}/entries`, body);
     const member = await job.hire('Massimiliano', 'editor', [extreme.id]);
+    await job.owner.patch(`${job.teamUrl}/members/${member.id}`, { seesAmounts: false });
     await member.patch('/me', { displayName: 'Massimiliano Della Rovere Castiglioni-Sforza di Montefeltro' });
     await job.owner.post(`${job.teamUrl}/invites`, {
         email: 'ufficio.tecnico.serramenti@amministrazioni-santambrogio.example.com',
@@ -97,6 +98,9 @@ export const stopsOf = ({ owner, team, member, project, extreme, split, complete
         ['teams', 'team'],
         ['team-form', 'team/nuovo', press('Crea team')],
         ['projects', 'progetti'],
+        ['projects-attention', 'progetti', press(/da controllare$/)],
+        ['projects-sort', 'progetti', press(/^Ordina/)],
+        ['spreadsheet', `team/${team.id}/excel`],
         ['projects-archived', 'progetti', segment('Archiviati')],
         ['project-form', 'scheda-progetto', press('Crea progetto')],
         ['project-form-open', `scheda-progetto/${project.id}`, press(/^Festività/, /^Soglie/)],
@@ -137,6 +141,7 @@ export const stopsOf = ({ owner, team, member, project, extreme, split, complete
         ['password-form', 'account/password'],
         ['mailbox', 'account/conferma-email'],
         ['members', `team/${team.id}/membri`],
+        ['team-name', `team/${team.id}/nome`],
         ['member-form', `team/${team.id}/membri/${member.id}`],
         ['invite-form', `team/${team.id}/invito`],
         ['paywall', 'abbonamento'],
@@ -145,6 +150,13 @@ export const stopsOf = ({ owner, team, member, project, extreme, split, complete
         ['offline', at(), queueOffline],
     ];
 };
+
+/** For the firm's `member`, who sees no amounts. */
+export const fitterStopsOf = ({ extreme }) => [
+    ['fitter-projects', 'progetti'],
+    ['fitter-dashboard', `progetto/${extreme.id}`],
+    ['fitter-log', `progetto/${extreme.id}/registrazione`],
+];
 
 export const SIGNED_OUT_STOPS = [
     ['sign-in', 'accedi'],
