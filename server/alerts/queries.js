@@ -70,5 +70,5 @@ export function presentAlert(row) {
     const [acknowledgedBy, acknowledgedByName] = credited(row.acknowledgedBy, row.acknowledgedByName);
     const unresolvedStatus = row.acknowledgedBy ? 'acknowledged' : 'open';
     const status = row.resolved ? 'resolved' : unresolvedStatus;
-    return { ...pick(row, PUBLIC_COLUMNS), status, acknowledgedBy, acknowledgedByName };
+    return { status, acknowledgedBy, acknowledgedByName, ...pick(row, PUBLIC_COLUMNS) };
 }
