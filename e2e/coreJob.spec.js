@@ -44,7 +44,7 @@ test('checks 1-4: a new account makes a team and a project, and budget alerts fo
             'Data di consegna': '15/03/2027',
         });
         await button(page, 'Crea progetto').click();
-        await expect(kpiTile(page, 'Tempo')).toContainText('0%0 di 11 giorni');
+        await expect(kpiTile(page, 'Tempo')).toContainText('0%Tempo trascorso: 0 di 11 giorni');
         await expect(button(economicTile(page), /^Margine a oggi/)).toContainText('€ 14.000,00');
     });
 

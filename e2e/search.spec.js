@@ -39,7 +39,7 @@ test('projects are found however they are spelled, from the top, offline, and in
     await button(page, /guarda in Archiviati/).click();
     await expect(projectCards(page)).toHaveText([/^Asilo.*Archiviato/]);
 
-    await tab(page, 'Attivi').click();
+    await tab(page, /^Attivi$/).click();
     await page.context().setOffline(true);
     await fill(page, { [SEARCH_PROJECTS]: 'cantu scuola' });
     await expect(projectCards(page)).toHaveText([/^Scuola di Cantù/]);

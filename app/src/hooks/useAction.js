@@ -11,6 +11,12 @@ export const useRefetch = () => {
     return (queryKeys) => refetchUnder(queryClient, queryKeys);
 };
 
+/** A handler for pulling down to refresh. */
+export const useRefresh = (queryKeys) => {
+    const refetch = useRefetch();
+    return () => refetch(queryKeys);
+};
+
 /** What every refused write does besides showing its message. The screen under the Paywall keeps its state. */
 export const useRefusal = (teamId) => {
     const navigation = useNavigation();

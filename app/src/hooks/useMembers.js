@@ -1,7 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { ROLES } from '../../../domain/vocabulary';
 import { keys } from '../api/queryKeys';
-import { listMembers, listProjectNames } from '../api/teams';
+import { listMembers, listProjectNames, removeMember, removeTeam, transferTeam } from '../api/teams';
+import { t } from '../locales';
+import { useAccountId } from './useAccountId';
+import { useRefresh } from './useAction';
+import { useConfirmedAction } from './useConfirmedAction';
+import { useOpenTeam } from './useOpenTeam';
 
 const byRoleAndName = (members) =>
     [...members].sort(
@@ -13,3 +18,26 @@ export const useMembers = (teamId) =>
 
 export const useProjectNames = (teamId) =>
     useQuery({ queryKey: [...keys.projects(teamId), 'names'], queryFn: () => listProjectNames(teamId) });
+
+export const useMembersRefresh = (teamId) => useRefresh([keys.members(teamId), keys.invites(teamId), keys.teams]);
+
+/** Each is asked about a member. */
+export const useMemberSteps = (teamId) => {
+    const options = { teamId, stale: [keys.members(teamId), keys.teams] };
+    return {
+        removal: useConfirmedAction(removeMember, { ...options, done: t('members.removed') }),
+        transfer: useConfirmedAction(transferTeam, { ...options, done: t('members.transferred') }),
+    };
+};
+
+/** `exit` is `deleteTeam` or `leaveTeam`. */
+export const useTeamExit = (teamId, exit) => {
+    const userId = useAccountId();
+    const openTeam = useOpenTeam();
+    return useConfirmedAction(() => (exit === 'deleteTeam' ? removeTeam(teamId) : removeMember({ teamId, userId })), {
+        teamId,
+        stale: [keys.teams],
+        done: t(`teams.exits.${exit}.done`),
+        onDone: () => openTeam(null),
+    });
+};

@@ -4,7 +4,7 @@ import { entryDateRangeOf } from '../../../domain/entries';
 import { readDashboard, readEconomics, readProject, reviseProject } from '../api/projects';
 import { keys, keysStaleAfter } from '../api/queryKeys';
 import { t } from '../locales';
-import { useAction } from './useAction';
+import { useAction, useRefresh } from './useAction';
 
 export const dashboardQueryOf = (projectId) => ({
     queryKey: keys.dashboard(projectId),
@@ -31,3 +31,5 @@ export const useRangeExtension = ({ id: projectId, teamId }, onDone) =>
             onDone,
         },
     );
+
+export const useProjectRefresh = (projectId) => useRefresh([keys.project(projectId)]);

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
-import { keys } from '../api/queryKeys';
 import AddButton from '../components/AddButton';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
@@ -20,9 +19,8 @@ import Screen from '../components/Screen';
 import ScrollBody from '../components/ScrollBody';
 import Touchable from '../components/Touchable';
 import WithDashboard from '../components/WithDashboard';
-import { useRefetch } from '../hooks/useAction';
 import { useEntryLinks } from '../hooks/useEntries';
-import { useEconomics } from '../hooks/useProject';
+import { useEconomics, useProjectRefresh } from '../hooks/useProject';
 import { t } from '../locales';
 import { economicFiguresOf } from '../utils/economic/figures';
 import { overrunMarkOf } from '../utils/economic/text';
@@ -45,7 +43,7 @@ const EconomicDetail = ({ query }) => {
         kpis: { economic },
     } = dashboard;
     const navigation = useNavigation();
-    const refetch = useRefetch();
+    const refresh = useProjectRefresh(project.id);
     const economics = useEconomics(project.id);
     const links = useEntryLinks(project);
     const [explained, setExplained] = useState(null);
@@ -55,7 +53,7 @@ const EconomicDetail = ({ query }) => {
 
     return (
         <Screen title={t('kpi.names.economic')} subtitle={project.name} dataAt={query.dataUpdatedAt}>
-            <ScrollBody onRefresh={() => refetch([keys.project(project.id)])} hasAddButton={Boolean(links.add)}>
+            <ScrollBody onRefresh={refresh} hasAddButton={Boolean(links.add)}>
                 <Card>
                     <Outlook figures={figures} trend={economic.forecastTrend} onPress={setExplained} />
                     <UnpricedHours dashboard={dashboard} />

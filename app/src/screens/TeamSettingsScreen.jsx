@@ -1,5 +1,4 @@
 import { ROLES } from '../../../domain/vocabulary';
-import { keys } from '../api/queryKeys';
 import Button from '../components/Button';
 import Card from '../components/Card';
 import Column from '../components/Column';
@@ -13,21 +12,20 @@ import MembersCard from '../components/teams/MembersCard';
 import SentInvitesCard from '../components/teams/SentInvitesCard';
 import TeamExitCard from '../components/teams/TeamExitCard';
 import { useAccess } from '../hooks/useAccess';
-import { useRefetch } from '../hooks/useAction';
-import { useMembers } from '../hooks/useMembers';
+import { useMembers, useMembersRefresh } from '../hooks/useMembers';
 import { t } from '../locales';
 
 const TeamSettingsScreen = ({ route, navigation }) => {
     const { teamId } = route.params;
     const { team, can, paid, offlineReason } = useAccess(teamId);
     const query = useMembers(teamId);
-    const refetch = useRefetch();
+    const refresh = useMembersRefresh(teamId);
     const title = t('projects.teamSettings');
     if (!team || !query.data) return <PendingScreen query={query} title={title} />;
 
     return (
         <Screen title={title} subtitle={team.name} dataAt={query.dataUpdatedAt}>
-            <ScrollBody onRefresh={() => refetch([keys.members(teamId), keys.invites(teamId), keys.teams])}>
+            <ScrollBody onRefresh={refresh}>
                 <MembersCard team={team} members={query.data}>
                     {can('invite.send') && (
                         <Button

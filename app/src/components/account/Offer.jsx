@@ -1,8 +1,6 @@
 import { showEuro } from '../../../../domain/display';
-import { billingService } from '../../api/billing';
-import { keys } from '../../api/queryKeys';
 import { useAccess } from '../../hooks/useAccess';
-import { useAction, useRefetch } from '../../hooks/useAction';
+import { useActivation } from '../../hooks/useEntitlement';
 import { t } from '../../locales';
 import { entitlementTextOf } from '../../utils/billingText';
 import AppText from '../AppText';
@@ -14,24 +12,13 @@ import Notice from '../Notice';
 
 const BENEFIT_ICONS = { kpis: 'trending-up', alerts: 'bell', team: 'users' };
 
-const isPaid = ({ active, trial }) => active && !trial;
-
 /** The trial while it is unused, else the subscription. `onClose` also follows a success. */
 const Offer = ({ entitlement, onClose }) => {
     const { trialAvailable, trialDays, priceCents, renews } = entitlement;
     const { offlineReason } = useAccess();
-    const refetch = useRefetch();
-    // The screen underneath must know that it may write before it shows again.
-    const activate = async (call) => {
-        const after = await billingService[call]();
-        await refetch([keys.teams, keys.entitlement]);
-        if (!after.active) throw new Error(t('billing.nothingActive'));
-        const isRestored = isPaid(after) && !isPaid(entitlement);
-        if (call === 'restore' && !isRestored) throw new Error(t('errors.nothingToRestore'));
-    };
-    const options = { done: (call) => t(`billing.done.${call}`), onDone: onClose };
-    const purchase = useAction(activate, options);
-    const restoring = useAction(activate, options);
+    const purchase = useActivation(entitlement, onClose);
+    const restoring = useActivation(entitlement, onClose);
+
     const call = trialAvailable ? 'startTrial' : 'startPurchase';
     const price = showEuro(priceCents);
     const status = entitlementTextOf(entitlement);

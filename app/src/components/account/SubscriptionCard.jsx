@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { billingService } from '../../api/billing';
-import { keys } from '../../api/queryKeys';
 import { useAccess } from '../../hooks/useAccess';
-import { useConfirmedAction } from '../../hooks/useConfirmedAction';
+import { useCancellation } from '../../hooks/useEntitlement';
 import { t } from '../../locales';
 import { entitlementTextOf } from '../../utils/billingText';
 import { questionFrom } from '../../utils/questions';
@@ -13,10 +11,7 @@ import MenuRow from '../MenuRow';
 const SubscriptionCard = ({ entitlement }) => {
     const navigation = useNavigation();
     const { offlineReason } = useAccess();
-    const cancelling = useConfirmedAction(billingService.cancel, {
-        stale: [keys.entitlement],
-        done: t('billing.cancelled'),
-    });
+    const cancelling = useCancellation();
     const tone = entitlement.active ? 'good' : entitlement.trialAvailable ? 'primary' : 'warn';
     return (
         <Card title={t('billing.title')} gap="sm">

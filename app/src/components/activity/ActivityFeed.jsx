@@ -1,6 +1,4 @@
-import { listActivity } from '../../api/activity';
-import { keys } from '../../api/queryKeys';
-import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useActivity } from '../../hooks/useActivity';
 import { t } from '../../locales';
 import MessageCard from '../MessageCard';
 import PagedList from '../PagedList';
@@ -9,7 +7,7 @@ import ActivityLine from './ActivityLine';
 
 /** The screen of a team's activity, or of one project's. With `onOpenProject`, a line leads to its project. */
 const ActivityFeed = ({ teamId, projectId, onOpenProject, ...screenProps }) => {
-    const list = usePagedQuery(keys.activity(teamId), { teamId, projectId }, listActivity);
+    const list = useActivity(teamId, projectId);
     return (
         <Screen title={t('tabs.Activity')} dataAt={list.query.dataUpdatedAt} {...screenProps}>
             <PagedList

@@ -23,7 +23,7 @@ const TeamProjects = ({ team, project, onChoose }) => {
 
 // An entry stays in its team, unless it waited on the device until the user could no longer write there.
 const Destinations = ({ project, onChoose }) => {
-    const teams = useTeams().data?.filter(({ role }) => may(role, 'entry.create')) ?? [];
+    const teams = useTeams().data?.filter((team) => may(team, 'entry.create')) ?? [];
     const own = teams.find(({ id }) => id === project.teamId);
     if (own) return <TeamProjects team={own} project={project} onChoose={onChoose} />;
     if (teams.length === 0) return <Nowhere />;

@@ -1,11 +1,9 @@
 import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { mayBecomeOwner, mayManageMember } from '../../../../domain/permissions';
-import { keys } from '../../api/queryKeys';
-import { removeMember, transferTeam } from '../../api/teams';
 import { useAccess } from '../../hooks/useAccess';
 import { useAccountId } from '../../hooks/useAccountId';
-import { useConfirmedAction } from '../../hooks/useConfirmedAction';
+import { useMemberSteps } from '../../hooks/useMembers';
 import { t } from '../../locales';
 import { describeAccess } from '../../utils/accessText';
 import { questionFrom } from '../../utils/questions';
@@ -20,9 +18,7 @@ const useMemberActions = (team) => {
     const teamId = team.id;
     const navigation = useNavigation();
     const { can, offlineReason } = useAccess(teamId);
-    const stale = [keys.members(teamId), keys.teams];
-    const removal = useConfirmedAction(removeMember, { teamId, stale, done: t('members.removed') });
-    const transfer = useConfirmedAction(transferTeam, { teamId, stale, done: t('members.transferred') });
+    const { removal, transfer } = useMemberSteps(teamId);
 
     return (member) => {
         const names = { name: member.displayName, team: team.name };

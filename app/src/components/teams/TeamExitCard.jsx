@@ -1,9 +1,5 @@
-import { keys } from '../../api/queryKeys';
-import { removeMember, removeTeam } from '../../api/teams';
 import { useAccess } from '../../hooks/useAccess';
-import { useAccountId } from '../../hooks/useAccountId';
-import { useConfirmedAction } from '../../hooks/useConfirmedAction';
-import { useOpenTeam } from '../../hooks/useOpenTeam';
+import { useTeamExit } from '../../hooks/useMembers';
 import { t } from '../../locales';
 import { questionFrom } from '../../utils/questions';
 import Card from '../Card';
@@ -11,19 +7,10 @@ import MenuRow from '../MenuRow';
 
 /** The Owner can delete the team, and anyone else can leave it. */
 const TeamExitCard = ({ team }) => {
-    const teamId = team.id;
-    const userId = useAccountId();
-    const openTeam = useOpenTeam();
-    const { can, offlineReason } = useAccess(teamId);
-    const { name, icon, write } = can('team.delete')
-        ? { name: 'deleteTeam', icon: 'trash-2', write: () => removeTeam(teamId) }
-        : { name: 'leaveTeam', icon: 'log-out', write: () => removeMember({ teamId, userId }) };
-    const exit = useConfirmedAction(write, {
-        teamId,
-        stale: [keys.teams],
-        done: t(`teams.exits.${name}.done`),
-        onDone: () => openTeam(null),
-    });
+    const { can, offlineReason } = useAccess(team.id);
+    const [name, icon] = can('team.delete') ? ['deleteTeam', 'trash-2'] : ['leaveTeam', 'log-out'];
+    const exit = useTeamExit(team.id, name);
+
     return (
         <Card>
             <MenuRow
