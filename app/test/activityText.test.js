@@ -65,6 +65,8 @@ const CASES = [
         'ha aggiunto una variante', 'Persiane', 'Ricavo +€ 1,00 · Pezzi +2'],
     ['change.deleted', { change: { description: 'Meno porte', budgetCents: 100, reduces: true } },
         'ha eliminato una variante', 'Meno porte', 'Budget -€ 1,00'],
+    ['import.saved', { rowCount: 1200, actualCents: 100 }, 'ha importato dei costi', '1.200 righe · € 1,00'],
+    ['import.undone', { rowCount: 1, actualCents: -100 }, 'ha annullato un’importazione', '1 riga · -€ 1,00'],
     ['alert.acknowledged', { kind: 'delay', severity: 'warning' }, 'ha visto un avviso di ritardo'],
     ['report.exported', { periodFrom: date, periodTo: '2027-03-31' }, 'ha esportato un PDF', 'Periodo: 01/03/2027 – 31/03/2027'],
     ['something.new', {}, 'ha fatto una modifica'],

@@ -8,10 +8,17 @@ const isSameProject = (row, other) =>
         ? projectsOf(row).includes(other.projectId)
         : !row.projectId && row.projectText === other.projectText;
 
-// A sheet that gives one invoice a row in each of two jobs has divided it.
+const areOtherItems = (row, other) =>
+    !row.supplierVat && (!isSameDayAndAmount(row, other) || row.description !== other.description);
+
+// A sheet that gives one invoice a row for each job, or for each item, has divided it.
 const areShares = (row, other) =>
     (row.partOf && row.partOf === other.partOf) ||
-    (row.rowNumber && row.file === other.file && !isSameProject(row, other) && isSameDocument(row, other));
+    (row.rowNumber &&
+        row.file === other.file &&
+        row.rowNumber !== other.rowNumber &&
+        isSameDocument(row, other) &&
+        (!isSameProject(row, other) || areOtherItems(row, other)));
 
 /** With the project and the description too, so that a cost is found among hundreds of the same day and amount. */
 export const duplicateLookupsOf = (cost) => [

@@ -131,6 +131,8 @@ export const proposeLinks = (rows, stored) => {
     const parentOf = ({ parentId, parentKey }) => (parentId ?? parentKey) && byReference.get(parentId ?? parentKey);
     for (const row of rows.filter(({ parentId, parentKey }) => parentId || parentKey)) {
         const chosen = parentOf(row);
+        // The user may pick a stored cost that the review has not read. The save checks it.
+        if (!chosen && row.parentId) continue;
         if (chosen?.projectId === row.projectId) link(row, chosen, 'user', row.final && !chosen.closed);
         else Object.assign(row, referenceTo(null), { parentFrom: null, final: false });
     }

@@ -1,13 +1,16 @@
 import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { readdir, rm } from 'node:fs/promises';
+import { readdir, readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { test } from 'node:test';
+import { standingOf } from '../../domain/imports/standing.js';
 import { temporaryDir } from '../../server/test/support/harness.js';
 import { PASSWORD, PEOPLE } from '../demo/firm.js';
 import { buildDemo } from '../demo/index.js';
+import { OUR_FIRM } from '../demo/invoiceFiles.js';
+import { writeSampleFiles } from '../demo/sampleFiles.js';
 
 const INSTANTS = {
     'just after midnight in Rome, on a Monday': '2027-02-28T23:05:00Z',
@@ -19,7 +22,7 @@ const INSTANTS = {
 async function readerFor(server, { email }) {
     const login = await server.inject({ method: 'POST', url: '/auth/login', payload: { email, password: PASSWORD } });
     const headers = { authorization: `Bearer ${login.json().accessToken}` };
-    return async (url) => (await server.inject({ url, headers })).json();
+    return async (url, more) => (await server.inject({ url, headers, ...more })).json();
 }
 
 for (const [when, instant] of Object.entries(INSTANTS)) {
@@ -47,6 +50,25 @@ for (const [when, instant] of Object.entries(INSTANTS)) {
         assert.equal((await (await readerFor(server, PEOPLE.viewer))(projectsUrl)).items.length, 2);
     });
 }
+
+test('the demo’s sample files have rows that are ready, and some that need the user', async (t) => {
+    const dataDir = await temporaryDir();
+    const server = await buildDemo({ dataDir, clock: () => new Date('2027-03-30T09:00:00Z') });
+    t.after(() => server.close().then(() => rm(dataDir, { recursive: true })));
+    const read = await readerFor(server, PEOPLE.owner);
+    const previewUrl = `/teams/${(await read('/teams')).items[0].id}/imports/preview?vatNumber=${OUR_FIRM.vat}`;
+
+    const outcomes = [];
+    for (const file of await writeSampleFiles(dataDir, '2027-03-30')) {
+        const { rows, skipped } = await read(previewUrl, { method: 'POST', payload: await readFile(file) });
+        const linkedCount = rows.filter(({ parent }) => parent).length;
+        outcomes.push([rows.map(standingOf).join(' '), linkedCount, skipped.length]);
+    }
+    assert.deepEqual(outcomes, [
+        ['ready ready ready ready faulty unassigned', 0, 1],
+        ['ready ready ready ready duplicate unassigned unassigned', 3, 1],
+    ]);
+});
 
 test('the demo ignores the operator’s settings and leaves nothing behind', async (t) => {
     const folder = await temporaryDir();

@@ -15,7 +15,7 @@ import { commit, enterProjects, prepare } from './commit.js';
 import { additionsOf, rowsByProject } from './costs.js';
 import { importsVersionOf, insertImportPart, partsOfImport, presentImport } from './queries.js';
 
-const MARGINS = ['forecastMarginCents', 'forecastMarginPct', 'earlyNotice'];
+const MARGINS = ['forecastMarginCents', 'forecastMarginPct', 'gapCents', 'earlyNotice'];
 
 export const totalsOf = (costs) => ({ rowCount: costs.length, actualCents: sumOf(costs, signedAmountOf) });
 

@@ -45,6 +45,17 @@ test('a row without a document is a duplicate by project, date, amount and descr
     assert.deepEqual(valuesOf(rows, 'possibleDuplicate'), [false, true, true, false]);
 });
 
+test('a sheet may give one invoice a row for each job or item', async (t) => {
+    const { rowsOf, addProject } = await openImportingFirm(t);
+    await addProject({ name: 'Scuola Verdi' });
+    const lines = ['Villa Bianchi;50;Viti', 'Scuola Verdi;50;Viti', 'Villa Bianchi;70;Vetri', 'Villa Bianchi;70;Vetri'];
+    const sheet = [
+        'Data;Fornitore;Numero;Progetto;Importo;Descrizione',
+        ...lines.map((line) => `1/3/27;Neri;9;${line}`),
+    ];
+    assert.deepEqual(valuesOf(await rowsOf(sheet.join('\n')), 'duplicate'), [false, false, false, true]);
+});
+
 test('the job is proposed from its name or client, and never when two fit', async (t) => {
     const { project: villa, rowsOf, addProject } = await openImportingFirm(t);
     const school = await addProject({ name: 'Scuola Sant’Anna', client: 'Comune di Erba' });

@@ -1,5 +1,6 @@
 import axios from 'axios';
 import { t } from '../locales';
+import { Abandoned } from '../utils/conflicts';
 import { ApiError } from './ApiError';
 import { currentTrouble, isFromOurServer, noteResponse } from './connection';
 import { SERVER_URL } from './serverAddress';
@@ -9,6 +10,8 @@ const http = axios.create({ baseURL: SERVER_URL, timeout: 15_000, responseType: 
 /** A call that needs no sign-in. */
 export const publicRequest = async (config) => {
     const response = await http.request({ ...config, validateStatus: null }).catch(() => null);
+    // A cancelled call says nothing about the connection.
+    if (config.signal?.aborted) throw new Abandoned();
     noteResponse(response);
     if (!isFromOurServer(response)) {
         throw new ApiError({ status: 0, code: 'unreachable', message: t(`${currentTrouble()}.noAnswer`) });

@@ -63,7 +63,7 @@ export const createAccountCache = (accountId) => ({
         maxAge: Infinity,
         buster: CACHE_FORMAT,
         dehydrateOptions: {
-            shouldDehydrateQuery: (query) => query.state.data !== undefined,
+            shouldDehydrateQuery: (query) => query.state.data !== undefined && !query.meta?.isUnstored,
             shouldDehydrateMutation: () => false,
         },
         persister: createAsyncStoragePersister({

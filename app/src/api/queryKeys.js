@@ -10,6 +10,7 @@ export const keys = {
     invites: (teamId) => ['team', teamId, 'invites'],
     alerts: (teamId) => ['team', teamId, 'alerts'],
     activity: (teamId) => ['team', teamId, 'activity'],
+    imports: (teamId) => ['team', teamId, 'imports'],
     everyProject: ['project'],
     project: (projectId) => ['project', projectId],
     dashboard: (projectId) => ['project', projectId, 'dashboard'],
@@ -27,6 +28,7 @@ const afterEntry = ({ teamId, projectId }) => [
     keys.projects(teamId),
     keys.alerts(teamId),
     keys.activity(teamId),
+    keys.imports(teamId),
 ];
 
 const STALE_AFTER = {

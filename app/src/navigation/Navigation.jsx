@@ -5,6 +5,7 @@ import { useAccountId } from '../hooks/useAccountId';
 import { useColors } from '../hooks/useTheme';
 import { t } from '../locales';
 import { ACCOUNT_ROUTES, SIGNED_OUT_ROUTES } from './accountRoutes';
+import { IMPORT_ROUTES } from './importRoutes';
 import { PROJECT_ROUTES } from './projectRoutes';
 import SignedIn from './SignedIn';
 
@@ -16,8 +17,8 @@ const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 const stackOf = (routes) => ({
     navigator: (
         <Stack.Navigator screenOptions={STACK_OPTIONS}>
-            {routes.map(({ name, component, options }) => (
-                <Stack.Screen key={name} name={name} component={component} options={options} />
+            {routes.map(({ path, ...screen }) => (
+                <Stack.Screen key={screen.name} {...screen} />
             ))}
         </Stack.Navigator>
     ),
@@ -33,7 +34,7 @@ const stackOf = (routes) => ({
 });
 
 const SIGNED_OUT = stackOf(SIGNED_OUT_ROUTES);
-const SIGNED_IN = stackOf([...PROJECT_ROUTES, ...ACCOUNT_ROUTES]);
+const SIGNED_IN = stackOf([...PROJECT_ROUTES, ...IMPORT_ROUTES, ...ACCOUNT_ROUTES]);
 
 const navigationThemeOf = (colors) => {
     const base = colors.isDark ? DarkTheme : DefaultTheme;

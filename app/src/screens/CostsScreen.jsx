@@ -9,6 +9,7 @@ import QueuedEntries from '../components/entries/QueuedEntries';
 import SummaryLine from '../components/entries/SummaryLine';
 import Figure from '../components/Figure';
 import FilterChip from '../components/FilterChip';
+import ImportButton from '../components/imports/ImportButton';
 import MessageCard from '../components/MessageCard';
 import Row from '../components/Row';
 import Screen from '../components/Screen';
@@ -112,6 +113,7 @@ const CostList = ({ dashboard, initialFilter }) => {
         <Screen
             title={t('costs.title')}
             subtitle={project.name}
+            right={<ImportButton project={project} />}
             dataAt={list.query.dataUpdatedAt}
             below={<SearchBox label={t('costs.search')} value={search} onChange={setSearch} />}
         >

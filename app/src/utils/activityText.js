@@ -8,6 +8,7 @@ import { t } from '../locales';
 import { changeAmountsText, planAmountLines } from './economic/text';
 import { SHOW_ENTRY_FIELD } from './entryFields';
 import { describeEntry } from './entryText';
+import { importTotalsText } from './imports/totalsText';
 
 const LOOKS = {
     'team.created': ['users'],
@@ -36,6 +37,8 @@ const LOOKS = {
     'entry.movedIn': ['corner-down-right'],
     'change.created': ['file-plus'],
     'change.deleted': ['trash-2', 'bad'],
+    'import.saved': ['upload'],
+    'import.undone': ['rotate-ccw', 'warn'],
     'alert.acknowledged': ['bell'],
     'report.exported': ['share'],
 };
@@ -61,6 +64,8 @@ const moveFacts = ({ kind, before, after, linkedLines }) => [
 
 const changeFacts = ({ change }) => [change.description, changeAmountsText(change)];
 
+const importFacts = (totals) => [importTotalsText(totals)];
+
 const planChanges = (details) => {
     const others = details.fields.filter((name) => !PLAN_AMOUNTS.includes(name));
     return [...planAmountLines(details), others.map((name) => t(`projectFields.${name}`)).join(', ')].filter(Boolean);
@@ -83,6 +88,8 @@ const FACTS = {
     'entry.movedIn': moveFacts,
     'change.created': changeFacts,
     'change.deleted': changeFacts,
+    'import.saved': importFacts,
+    'import.undone': importFacts,
     'report.exported': ({ periodFrom, periodTo }) => [
         t('activity.period', { from: showDate(periodFrom), to: showDate(periodTo) }),
     ],

@@ -38,6 +38,15 @@ class Path {
 }
 
 export class File extends Path {
+    async arrayBuffer() {
+        if (!this.exists) throw new Error(`Missing or not permitted: ${this.uri}`);
+        return Uint8Array.from(disk.get(this.uri)).buffer;
+    }
+
+    async text() {
+        return Buffer.from(await this.arrayBuffer()).toString();
+    }
+
     write(content, { encoding } = {}) {
         if (!this.exists) this.create();
         if (disk.isFull) throw new Error('No space left on device');

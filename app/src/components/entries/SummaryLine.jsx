@@ -8,7 +8,7 @@ import Row from '../Row';
 /** A line of a list of entries. `marks` are Pill props; falsy ones are skipped. */
 const SummaryLine = ({ icon, tone, title, detail, figure, marks, isWhole, children }) => (
     <Row top gap="md">
-        <IconBadge name={icon} tone={tone} size={36} />
+        {icon && <IconBadge name={icon} tone={tone} size={36} />}
         <Column fill gap="xs">
             <Column>
                 <Row wrap top>

@@ -71,6 +71,7 @@ export default {
                 movedIn: 'ha spostato qui %{entry} da un altro progetto',
             },
             change: { created: 'ha aggiunto una variante', deleted: 'ha eliminato una variante' },
+            import: { saved: 'ha importato dei costi', undone: 'ha annullato un’importazione' },
             alert: { acknowledged: 'ha visto un avviso %{alert}' },
             report: { exported: 'ha esportato un PDF' },
         },

@@ -3,6 +3,7 @@ import common from './common';
 import economic from './economic';
 import entries from './entries';
 import feeds from './feeds';
+import imports from './imports';
 import kpis from './kpis';
 import projects from './projects';
 import questions from './questions';
@@ -18,6 +19,7 @@ export default {
     ...kpis,
     ...economic,
     ...entries,
+    ...imports,
     ...feeds,
     ...report,
 };

@@ -1,0 +1,30 @@
+import { showNumber } from '../../../../domain/display';
+import { t } from '../../locales';
+import { GROUPS, summaryTextOf } from '../../utils/imports/groups';
+import { counted } from '../../utils/imports/totalsText';
+import AppText from '../AppText';
+import Card from '../Card';
+import Chips from '../Chips';
+import Notice from '../Notice';
+
+const ReviewSummary = ({ groups, group, onGroup }) => {
+    const options = GROUPS.filter((name) => groups[name].length > 0).map((name) => ({
+        value: name,
+        label: `${t(`imports.groups.${name}`)} ${showNumber(groups[name].length)}`,
+    }));
+    const unreadCount = groups.skipped.filter(({ unreadable }) => unreadable).length;
+    return (
+        <Card>
+            <AppText variant="heading" role="status">
+                {summaryTextOf(groups)}
+            </AppText>
+            {unreadCount > 0 && <Notice tone="warn" message={counted('review.unread', unreadCount)} />}
+            <Chips label={t('imports.review.show')} options={options} value={group} onChange={onGroup} />
+            <AppText variant="caption" tone="muted">
+                {t(`imports.groupHints.${group}`)}
+            </AppText>
+        </Card>
+    );
+};
+
+export default ReviewSummary;
