@@ -1,6 +1,7 @@
 // A purchase is a cost line with the lines that point to it. Its figures follow from those lines alone, and nothing is
 // stored by lowering another line, so any sequence of corrections ends where entering the end state afresh would.
 import { isInvoice, isOrder, isUnforeseen, lineOf, quoteOf } from './costLines.js';
+import { extended } from './records.js';
 
 export const purchaseIdOf = (cost) => cost.parentId ?? cost.id;
 
@@ -56,7 +57,7 @@ const figuresOfTally = ({ parent, billedCents, creditedCents, isClosed }) => {
 /** The figures of one purchase's lines, with `creditedCents` and `isClosed`. */
 export const purchaseOf = (lines) => {
     const tally = lines.reduce(tallied, NO_LINES);
-    return { ...figuresOfTally(tally), creditedCents: tally.creditedCents, isClosed: tally.isClosed };
+    return { creditedCents: tally.creditedCents, isClosed: tally.isClosed, ...figuresOfTally(tally) };
 };
 
 export const inOrderOfCounting = (a, b) =>
@@ -72,7 +73,7 @@ const sharedOut = (lines) => {
         const share = {};
         for (const name of PURCHASE_FIGURES) share[name] = after[name] - before[name];
         before = after;
-        return { ...line, share, purchase: line.parentId ? null : whole };
+        return extended(line, { share, purchase: line.parentId ? null : whole });
     });
 };
 

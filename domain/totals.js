@@ -27,15 +27,17 @@ export const sumNamed = (name) => {
 };
 
 /** Sums travel and are stored by name and without their zeros, so the order above is free to change. */
-export const namedSumsOf = ({ sums }) =>
-    Object.fromEntries(SUM_NAMES.map((name, place) => [name, sums[place]]).filter(([, sum]) => sum !== 0));
+export const namedSumsOf = ({ sums }) => {
+    const named = {};
+    for (const [name, place] of PLACES) if (sums[place] !== 0) named[name] = sums[place];
+    return named;
+};
 
 export const totalsFromNamed = (named) => ({ sums: SUM_NAMES.map((name) => named[name] ?? 0) });
 
 const NO_TOTALS = totalsFromNamed({});
 
-/** The days added to `start`. Costs count whatever their date; work and cash only up to today. */
-export const totalOf = (days, today, start = NO_TOTALS) => {
+const addedUp = (days, today, start) => {
     const sums = [...start.sums];
     for (const { date, sums: ofDay } of days) {
         const counted = date > today ? COUNTED_AT_ONCE.length : SUM_NAMES.length;
@@ -44,9 +46,31 @@ export const totalOf = (days, today, start = NO_TOTALS) => {
     return { sums };
 };
 
+const RUN_LENGTH = 16;
+const knownRuns = new WeakMap();
+
+/** A run of days as one. A day is replaced and never changed, so the sum is kept while the run has the same days. */
+const foldedRun = (run) => {
+    const known = knownRuns.get(run[0]);
+    if (known?.run.every((day, place) => day === run[place])) return known;
+    const { date } = run[RUN_LENGTH - 1];
+    return knownRuns.set(run[0], { date, sums: addedUp(run, date, NO_TOTALS).sums, run }).get(run[0]);
+};
+
+/** The days added to `start`. Costs count whatever their date; work and cash only up to today. */
+export const totalOf = (days, today, start = NO_TOTALS) => {
+    const runs = [];
+    let next = 0;
+    while (days[next + RUN_LENGTH - 1]?.date <= today) runs.push(foldedRun(days.slice(next, (next += RUN_LENGTH))));
+    return addedUp([...runs, ...days.slice(next)], today, start);
+};
+
 const KIND_COUNTS = ENTRY_KINDS.map(sumNamed);
 
-export const entryCountOf = (days) => sumOf(KIND_COUNTS, (countIn) => sumOf(days, countIn));
+export const entryCountOf = (days) => {
+    const total = totalOf(days, days[days.length - 1]?.date);
+    return sumOf(KIND_COUNTS, (countIn) => countIn(total));
+};
 
 export const storedFormOf = (day) => ({ date: day.date, sums: namedSumsOf(day), safety: day.safety });
 

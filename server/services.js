@@ -1,4 +1,5 @@
 import { romeDateAt } from '../domain/dates.js';
+import { extended } from '../domain/records.js';
 import { createTokens } from './auth/tokens.js';
 import { createEraser } from './backup/erasure.js';
 import { openDatabase } from './db/index.js';
@@ -23,6 +24,9 @@ function romeCalendar() {
     };
 }
 
+/** What a request's write will lock first. */
+const laneOf = (request) => request?.params.projectId ?? request?.params.teamId ?? request?.token?.userId;
+
 export async function createServices(app, { settings, clock }) {
     const database = await openDatabase(settings, 'server');
     const dateAt = romeCalendar();
@@ -40,7 +44,7 @@ export async function createServices(app, { settings, clock }) {
         /** A context: the services, at one instant. It is a plain object, so spreading it keeps them. */
         read(extras) {
             const instant = clock();
-            return { ...services, now: instant.toISOString(), today: dateAt(instant), ...extras };
+            return { now: instant.toISOString(), today: dateAt(instant), ...services, ...extras };
         },
 
         /** Runs `work(context)` in a transaction, and publishes `context.events` once it is committed. */
@@ -49,10 +53,10 @@ export async function createServices(app, { settings, clock }) {
             const result = await database
                 .transact(async (db) => {
                     events = [];
-                    const outcome = await work(services.read({ ...extras, db, events }));
+                    const outcome = await work(services.read(extended(extras, { db, events })));
                     if (events.length > 0) await services.bus.stage(db, events);
                     return outcome;
-                })
+                }, laneOf(extras?.request))
                 .catch((error) => {
                     services.health.noteFault(error);
                     throw error;

@@ -1,6 +1,6 @@
 // Why money is off, in the words that alerts, screens and reports share.
 import { showEuro, withSign } from '../display.js';
-import { largestOf } from '../records.js';
+import { extended, largestOf } from '../records.js';
 import { COST_CATEGORY_NAMES } from '../vocabulary.js';
 
 // When the cause adds to the cost, and when it takes from it.
@@ -18,7 +18,8 @@ export const causeWordsOf = ({ reason, category, cents }) => ({
     reason: REASONS[reason]?.[cents > 0 ? 0 : 1],
 });
 
-const naming = (condition, category, words) => ({ ...condition, category, message: `${condition.message}. ${words}` });
+const naming = (condition, category, words) =>
+    extended(condition, { category, message: `${condition.message}. ${words}` });
 
 export const withForecastCause = (condition, economic) => {
     const [cause] = economic.causes;

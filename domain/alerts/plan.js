@@ -63,5 +63,5 @@ export const planAlerts = ({ now, unresolved, suspended = [], ...history }) => {
         if (current) plan.resolve.push({ ...current, resolution: resolutionOf(project, wanted) });
         if (wanted) plan.open.push(wanted);
     }
-    return { ...plan, openAlerts, health: healthOf(openAlerts), alertCount: openAlerts.length, kpis };
+    return { openAlerts, health: healthOf(openAlerts), alertCount: openAlerts.length, kpis, ...plan };
 };

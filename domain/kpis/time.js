@@ -30,8 +30,8 @@ const delayDaysOf = (project, units, day) => {
 export const timeOf = (project, { units }, today) => {
     const day = lastCountedDay(project, today);
     return {
-        ...scheduleOf(project, today),
         daysLeft: countWorkingDays(project, addDays(day, 1), project.dueDate),
+        ...scheduleOf(project, today),
         progressPct: percent(unitsDoneOf(project, units), project.plannedUnits),
         delayDays: delayDaysOf(project, units, day),
     };

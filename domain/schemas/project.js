@@ -37,8 +37,8 @@ export const PROJECT_DEFAULTS = {
 
 /** A stored plan with the defaults of whatever has been added since it was saved. */
 export const withProjectDefaults = (plan) => ({
-    ...PROJECT_DEFAULTS,
     coveredOverruns: {},
+    ...PROJECT_DEFAULTS,
     ...plan,
     thresholds: { ...PROJECT_DEFAULTS.thresholds, ...plan.thresholds },
 });

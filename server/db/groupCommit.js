@@ -1,56 +1,72 @@
+import { CompiledQuery } from 'kysely';
 import { nextTurn } from '../time.js';
+import { isDiskFull, isOutOfReach } from './faults.js';
+import { known } from './queries.js';
 
-const MAX_BATCH = 64;
+// PostgreSQL slows down for everyone while a transaction has more than 64 savepoints.
+const MAX_BATCH = 48;
+
+const BEGIN = known(CompiledQuery.raw('savepoint job'), { isCommand: true });
+const [UNDO, RELEASE] = ['rollback to job', 'release job'].map((text) => CompiledQuery.raw(text));
+
+/** Each of these two gives the function that settles its job. */
+async function runAlone(transaction, job) {
+    const result = await job.work(transaction);
+    return () => job.resolve(result);
+}
+
+async function runInSavepoint(transaction, job) {
+    await transaction.executeQuery(BEGIN);
+    try {
+        const settle = await runAlone(transaction, job);
+        await transaction.executeQuery(RELEASE);
+        return settle;
+    } catch (error) {
+        // These may have ended the whole transaction.
+        if (isDiskFull(error) || isOutOfReach(error)) throw error;
+        await transaction.executeQuery(UNDO);
+        await transaction.executeQuery(RELEASE);
+        return () => job.reject(error);
+    }
+}
+
+async function commit(db, batch) {
+    const run = batch.length > 1 ? runInSavepoint : runAlone;
+    const outcomes = [];
+    try {
+        await db.transaction().execute(async (transaction) => {
+            for (const job of batch) outcomes.push(await run(transaction, job));
+        });
+        outcomes.forEach((settle) => settle());
+    } catch (error) {
+        batch.forEach((job) => job.reject(error));
+    }
+}
 
 /**
- * Gives `transact(work)`, which commits the writes that arrive together with one fsync. Each runs in its own savepoint,
- * so one that throws leaves no trace, and none is settled before the commit. `work` may await only queries.
+ * Gives `transact(work, lane)`. A lane has one transaction at a time, and the writes that wait in it are committed
+ * together, with one fsync. One that throws leaves no trace, and none is settled before the commit. `work` may await
+ * only queries.
  */
-export function groupCommit(db, sqlite) {
-    const [begin, undo, release] = ['savepoint', 'rollback to', 'release'].map((verb) => sqlite.prepare(`${verb} job`));
-    const queue = [];
-    let draining = null;
+export function groupCommit(db) {
+    const lanes = new Map();
 
-    async function attempt(transaction, job) {
-        begin.run();
-        try {
-            const result = await job.work(transaction);
-            release.run();
-            return () => job.resolve(result);
-        } catch (error) {
-            if (!sqlite.inTransaction) throw error;
-            undo.run();
-            release.run();
-            return () => job.reject(error);
-        }
-    }
-
-    async function commit(batch) {
-        const outcomes = [];
-        try {
-            await db.transaction().execute(async (transaction) => {
-                for (const job of batch) outcomes.push(await attempt(transaction, job));
-            });
-            outcomes.forEach((settle) => settle());
-        } catch (error) {
-            batch.forEach((job) => job.reject(error));
-        }
-    }
-
-    async function drain() {
+    async function drain(lane, queue) {
         while (queue.length > 0) {
             await nextTurn();
-            await commit(queue.splice(0, MAX_BATCH));
+            await commit(db, queue.splice(0, MAX_BATCH));
         }
-        draining = null;
+        lanes.delete(lane);
+    }
+
+    function enqueue(lane, job) {
+        if (lanes.has(lane)) return lanes.get(lane).queue.push(job);
+        const queue = [job];
+        return lanes.set(lane, { queue, draining: drain(lane, queue) });
     }
 
     return {
-        transact: (work) =>
-            new Promise((resolve, reject) => {
-                queue.push({ work, resolve, reject });
-                draining ??= drain();
-            }),
-        drained: () => draining,
+        transact: (work, lane) => new Promise((resolve, reject) => enqueue(lane, { work, resolve, reject })),
+        drained: () => Promise.all(Array.from(lanes.values(), ({ draining }) => draining)),
     };
 }

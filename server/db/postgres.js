@@ -1,10 +1,12 @@
-import { Kysely, PostgresDialect } from 'kysely';
+import { Kysely } from 'kysely';
 import pg from 'pg';
 import { OperatorError } from '../errors.js';
 import { createSharedBus } from '../realtime/sharedBus.js';
 import { loadSecrets } from '../secrets.js';
 import { SECOND } from '../time.js';
+import { groupCommit } from './groupCommit.js';
 import { createTable, ID } from './migrations/columns.js';
+import { PIPELINING, postgresDialect } from './postgresDialect.js';
 import { migrate, requireCurrentSchema } from './schema.js';
 
 // Advisory locks, which the database frees when their holder dies. The first number spells "WPD".
@@ -57,10 +59,10 @@ export async function openPostgres(settings, role) {
         connectionTimeoutMillis: 20 * SECOND,
     };
     const size = role === 'restorer' ? { max: 1, idleTimeoutMillis: 0 } : { max: 10 };
-    const pool = new pg.Pool({ ...options, ...size, onConnect: (client) => admit(client, role) });
+    const pool = new pg.Pool({ ...options, ...size, ...PIPELINING, onConnect: (client) => admit(client, role) });
     // The pool has already dropped the idle connection that broke.
     pool.on('error', () => {});
-    const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
+    const db = new Kysely({ dialect: postgresDialect(pool) });
 
     async function connectApart(more) {
         const client = new pg.Client({ ...options, ...more });
@@ -84,14 +86,14 @@ export async function openPostgres(settings, role) {
         return setUp(db, settings, role);
     }
 
-    async function transact(work, tries = 1) {
-        try {
-            return await db.transaction().execute(work);
-        } catch (error) {
+    const writes = groupCommit(db);
+
+    // A busy project's writes wait in their lane, and not each on a connection of the pool.
+    const transact = (work, lane = Symbol('alone'), tries = 1) =>
+        writes.transact(work, lane).catch((error) => {
             if (error.code !== DEADLOCK || tries === MAX_TRIES) throw error;
-            return transact(work, tries + 1);
-        }
-    }
+            return transact(work, lane, tries + 1);
+        });
 
     const secrets = await (role === 'restorer' ? setUp(db, settings, role) : apart(setUpInTurn)).catch(
         async (error) => {
@@ -114,6 +116,6 @@ export async function openPostgres(settings, role) {
                 return isClaimed;
             }),
         openBus: (log) => createSharedBus(connectApart, log),
-        close: () => db.destroy(),
+        close: () => writes.drained().then(() => db.destroy()),
     };
 }

@@ -78,11 +78,12 @@ export async function openSqlite(settings, role) {
         disconnect();
         throw OPENING_FAULTS[error.code] ? new OperatorError(OPENING_FAULTS[error.code](settings.dataDir)) : error;
     });
-    const { transact, drained } = groupCommit(db, sqlite);
+    const { transact, drained } = groupCommit(db);
     return {
         db,
         secrets,
-        transact,
+        // With one connection there is one lane.
+        transact: (work) => transact(work),
         readAtOneInstant: (work) =>
             sqlite.memory ? db.transaction().execute(work) : readOnOwnConnection(sqlite.name, secrets, work),
         claimNight: (work) => work().then(() => true),

@@ -31,7 +31,7 @@ export function derivedColumnsOf(entry) {
 
 export function rowOf(entry) {
     const { date, parentId = null, ...fields } = contentOf(entry);
-    return { ...pick(entry, COMMON_COLUMNS), parentId, fields: JSON.stringify(fields), ...derivedColumnsOf(entry) };
+    return { parentId, fields: JSON.stringify(fields), ...pick(entry, COMMON_COLUMNS), ...derivedColumnsOf(entry) };
 }
 
 const fieldsIn = (kind, text) => Object.assign({}, ENTRY_DEFAULTS[kind], JSON.parse(text));

@@ -23,7 +23,7 @@ export function requireUnused(uses) {
 async function create(context, fields, parent) {
     const { caller, now } = context;
     const authorship = { authorId: caller.id, authorName: caller.displayName, createdAt: now, updatedAt: now };
-    const entry = { ...fields, ...authorship, version: 1 };
+    const entry = { version: 1, ...fields, ...authorship };
     const rows = await saveEntries(context, [{ after: entry }]);
     const details = { kind: entry.kind, after: entryDigest(entry) };
     if (parent && isInvoice(entry)) {

@@ -16,7 +16,7 @@ import { presentProject } from './queries.js';
 async function showDashboard(context) {
     const { db, project } = context;
     const alerts = project.alertCount > 0 ? await unresolvedOf(db, project.id) : [];
-    return { ...(await figuresOf(context)), project: presentProject(project), alerts: alerts.map(presentAlert) };
+    return { project: presentProject(project), alerts: alerts.map(presentAlert), ...(await figuresOf(context)) };
 }
 
 const showEconomics = async ({ db, project }) => ({

@@ -1,12 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { command } from '../db/queries.js';
 import { SECOND } from '../time.js';
 import { createLocalBus } from './bus.js';
 
 const CHANNEL = 'window_project_events';
 const RETRY_AFTER = SECOND / 2;
 const HEARTBEAT = 10 * SECOND;
+
+const notifyAll = command((db, { payloads }) =>
+    db
+        .selectFrom(sql`unnest(${payloads}::text[])`.as('payload'))
+        .select(sql`pg_notify(${CHANNEL}, payload)`.as('sent')),
+);
 
 /** The bus of servers that share a PostgreSQL database. */
 export async function createSharedBus(connect, log) {
@@ -55,7 +62,7 @@ export async function createSharedBus(connect, log) {
         /** PostgreSQL delivers these at the commit, and only then. One event each stays far under its 8000 bytes. */
         stage(db, events) {
             const payloads = events.map((event) => JSON.stringify({ from: sender, event }));
-            return sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`.execute(db);
+            return notifyAll(db, { payloads });
         },
         async close() {
             isClosed = true;

@@ -13,13 +13,13 @@ export async function queryAt(connectionString, text) {
 }
 
 /** The address of a new, empty database, or nothing when the tests run on the embedded one. */
-export async function newDatabase() {
-    if (!TEST_DATABASE_URL) return undefined;
+export async function newDatabase(cluster = TEST_DATABASE_URL) {
+    if (!cluster) return undefined;
     const name = `wpd_test_${randomBytes(8).toString('hex')}`;
-    await queryAt(TEST_DATABASE_URL, `create database ${name}`);
-    return Object.assign(new URL(TEST_DATABASE_URL), { pathname: name }).href;
+    await queryAt(cluster, `create database ${name}`);
+    return Object.assign(new URL(cluster), { pathname: name }).href;
 }
 
-export async function dropDatabase(url) {
-    if (url) await queryAt(TEST_DATABASE_URL, `drop database ${new URL(url).pathname.slice(1)} with (force)`);
+export async function dropDatabase(url, cluster = TEST_DATABASE_URL) {
+    if (url) await queryAt(cluster, `drop database ${new URL(url).pathname.slice(1)} with (force)`);
 }
