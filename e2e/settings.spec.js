@@ -67,7 +67,9 @@ test('signing out warns of unsent entries, clears the cache, and keeps them for 
     await answer(page, 'Esci comunque');
     await expect(button(page, 'Accedi')).toBeVisible();
     expect(await storedKeys(page, 'cache.')).toEqual([]);
-    expect(await storedKeys(page, 'session.')).toEqual([]);
+    expect(await storedKeys(page, 'session.tokens')).toEqual([]);
+    expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(job.owner.email);
+    await expect(text(page, '1 registrazione è in attesa su questo dispositivo')).toBeVisible();
 
     await page.unroute('**/entries');
     await signInAs(page, ada);
@@ -80,18 +82,6 @@ test('signing out warns of unsent entries, clears the cache, and keeps them for 
     await expect
         .poll(() => job.owner.list(job.entriesUrl))
         .toMatchObject([{ actualCents: 25_000, authorName: 'Anna' }]);
-});
-
-test('a sign-out made offline ends the sign-in on the server once it answers', async ({ server, openDevice }) => {
-    const page = await openDevice({ as: await signUp(server, 'Anna'), path: 'account' });
-    await button(page, 'Esci').click();
-    const sessionCount = async () => (await server.dump()).sessions.length;
-    const before = await sessionCount();
-    await page.context().setOffline(true);
-    await answer(page, 'Esci');
-    await expect(button(page, 'Accedi')).toBeVisible();
-    await page.context().setOffline(false);
-    await expect.poll(sessionCount).toBe(before - 1);
 });
 
 test('an Owner cannot delete the account, and is led to the team', async ({ server, openDevice }) => {

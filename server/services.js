@@ -85,6 +85,7 @@ export async function createServices(app, { settings, clock }) {
     services.longReads = createLongReads(services);
     services.purger = createPurger(services);
     services.mailer = createMailer(services);
+    app.addHook('preClose', services.mailer.close);
     services.hub = createHub(services);
     services.push = createPush(services);
     services.eraser = createEraser(services);

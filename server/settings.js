@@ -4,6 +4,7 @@ import envPaths from 'env-paths';
 import * as yup from 'yup';
 import { PRODUCT_NAME } from '../domain/vocabulary.js';
 import { OperatorError } from './errors.js';
+import { SECOND } from './time.js';
 
 const whole = (min, max, fallback) => yup.number().integer().min(min).max(max).default(fallback);
 const address = (pattern, shape) => yup.string().matches(pattern, `\${path} must start with ${shape}`);
@@ -46,6 +47,8 @@ export function readSettings(env) {
         inMemory: false,
         webAppDir: fileURLToPath(new URL('../app/dist', import.meta.url)),
         smtpUrl: values.SMTP_URL,
+        // Well within the 15 seconds after which the app gives up on a request.
+        mailDeadline: 8 * SECOND,
         mailFrom: values.MAIL_FROM,
         publicUrl: values.PUBLIC_URL,
         pushUrl: values.PUSH_URL,

@@ -12,7 +12,7 @@ export const PEOPLE = {
 };
 
 /** Signs a person up, and gives their id and a `call(method, url, body)` that throws on any refusal. */
-async function signUp(server, { displayName, email }) {
+async function signUp(server, dataDir, { displayName, email }) {
     let tokens = {};
     const send = (method, url, payload) =>
         server.inject({ method, url, payload, headers: { authorization: `Bearer ${tokens.accessToken}` } });
@@ -28,7 +28,9 @@ async function signUp(server, { displayName, email }) {
     }
 
     tokens = await call('POST', '/auth/signup', { displayName, email, password: PASSWORD });
-    return { id: tokens.user.id, call };
+    await call('POST', '/auth/code/request', { email });
+    const { user } = await call('POST', '/auth/code/verify', { email, code: await lastCodeIn(outboxDir(dataDir)) });
+    return { id: user.id, call };
 }
 
 async function lastCodeIn(outbox) {
@@ -39,16 +41,14 @@ async function lastCodeIn(outbox) {
 
 /** A subscribed Owner's team, which the other two have joined by invitation. */
 export async function openFirm(server, dataDir) {
-    const owner = await signUp(server, PEOPLE.owner);
+    const owner = await signUp(server, dataDir, PEOPLE.owner);
     const team = await owner.call('POST', '/teams', { name: 'Serramenti Ferrari' });
     await owner.call('POST', '/me/entitlement/purchase');
 
     async function hire(person) {
         const { email, role } = person;
-        const member = await signUp(server, person);
+        const member = await signUp(server, dataDir, person);
         const invite = await owner.call('POST', `/teams/${team.id}/invites`, { email, role, projectIds: [] });
-        await member.call('POST', '/auth/code/request', { email });
-        await member.call('POST', '/auth/code/verify', { email, code: await lastCodeIn(outboxDir(dataDir)) });
         await member.call('POST', `/invites/${invite.id}/accept`);
         return { ...member, projectIds: [] };
     }

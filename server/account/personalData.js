@@ -107,7 +107,7 @@ export async function eraseAccount(context) {
         await recordActivity({ ...context, team: { id: teamId } }, 'member.left', caller.id);
     await announceName(context);
     await removeInvitesTo(db, { email: caller.email });
-    await endSessionsOf(context, caller.id);
+    await endSessionsOf(context, caller.id, { reason: 'accountDeleted' });
     await removeUser(db, { id: caller.id });
     for (const { teamId } of memberships) await revokeOrphanedInvites(context, teamId);
     await recordErasure(context, caller);

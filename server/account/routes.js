@@ -1,18 +1,14 @@
-import { passwordSchema, profileSchema } from '../../domain/schemas/account.js';
+import { profileSchema } from '../../domain/schemas/account.js';
 import { signedIn } from '../access/guardRoutes.js';
 import { callerOf } from '../auth/caller.js';
-import { hashPassword, requirePassword } from '../auth/passwords.js';
-import { PER_ADDRESS, spendAttempt } from '../auth/rateLimits.js';
-import { endSessionsOf, updateSession } from '../auth/sessions.js';
-import { invalidFields, Refusal } from '../errors.js';
+import { PER_ADDRESS } from '../auth/rateLimits.js';
+import { updateSession } from '../auth/sessions.js';
 import { checkedBody } from '../http/input.js';
 import { forgetPushToken } from '../push/alerts.js';
 import { announceName } from '../teams/members.js';
-import { later, MINUTE } from '../time.js';
+import { changePassword, correctAddress } from './credentials.js';
 import { eraseAccount, personalDataOf } from './personalData.js';
-import { lockUser, presentUser, togglesOf, updateUser } from './queries.js';
-
-const CODE_REPLACES_PASSWORD_FOR = 15 * MINUTE;
+import { presentUser, togglesOf, updateUser } from './queries.js';
 
 async function editProfile(context) {
     const { db, caller, request } = context;
@@ -26,26 +22,7 @@ async function editProfile(context) {
     return presentUser(await callerOf(context, request.token));
 }
 
-async function changePassword(context) {
-    const { caller, request, now, write } = context;
-    const { password, currentPassword } = checkedBody(request, passwordSchema);
-    const hasFreshCode = caller.codeVerifiedAt && now < later(caller.codeVerifiedAt, CODE_REPLACES_PASSWORD_FOR);
-    if (caller.passwordHash && !hasFreshCode) {
-        if (!currentPassword) throw invalidFields({ currentPassword: 'Inserisci la password attuale' });
-        await write((writing) => spendAttempt(writing, 'password', caller.email));
-        await requirePassword(caller, currentPassword, 'La password attuale non è corretta');
-    }
-    const passwordHash = await hashPassword(password);
-    await write(async (writing) => {
-        await lockUser(writing.db, { id: caller.id });
-        // The sign-in may have ended, or the password changed, while this one was being hashed.
-        const current = await callerOf(writing, request.token);
-        if (current.passwordHash !== caller.passwordHash) throw new Refusal('conflict');
-        await updateUser(writing.db, { id: caller.id, passwordHash });
-        await updateSession(writing.db, { id: caller.sessionId, codeVerifiedAt: null });
-        await endSessionsOf(writing, caller.id, caller.sessionId);
-    });
-}
+const finishDeletedTeams = ({ purger, request }) => purger.finishTeamsOf(request.token.userId);
 
 async function eraseFromFiles({ mailer, eraser }, email) {
     await mailer.removeMailTo(email);
@@ -55,7 +32,8 @@ async function eraseFromFiles({ mailer, eraser }, email) {
 export function accountRoutes(app) {
     app.get('/me', signedIn(), ({ caller }) => presentUser(caller));
     app.patch('/me', signedIn(), editProfile);
+    app.put('/me/email', signedIn({}, { ownTransaction: true, rateLimit: PER_ADDRESS.signUp }), correctAddress);
     app.put('/me/password', signedIn({}, { ownTransaction: true, rateLimit: PER_ADDRESS.signIn }), changePassword);
     app.get('/me/data', signedIn({}, { rateLimit: PER_ADDRESS.download }), personalDataOf);
-    app.delete('/me', signedIn({}, { afterCommit: eraseFromFiles }), eraseAccount);
+    app.delete('/me', signedIn({}, { before: finishDeletedTeams, afterCommit: eraseFromFiles }), eraseAccount);
 }

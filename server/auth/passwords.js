@@ -1,5 +1,5 @@
 import { hash, verify } from '@node-rs/argon2';
-import { Refusal } from '../errors.js';
+import { forgiveGuesses, spendSignInAttempt } from './rateLimits.js';
 
 // Keyboards differ in how they encode an accented letter.
 const canonical = (password) => password.normalize('NFKC');
@@ -7,9 +7,15 @@ const canonical = (password) => password.normalize('NFKC');
 /** Argon2id with 19 MiB and two passes, the library's defaults. */
 export const hashPassword = (password) => hash(canonical(password));
 
-export async function requirePassword(user, password, message) {
-    // The same work is done without an account, so that timing does not tell which addresses have one.
-    if (!user?.passwordHash) await hashPassword(password);
-    else if (await verify(user.passwordHash, canonical(password))) return;
-    throw new Refusal('wrong_credentials', { message });
+/** Whether `password` is that of `user`, who may not exist. A wrong one counts against `asker`'s tries at `email`. */
+export async function tryPassword({ write }, { user, email, password, asker }) {
+    await write((context) => spendSignInAttempt(context, 'password', { email, asker }));
+    if (!user?.passwordHash) {
+        // The same work is done without an account, so that timing does not tell which addresses have one.
+        await hashPassword(password);
+        return false;
+    }
+    const isRight = await verify(user.passwordHash, canonical(password));
+    if (isRight) await write((context) => forgiveGuesses(context, { email, asker }));
+    return isRight;
 }

@@ -18,7 +18,8 @@ export function replyWithError(error, request, reply) {
     if (refusal !== error && refusal.statusCode >= 500)
         request.log.error({ err: error, req: request }, 'Request failed');
     if (refusal.retryAfterSeconds) reply.header('retry-after', refusal.retryAfterSeconds);
-    reply.code(refusal.statusCode).send({ code: refusal.code, message: refusal.message, fields: refusal.fields });
+    const { statusCode, code, message, fields, reason } = refusal;
+    reply.code(statusCode).send({ code, message, fields, reason });
 }
 
 /** What may be logged: never a header, a body, a query string or a failed query's values. */

@@ -1,47 +1,55 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
 import { test } from 'node:test';
-import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
 import { DAY, SECOND } from '../time.js';
 import { startServer } from './support/harness.js';
 import { assertRefused, requestCode, signUp, succeeded } from './support/people.js';
+import { startWithSmtp } from './support/smtp.js';
 
-async function startWithSmtp(t) {
-    const inbox = { mails: [], isRefusing: false };
-    const smtp = new SMTPServer({
-        disabledCommands: ['STARTTLS'],
-        allowInsecureAuth: true,
-        disableReverseLookup: true,
-        onAuth: ({ username, password }, session, done) =>
-            done(password === 'p@ss' ? null : new Error('No'), { user: username }),
-        onRcptTo: (address, session, done) => done(inbox.isRefusing ? new Error('Try later') : null),
-        async onData(stream, { envelope }, done) {
-            inbox.mails.push({
-                ...(await simpleParser(stream)),
-                recipients: envelope.rcptTo.map(({ address }) => address),
-            });
-            done();
-        },
-    });
-    const listener = smtp.listen(0, '127.0.0.1');
-    await once(listener, 'listening');
-    t.after(() => smtp.close());
-    const env = { SMTP_URL: `smtp://posta:p%40ss@127.0.0.1:${listener.address().port}`, MAIL_FROM: 'app@example.com' };
-    return { inbox, server: await startServer(t, { env }) };
-}
+const email = 'anna@example.com';
+const askForCode = (server) => server.post('/auth/code/request', { email });
 
-test('a code goes through the SMTP server, and a failure is reported and can be retried', async (t) => {
-    const { server, inbox } = await startWithSmtp(t);
-    const email = 'anna@example.com';
+test('a code goes through the SMTP server, and mail that fails is reported, not counted, and spoils no code', async (t) => {
+    const { server, inbox } = await startWithSmtp(t, { env: { RATE_LIMIT: 'on' } });
+    assert.equal((await askForCode(server)).status, 204);
     inbox.isRefusing = true;
-    assertRefused(await server.post('/auth/code/request', { email }), 503, 'mail_failed');
+    for (let tries = 0; tries < 6; tries++) assertRefused(await askForCode(server), 503, 'mail_failed');
+    assert.equal((await server.dump()).signInCodes.length, 1);
     inbox.isRefusing = false;
-    assert.equal((await server.post('/auth/code/request', { email })).status, 204);
+    assert.equal((await askForCode(server)).status, 204);
 
     const [{ subject, from, recipients }] = inbox.mails;
     assert.deepEqual([from.text, recipients, await server.mailTo(email)], ['app@example.com', [email], []]);
     succeeded(await server.post('/auth/code/verify', { email, code: /\d{6}/.exec(subject)[0] }));
+});
+
+for (const query of ['', '?requireTLS=false&ignoreTLS=true']) {
+    test(`the password never goes to a mail server without TLS (smtp://…${query})`, async (t) => {
+        const { server, inbox } = await startWithSmtp(t, { offersTls: false, query, env: { LOG_LEVEL: 'error' } });
+        assertRefused(await askForCode(server), 503, 'mail_failed');
+        assert.deepEqual([inbox.logins, inbox.mails], [[], []]);
+        assert.match(server.logged.join(''), /must offer STARTTLS/);
+    });
+}
+
+test('a relay that needs no password needs no TLS', async (t) => {
+    const { server, inbox } = await startWithSmtp(t, { offersTls: false, credentials: '' });
+    assert.deepEqual([(await askForCode(server)).status, inbox.mails.length], [204, 1]);
+});
+
+test('a mail server that stalls is given up at the deadline', async (t) => {
+    const { server, inbox } = await startWithSmtp(t, { settings: { mailDeadline: SECOND / 2 } });
+    inbox.stall();
+    assertRefused(await askForCode(server), 503, 'mail_failed');
+});
+
+test('a shutdown does not wait for a mail server that stalls, and answers the request', async (t) => {
+    const { server, inbox } = await startWithSmtp(t, { settings: { mailDeadline: DAY } });
+    const stalled = inbox.stall();
+    const body = JSON.stringify({ email });
+    const asking = fetch(`${await server.address()}/auth/code/request`, { method: 'POST', body });
+    await stalled;
+    const [answer] = await Promise.all([asking, server.app.close()]);
+    assert.equal((await answer.json()).code, 'mail_failed');
 });
 
 test('an invite outlives a mail failure, and users’ text stays text in it', async (t) => {

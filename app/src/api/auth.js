@@ -1,9 +1,11 @@
-import { onlineManager } from '@tanstack/react-query';
+import { createEmitter } from '../utils/emitter';
 import { api } from './client';
+import { fromThisDevice } from './deviceTokens';
 import { publicRequest } from './http';
 import { currentTokens, endSession, keepTokens } from './session';
+import { endOnServer } from './signOuts';
 
-const post = (url, data) => publicRequest({ method: 'post', url, data });
+const post = async (url, data) => publicRequest({ method: 'post', url, data: await fromThisDevice(data) });
 
 const enter = async (url, data) => {
     const answer = await post(url, data);
@@ -26,27 +28,43 @@ export const signUp = (account) =>
 
 export const signIn = (credentials) => enter('/auth/login', credentials);
 
-export const mailCodeTo = (email) => post('/auth/code/request', { email });
+const mailings = createEmitter();
+let latest = null;
 
-export const signInByCode = (emailAndCode) => enter('/auth/code/verify', emailAndCode);
+/** How the latest request for a code went: `{ email }`, with `whyUnsent` if it was refused. */
+export const latestMailing = () => latest;
+
+export const onMailing = mailings.subscribe;
+
+const noteMailing = (mailing) => {
+    latest = mailing;
+    mailings.emit();
+};
+
+export const mailCodeTo = async (email) => {
+    try {
+        await post('/auth/code/request', { email });
+        noteMailing({ email });
+    } catch (error) {
+        noteMailing({ email, whyUnsent: error.message });
+        throw error;
+    }
+};
+
+/** For when the code's form comes next either way: it shows a refusal, and an earlier code may still be good. */
+export const tryMailingCodeTo = (email) => mailCodeTo(email).catch(() => {});
+
+// Unless told otherwise, the server then answers `no_account` or `password_needed`, and the code stays good.
+const ASK_FIRST = { createAccount: false, clearPassword: false };
+
+export const signInByCode = (proof) => enter('/auth/code/verify', { ...ASK_FIRST, ...proof });
 
 /** Sent as the signed-in account, so that the server keeps its password. */
-export const proveMailbox = (emailAndCode) => api.post('/auth/code/verify', emailAndCode);
+export const proveMailbox = async (emailAndCode) =>
+    api.post('/auth/code/verify', await fromThisDevice({ ...ASK_FIRST, ...emailAndCode }));
 
-const backOnline = () =>
-    new Promise((resolve) => {
-        const unsubscribe = onlineManager.subscribe((isOnline) => isOnline && resolve(unsubscribe()));
-    });
-
-// The device's push token belongs to the sign-in, so the server must hear of its end, however late.
-const endOnServer = (refreshToken) =>
-    post('/auth/logout', { refreshToken }).catch(
-        ({ status }) => status === 0 && backOnline().then(() => endOnServer(refreshToken)),
-    );
-
-/** The device is signed out at once, even without signal. */
 export const signOut = async () => {
-    const { refreshToken } = currentTokens();
+    const tokens = currentTokens();
+    if (tokens) await endOnServer(tokens.refreshToken);
     await endSession();
-    endOnServer(refreshToken);
 };

@@ -1,22 +1,20 @@
 import { t } from '../locales';
 import { ApiError } from './ApiError';
 import { publicRequest } from './http';
-import { currentTokens, endSession, keepTokens, loadSession, signedInAccountId } from './session';
+import { acceptEnding, currentTokens, keepRenewal, loadSession, signedInAccountId } from './session';
 
 const signedOut = () => new ApiError({ status: 401, code: 'signed_out', message: t('errors.signedOut') });
 
 const renewTokens = async (stale) => {
     // Another browser tab may have renewed them already.
     await loadSession();
-    const isStillCurrent = () => currentTokens()?.refreshToken === stale.refreshToken;
-    if (!isStillCurrent()) return;
+    const { refreshToken } = stale;
+    if (currentTokens()?.refreshToken !== refreshToken) return;
     try {
-        const data = { refreshToken: stale.refreshToken };
-        const renewed = await publicRequest({ method: 'post', url: '/auth/refresh', data });
-        if (isStillCurrent()) await keepTokens(renewed);
+        await keepRenewal(stale, await publicRequest({ method: 'post', url: '/auth/refresh', data: { refreshToken } }));
     } catch (error) {
-        if (error.status !== 401) throw error;
-        if (isStillCurrent()) await endSession();
+        if (error.code !== 'unauthenticated') throw error;
+        await acceptEnding(stale, error);
     }
 };
 

@@ -1,6 +1,6 @@
-const KEY = 'session.tokens';
+export const MAY_HOLD_LEFTOVERS = false;
 
-export const readTokens = async () => JSON.parse(localStorage.getItem(KEY));
+export const readSecret = async (key) => JSON.parse(localStorage.getItem(key));
 
-export const writeTokens = async (tokens) =>
-    tokens ? localStorage.setItem(KEY, JSON.stringify(tokens)) : localStorage.removeItem(KEY);
+export const writeSecret = async (key, value) =>
+    value ? localStorage.setItem(key, JSON.stringify(value)) : localStorage.removeItem(key);

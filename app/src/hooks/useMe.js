@@ -7,16 +7,21 @@ export const ME_QUERY = { queryKey: keys.me, queryFn: readMe };
 
 export const useMe = () => useQuery(ME_QUERY);
 
-/** Saves changes to the account, and shows the server's answer without asking for it again. */
-export const useReviseMe = () => {
+export const useUnconfirmedAddress = () => {
+    const me = useMe().data;
+    return me?.emailVerified === false ? me.email : undefined;
+};
+
+/** Changes the account through `write`, and shows the account that it resolves to without asking for it again. */
+export const useReviseMe = (write = reviseMe) => {
     const queryClient = useQueryClient();
     return useCallback(
         async (changes) => {
-            const me = await reviseMe(changes);
+            const me = await write(changes);
             // A read that started earlier would bring the old values back.
             await queryClient.cancelQueries({ queryKey: keys.me });
             queryClient.setQueryData(keys.me, me);
         },
-        [queryClient],
+        [queryClient, write],
     );
 };

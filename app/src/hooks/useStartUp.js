@@ -1,7 +1,9 @@
 import { useEffect, useState } from 'react';
+import { focusManager } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { watchConnection } from '../api/connection';
-import { loadSession } from '../api/session';
+import { loadSession, signedInAccountId } from '../api/session';
+import { keepSendingSignOuts } from '../api/signOuts';
 import { FONT_FILES } from '../constants/fontFiles';
 import { rehydrated } from '../store';
 
@@ -13,5 +15,8 @@ export const useStartUp = () => {
         Promise.allSettled([loadSession(), rehydrated]).then(() => setIsLoaded(true));
         return watchConnection();
     }, []);
+    useEffect(() => keepSendingSignOuts(), []);
+    // The system may start the app while the phone is locked, and its secure store with it.
+    useEffect(() => focusManager.subscribe((isFocused) => isFocused && !signedInAccountId() && loadSession()), []);
     return isLoaded && (hasFonts || Boolean(fontError));
 };

@@ -1,3 +1,4 @@
+import AddressFormScreen from '../screens/AddressFormScreen';
 import CodeSignInScreen from '../screens/CodeSignInScreen';
 import InviteFormScreen from '../screens/InviteFormScreen';
 import MailboxScreen from '../screens/MailboxScreen';
@@ -12,13 +13,15 @@ import TeamFormScreen from '../screens/TeamFormScreen';
 import TeamSettingsScreen from '../screens/TeamSettingsScreen';
 import TeamsScreen from '../screens/TeamsScreen';
 
+const unlisted = () => undefined;
+
 export const SIGNED_OUT_ROUTES = [
     { name: 'SignIn', component: SignInScreen, path: 'accedi' },
-    // The e-mail address stays out of the browser's history.
+    // The e-mail address and the name stay out of the browser's history.
     {
         name: 'CodeSignIn',
         component: CodeSignInScreen,
-        path: { path: 'codice', stringify: { email: () => undefined } },
+        path: { path: 'codice', stringify: { email: unlisted, displayName: unlisted } },
     },
 ];
 
@@ -33,5 +36,6 @@ export const ACCOUNT_ROUTES = [
     { name: 'Account', component: SettingsScreen, path: 'account' },
     { name: 'NameForm', component: NameFormScreen, path: 'account/nome' },
     { name: 'PasswordForm', component: PasswordFormScreen, path: 'account/password' },
+    { name: 'AddressForm', component: AddressFormScreen, path: 'account/email' },
     { name: 'Mailbox', component: MailboxScreen, path: 'account/conferma-email' },
 ];

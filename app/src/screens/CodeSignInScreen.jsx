@@ -1,43 +1,40 @@
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
-import { codeRequestSchema } from '../../../domain/schemas/account';
-import { mailCodeTo, signInByCode } from '../api/auth';
 import CodeForm from '../components/account/CodeForm';
+import KeepPasswordForm from '../components/account/KeepPasswordForm';
+import NameField from '../components/account/NameField';
+import NewAccountForm from '../components/account/NewAccountForm';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
 import FormScreen from '../components/form/FormScreen';
 import TextField from '../components/form/TextField';
-import { useSchemaForm } from '../hooks/useSchemaForm';
+import { CODE_PURPOSES, useCodeRequestForm, useCodeSignIn } from '../hooks/useSignIn';
 import { t } from '../locales';
-import { greetingSet } from '../store/settingsSlice';
 
-const greetingAfter = ({ isNew, passwordCleared }, isForgotten) => {
-    if (isForgotten) return ['PasswordForm', { reason: 'forgotten' }];
-    if (passwordCleared) return ['PasswordForm', { reason: 'cleared' }];
-    return isNew ? ['Paywall'] : null;
+const CodeSteps = ({ person, purpose, title, onOtherAddress }) => {
+    const { email } = person;
+    const { question, enter } = useCodeSignIn(person, purpose);
+
+    if (question === 'password_needed') return <KeepPasswordForm email={email} title={title} onAnswer={enter} />;
+    if (question === 'no_account') {
+        return <NewAccountForm email={email} title={title} onAnswer={enter} onOtherAddress={onOtherAddress} />;
+    }
+    return (
+        <CodeForm email={email} title={title} submitLabel={t(`code.submit.${purpose}`)} onCode={enter}>
+            <Button small variant="plain" label={t('code.otherAddress')} onPress={onOtherAddress} />
+        </CodeForm>
+    );
 };
 
 const CodeSignInScreen = ({ route }) => {
-    const { email = '', reason } = route.params ?? {};
-    const isForgotten = reason === 'forgotten';
-    const purpose = isForgotten ? 'forgotten' : 'signIn';
+    const { email = '', displayName = '', reason } = route.params ?? {};
+    const purpose = CODE_PURPOSES.includes(reason) ? reason : 'signIn';
+    const isNew = purpose === 'signUp';
     const title = t(`code.titles.${purpose}`);
-    const dispatch = useDispatch();
-    const [mailedTo, setMailedTo] = useState(null);
-    const { form, submitWith } = useSchemaForm(codeRequestSchema, { email });
-    const send = submitWith(async (address) => {
-        await mailCodeTo(address.email);
-        setMailedTo(address.email);
-    });
-    const enter = async (emailAndCode) =>
-        dispatch(greetingSet(greetingAfter(await signInByCode(emailAndCode), isForgotten)));
+    const [person, setPerson] = useState(null);
+    const { form, send, skip } = useCodeRequestForm({ email, displayName }, isNew, setPerson);
 
-    if (mailedTo) {
-        return (
-            <CodeForm email={mailedTo} title={title} submitLabel={t(`code.submit.${purpose}`)} onCode={enter}>
-                <Button small variant="plain" label={t('code.otherAddress')} onPress={() => setMailedTo(null)} />
-            </CodeForm>
-        );
+    if (person) {
+        return <CodeSteps person={person} purpose={purpose} title={title} onOtherAddress={() => setPerson(null)} />;
     }
     return (
         <FormScreen
@@ -47,14 +44,16 @@ const CodeSignInScreen = ({ route }) => {
             asksBeforeLeaving={false}
         >
             <AppText tone="muted">{t(`code.intros.${purpose}`)}</AppText>
+            {isNew && <NameField />}
             <TextField
                 name="email"
                 type="email"
-                autoFocus={!email}
+                autoFocus={!email && !isNew}
                 label={t('auth.email')}
                 placeholder={t('auth.emailPlaceholder')}
                 onSubmitEditing={send}
             />
+            <Button small variant="plain" label={t('code.haveOne')} onPress={skip} />
         </FormScreen>
     );
 };

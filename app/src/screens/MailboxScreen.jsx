@@ -1,39 +1,46 @@
-import { proveMailbox } from '../api/auth';
 import CodeForm from '../components/account/CodeForm';
 import WithMe from '../components/account/WithMe';
-import AppText from '../components/AppText';
+import Button from '../components/Button';
 import { useFeedback } from '../hooks/useFeedback';
-import { useJoinTeam } from '../hooks/useInvites';
+import { useAddressConfirmation, usePasswordProof } from '../hooks/useMailboxProof';
 import { t } from '../locales';
 
-/** A signed-in user proves their mailbox: to accept the invite `inviteId`, or else to replace a forgotten password. */
-const MailboxScreen = ({ route, navigation }) => {
-    const inviteId = route.params?.inviteId;
-    const joinTeam = useJoinTeam();
+const Confirmation = ({ navigation, ...formProps }) => {
+    const confirmAddress = useAddressConfirmation();
     const { toast } = useFeedback();
-    const title = t('code.titles.mailbox');
-    // The code is spent by now, so this form has nothing left to retry.
-    const leaveWith = ({ message }) => {
-        toast(message);
+    const confirm = async (emailAndCode) => {
+        await confirmAddress(emailAndCode);
+        toast(t('address.confirmed'));
         navigation.goBack();
     };
-    const prove = async (emailAndCode) => {
-        await proveMailbox(emailAndCode);
-        if (inviteId) await joinTeam(inviteId).catch(leaveWith);
-        else navigation.popTo('PasswordForm', { reason: 'forgotten' });
+    return (
+        <CodeForm {...formProps} submitLabel={t('code.submit.confirm')} onCode={confirm}>
+            <Button
+                small
+                variant="plain"
+                label={t('address.correct')}
+                onPress={() => navigation.navigate('AddressForm')}
+            />
+        </CodeForm>
+    );
+};
+
+const PasswordRecovery = ({ navigation, ...formProps }) => {
+    const prove = usePasswordProof();
+    const recover = async (emailAndCode) => {
+        await prove(emailAndCode);
+        navigation.popTo('PasswordForm', { reason: 'forgotten' });
     };
+    return <CodeForm {...formProps} submitLabel={t('code.submit.forgotten')} onCode={recover} />;
+};
+
+/** A signed-in user proves their mailbox: to confirm the address, or to replace a forgotten password. */
+const MailboxScreen = ({ route, navigation }) => {
+    const Form = route.params?.reason === 'forgotten' ? PasswordRecovery : Confirmation;
+    const title = t('code.titles.mailbox');
     return (
         <WithMe title={title}>
-            {({ email }) => (
-                <CodeForm
-                    email={email}
-                    title={title}
-                    submitLabel={t(`code.submit.${inviteId ? 'invite' : 'forgotten'}`)}
-                    onCode={prove}
-                >
-                    {inviteId && <AppText tone="muted">{t('code.whyForInvite')}</AppText>}
-                </CodeForm>
-            )}
+            {({ email }) => <Form key={email} email={email} title={title} navigation={navigation} />}
         </WithMe>
     );
 };

@@ -1,13 +1,11 @@
-import { signUpSchema } from '../../../domain/schemas/account';
+import { nameSchema } from '../../../domain/schemas/account';
+import NameField from '../components/account/NameField';
 import WithMe from '../components/account/WithMe';
 import FormScreen from '../components/form/FormScreen';
-import TextField from '../components/form/TextField';
 import { useAccess } from '../hooks/useAccess';
 import { useReviseMe } from '../hooks/useMe';
 import { useSchemaForm } from '../hooks/useSchemaForm';
 import { t } from '../locales';
-
-const nameSchema = signUpSchema.pick(['displayName']);
 
 const NameForm = ({ displayName, onSaved }) => {
     const reviseMe = useReviseMe();
@@ -21,15 +19,7 @@ const NameForm = ({ displayName, onSaved }) => {
             submit={{ label: t('common.save'), onPress: save }}
             disabledReason={offlineReason}
         >
-            <TextField
-                name="displayName"
-                autoFocus
-                autoComplete="name"
-                autoCapitalize="words"
-                label={t('auth.displayName')}
-                hint={t('settings.nameHint')}
-                onSubmitEditing={save}
-            />
+            <NameField autoFocus hint={t('settings.nameHint')} onSubmitEditing={save} />
         </FormScreen>
     );
 };

@@ -1,5 +1,6 @@
 import { keys } from '../api/queryKeys';
 import AccountCard from '../components/account/AccountCard';
+import AddressReminder from '../components/account/AddressReminder';
 import NotificationsCard from '../components/account/NotificationsCard';
 import SubscriptionCard from '../components/account/SubscriptionCard';
 import ThemeCard from '../components/account/ThemeCard';
@@ -47,6 +48,7 @@ const SettingsScreen = ({ team, navigation }) => {
                         )}
                     </Card>
                 )}
+                <AddressReminder />
                 <ThemeCard />
                 {me && <NotificationsCard toggles={me.notifications} />}
                 {entitlement && <SubscriptionCard entitlement={entitlement} />}

@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
-import { signInSchema, signUpSchema } from '../../../domain/schemas/account';
-import { signIn, signUp } from '../api/auth';
+import EndedNotice from '../components/account/EndedNotice';
+import NameField from '../components/account/NameField';
 import Welcome from '../components/account/Welcome';
 import Button from '../components/Button';
 import Column from '../components/Column';
@@ -9,26 +8,23 @@ import FormScreen from '../components/form/FormScreen';
 import PasswordInput from '../components/form/PasswordInput';
 import TextField from '../components/form/TextField';
 import Segmented from '../components/Segmented';
-import { useSchemaForm } from '../hooks/useSchemaForm';
+import { useSignInForm } from '../hooks/useSignIn';
 import { optionsFrom, t } from '../locales';
-import { greetingSet } from '../store/settingsSlice';
 
-const SCHEMAS = { signIn: signInSchema, signUp: signUpSchema };
+const MODES = ['signIn', 'signUp'];
 
 const SignInScreen = ({ navigation }) => {
-    const dispatch = useDispatch();
     const [mode, setMode] = useState('signIn');
     const isNew = mode === 'signUp';
-    const { form, submitWith } = useSchemaForm(SCHEMAS[mode], { displayName: '', email: '', password: '' });
-    const submit = submitWith(async (account) => {
-        await (isNew ? signUp : signIn)(account);
-        if (isNew) dispatch(greetingSet(['Paywall']));
-    });
+    const { form, submit, ended } = useSignInForm(isNew);
     const changeMode = (next) => {
         form.clearErrors();
         setMode(next);
     };
-    const askForCode = (reason) => navigation.navigate('CodeSignIn', { email: form.getValues('email'), reason });
+    const askForCode = (reason) => {
+        const { email, displayName } = form.getValues();
+        navigation.navigate('CodeSignIn', { email, displayName, reason });
+    };
 
     return (
         <FormScreen
@@ -40,24 +36,22 @@ const SignInScreen = ({ navigation }) => {
                     <Welcome />
                     <Segmented
                         label={t('auth.modeLabel')}
-                        options={optionsFrom(Object.keys(SCHEMAS), 'auth.modes')}
+                        options={optionsFrom(MODES, 'auth.modes')}
                         value={mode}
                         onChange={changeMode}
                     />
                 </>
             }
             submit={{ label: t(`auth.submit.${mode}`), onPress: submit }}
-            secondary={{ label: t('auth.useCode'), icon: 'mail', onPress: askForCode }}
+            secondary={{
+                label: t('auth.useCode'),
+                icon: 'mail',
+                onPress: () => askForCode(mode),
+            }}
             asksBeforeLeaving={false}
         >
-            {isNew && (
-                <TextField
-                    name="displayName"
-                    label={t('auth.displayName')}
-                    autoComplete="name"
-                    autoCapitalize="words"
-                />
-            )}
+            {ended && !isNew && <EndedNotice signIn={ended} />}
+            {isNew && <NameField />}
             <TextField name="email" type="email" label={t('auth.email')} placeholder={t('auth.emailPlaceholder')} />
             <Column gap="xs">
                 <PasswordInput

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { keys } from '../api/queryKeys';
+import AddressReminder from '../components/account/AddressReminder';
 import Button from '../components/Button';
 import Card from '../components/Card';
 import QueueReminder from '../components/entries/QueueReminder';
@@ -70,6 +71,7 @@ const TeamsScreen = ({ isRoot }) => {
                 {invites.map((invite) => (
                     <ReceivedInvite key={invite.id} invite={invite} />
                 ))}
+                {invites.length === 0 && <AddressReminder />}
                 {!teams && <NoDataYet query={query} />}
                 {teams?.map((team) => (
                     <TeamChoice

@@ -19,15 +19,4 @@ jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-GB
 
 jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes) }));
 
-jest.mock('expo-secure-store', () => {
-    const keychain = new Map();
-    const checked = (key) => {
-        if (!/^[\w.-]+$/.test(key)) throw new Error(`Invalid key: ${key}`);
-        return key;
-    };
-    return {
-        getItemAsync: async (key) => keychain.get(checked(key)) ?? null,
-        setItemAsync: async (key, value) => void keychain.set(checked(key), value),
-        deleteItemAsync: async (key) => void keychain.delete(checked(key)),
-    };
-});
+jest.mock('expo-secure-store', () => require('./keychain'));

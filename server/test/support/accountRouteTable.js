@@ -9,9 +9,18 @@ export const ACCOUNT_ROUTE_TABLE = {
         ANYONE,
         () => ({ email: `${randomUUID()}@example.com`, password: PASSWORD, displayName: 'N' }),
     ],
-    'POST /auth/login': [ANYONE, () => credentials],
+    'POST /auth/login': [ANYONE, () => ({ ...credentials, deviceTokens: ['falso'] })],
     'POST /auth/code/request': [ANYONE, () => ({ email: 'altri@example.com' })],
-    'POST /auth/code/verify': [REFUSED_CREDENTIALS, () => ({ email: 'nessuno@example.com', code: '123456' })],
+    'POST /auth/code/verify': [
+        REFUSED_CREDENTIALS,
+        () => ({
+            email: 'nessuno@example.com',
+            code: '123456',
+            createAccount: true,
+            displayName: 'N',
+            clearPassword: false,
+        }),
+    ],
     'POST /auth/refresh': [REFUSED_CREDENTIALS, () => ({ refreshToken: 'falso' })],
     'POST /auth/logout': [ANYONE, () => ({ refreshToken: 'falso' })],
     'GET /me': [SIGNED_IN],
@@ -19,6 +28,11 @@ export const ACCOUNT_ROUTE_TABLE = {
     'PATCH /me': [
         SIGNED_IN,
         () => ({ displayName: 'N', theme: 'dark', pushToken: 't', notifications: { cash: false } }),
+    ],
+    // Only the two Owners have not proved their addresses.
+    'PUT /me/email': [
+        [OK, 403, 403, 403, 403, 403, OK, 401],
+        () => ({ email: 'giusto@example.com', currentPassword: PASSWORD }),
     ],
     'PUT /me/password': [SIGNED_IN, () => ({ password: PASSWORD, currentPassword: PASSWORD })],
     'DELETE /me': [[409, OK, OK, OK, OK, OK, 409, 401]],

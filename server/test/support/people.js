@@ -32,12 +32,12 @@ export function signedIn(server, { user, ...tokens }) {
         ...user,
         ...tokens,
         async send(method, url, body) {
-            if (server.now() - issuedAt > 10 * 60_000) {
-                Object.assign(
-                    person,
-                    succeeded(await server.post('/auth/refresh', { refreshToken: person.refreshToken })),
-                );
+            if (Math.abs(server.now() - issuedAt) > 10 * 60_000) {
+                Object.assign(person, succeeded(await refresh(server, person)));
                 issuedAt = server.now();
+                // A token's first use is saved in the background, which would otherwise race with the test's dumps.
+                await statusOfMe(server, person);
+                await server.app.services.tokens.idle();
             }
             return server.request(method, url, { token: person.accessToken, body });
         },
@@ -54,10 +54,17 @@ export async function signUp(server, displayName) {
     return signedIn(server, succeeded(await server.post('/auth/signup', account)));
 }
 
+export const lastCodeTo = async (server, email) => /\d{6}/.exec((await server.mailTo(email)).at(-1).subject)[0];
+
 export async function requestCode(server, email) {
     succeeded(await server.post('/auth/code/request', { email }));
-    return /\d{6}/.exec((await server.mailTo(email)).at(-1).subject)[0];
+    return lastCodeTo(server, email);
 }
+
+export const refresh = (server, { refreshToken }) => server.post('/auth/refresh', { refreshToken });
+
+export const statusOfMe = async (server, { accessToken }) =>
+    (await server.request('GET', '/me', { token: accessToken })).status;
 
 export const proveMailbox = async (server, person) =>
     person.post('/auth/code/verify', { email: person.email, code: await requestCode(server, person.email) });

@@ -1,25 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { readMyData } from '../../api/account';
 import { useAccess } from '../../hooks/useAccess';
 import { useAccountExits } from '../../hooks/useAccountExits';
-import { useAction } from '../../hooks/useAction';
+import { useMyDataDownload } from '../../hooks/useMyDataDownload';
 import { t } from '../../locales';
-import { handOverMyData } from '../../utils/myDataFile';
 import Card from '../Card';
 import MenuRow from '../MenuRow';
-
-const downloadMyData = async () => {
-    const json = JSON.stringify(await readMyData(), null, 2);
-    await handOverMyData(json).catch((cause) => {
-        throw new Error(t('settings.downloadFailed'), { cause });
-    });
-};
 
 const AccountCard = ({ hasPassword }) => {
     const navigation = useNavigation();
     const { offlineReason } = useAccess();
     const { askToSignOut, askToDelete } = useAccountExits();
-    const download = useAction(downloadMyData);
+    const download = useMyDataDownload();
     return (
         <Card title={t('settings.account')} gap="xs">
             <MenuRow

@@ -1,23 +1,30 @@
 import { codeVerifySchema } from '../../../../domain/schemas/account';
-import { InvalidInput } from '../../../../domain/schemas/check';
-import { mailCodeTo } from '../../api/auth';
-import { useAction } from '../../hooks/useAction';
+import { useCodeMailing } from '../../hooks/useMailboxProof';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { t } from '../../locales';
+import { underField } from '../../utils/refusals';
 import Button from '../Button';
 import FormScreen from '../form/FormScreen';
 import TextField from '../form/TextField';
 import Notice from '../Notice';
 
-const underCodeField = (error) => {
-    throw error.code === 'wrong_code' ? new InvalidInput({ code: error.message }) : error;
-};
+const codeSchema = codeVerifySchema.pick(['email', 'code']);
 
-/** Asks for the code that was just mailed to `email`, and gives `{ email, code }` to `onCode`. */
+const MailNotice = ({ email, mailing }) => (
+    <Notice
+        role="status"
+        icon="mail"
+        tone={mailing?.whyUnsent ? 'warn' : 'primary'}
+        title={mailing?.whyUnsent ?? t('code.checkMail')}
+        message={t(mailing && !mailing.whyUnsent ? 'code.sentTo' : 'code.typeEarlier', { email })}
+    />
+);
+
+/** Asks for a code that was mailed to `email`, and gives `{ email, code }` to `onCode`. */
 const CodeForm = ({ email, title, submitLabel, onCode, children }) => {
-    const { form, submitWith } = useSchemaForm(codeVerifySchema, { email, code: '' });
-    const submit = submitWith((emailAndCode) => onCode(emailAndCode).catch(underCodeField));
-    const resend = useAction(() => mailCodeTo(email), { done: t('code.resent'), onDone: () => form.reset() });
+    const { form, submitWith } = useSchemaForm(codeSchema, { email, code: '' });
+    const submit = submitWith((emailAndCode) => onCode(emailAndCode).catch(underField({ wrong_code: 'code' })));
+    const { mailing, resend, isResending } = useCodeMailing(email, form.reset);
     return (
         <FormScreen
             form={form}
@@ -25,7 +32,7 @@ const CodeForm = ({ email, title, submitLabel, onCode, children }) => {
             submit={{ label: submitLabel, onPress: submit }}
             asksBeforeLeaving={false}
         >
-            <Notice icon="mail" title={t('code.checkMail')} message={t('code.sentTo', { email })} />
+            <MailNotice email={email} mailing={mailing} />
             <TextField
                 name="code"
                 type="whole"
@@ -36,7 +43,7 @@ const CodeForm = ({ email, title, submitLabel, onCode, children }) => {
                 hint={t('code.hint')}
                 onSubmitEditing={submit}
             />
-            <Button small variant="secondary" label={t('code.resend')} busy={resend.isPending} onPress={resend.run} />
+            <Button small variant="secondary" label={t('code.resend')} busy={isResending} onPress={resend} />
             {children}
         </FormScreen>
     );

@@ -1,0 +1,20 @@
+import { readMyData } from '../api/account';
+import { t } from '../locales';
+import { handOverFile } from '../utils/handOverFile';
+import { useAction } from './useAction';
+
+const MY_DATA_FILE = {
+    name: t('settings.dataFileName'),
+    title: t('settings.download'),
+    mimeType: 'application/json',
+    UTI: 'public.json',
+};
+
+const downloadMyData = async () => {
+    const json = JSON.stringify(await readMyData(), null, 2);
+    await handOverFile(MY_DATA_FILE, json).catch((cause) => {
+        throw new Error(t('settings.downloadFailed'), { cause });
+    });
+};
+
+export const useMyDataDownload = () => useAction(downloadMyData);
