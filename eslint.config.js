@@ -3,6 +3,39 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 
+// From the lowest to the highest: a folder of the app imports only from those before it.
+const APP_LAYERS = [
+    ...[
+        'constants',
+        'locales',
+        'utils',
+        'device',
+        'api',
+        'store',
+        'entryKinds',
+        'wording',
+        'forms',
+        'imports',
+        'report',
+    ],
+    ...['hooks', 'components', 'screens', 'navigation'],
+];
+const inApp = (folders) => folders.map((folder) => `app/src/${folder}`);
+const IMPORT_ZONES = [
+    ...APP_LAYERS.slice(0, -1).map((folder, place) => ({
+        target: inApp([folder]),
+        from: inApp(APP_LAYERS.slice(place + 1)),
+    })),
+    {
+        target: inApp(['components', 'screens', 'navigation']),
+        from: inApp(['api']),
+        message: 'Call the server from a hook.',
+    },
+    { target: 'domain', from: ['app', 'server'] },
+    { target: 'server', from: 'app' },
+    { target: 'app/src', from: 'server' },
+];
+
 export default defineConfig([
     globalIgnores(['app/dist', 'app/.expo', 'app/android', 'app/ios', 'test-results']),
     js.configs.recommended,
@@ -12,6 +45,7 @@ export default defineConfig([
         settings: { 'import/parsers': { espree: ['.js', '.jsx'] }, 'import/ignore': ['node_modules'] },
         rules: {
             'import/named': 'error',
+            'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: IMPORT_ZONES }],
             'import/no-named-as-default': 'off',
             'import/no-named-as-default-member': 'off',
             'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],

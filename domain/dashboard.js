@@ -1,4 +1,5 @@
 import { addDays, monthOf } from './dates.js';
+import { ENTRY_KINDS } from './entryKinds/index.js';
 import { clockOf, historyAsOf } from './history.js';
 import { marginsOf } from './kpis/economic.js';
 import { kpisOf } from './kpis/index.js';
@@ -6,7 +7,6 @@ import { scheduleOf } from './kpis/time.js';
 import { pick } from './records.js';
 import { cashSeriesOf, marginSeriesOf } from './series.js';
 import { namedSumsOf, sumNamed, totalOf } from './totals.js';
-import { ENTRY_KINDS } from './vocabulary.js';
 
 const TREND_DAYS = 7;
 

@@ -1,23 +1,16 @@
 // A project's entries, folded into one small record per day. Every figure is computed from these records,
 // so the work depends on the project's length and not on how many entries it has.
-import { lineOf } from './costLines.js';
-import { PURCHASE_FIGURES, withShares } from './purchases.js';
+import { ENTRY_KINDS, KIND_RULES } from './entryKinds/index.js';
+import { withShares } from './purchases.js';
 import { sumOf } from './records.js';
-import { COST_CATEGORIES, ENTRY_KINDS } from './vocabulary.js';
-
-const PROJECT_WIDE = ['billedCents', 'comparedCents', 'unforeseenCents'];
-const BY_CATEGORY = PURCHASE_FIGURES.filter((figure) => !PROJECT_WIDE.includes(figure));
 
 // A kind's name counts its entries.
-const COUNTED_AT_ONCE = [
-    ...ENTRY_KINDS,
-    'bookedLines',
-    ...PROJECT_WIDE,
-    ...COST_CATEGORIES.flatMap((category) => ['lines', ...BY_CATEGORY].map((figure) => `${category}.${figure}`)),
-];
+const COUNTED_AT_ONCE = [...ENTRY_KINDS, ...KIND_RULES.cost.sumNames];
 
 /** A day holds these as a plain list of numbers, many times quicker to add than objects. */
-export const SUM_NAMES = [...COUNTED_AT_ONCE, 'units', 'seconds', 'inCents', 'outCents'];
+export const SUM_NAMES = [
+    ...new Set([...COUNTED_AT_ONCE, ...Object.values(KIND_RULES).flatMap(({ sumNames }) => sumNames)]),
+];
 const PLACES = new Map(SUM_NAMES.map((name, place) => [name, place]));
 
 /** Gives `(totals) => number` for one of the sums, where `totals` is a day or the result of `totalOf`. */
@@ -80,28 +73,13 @@ export const emptyDay = (date) => dayFromStored({ date, sums: {}, safety: [] });
 
 export const isEmptyDay = (day) => day.sums.every((sum) => sum === 0);
 
-// Whole seconds, because sums of decimal hours would drift as entries come and go.
-export const secondsWorkedIn = ({ hours, people }) => Math.round(hours * 3600) * people;
-
-const SUMS_BY_KIND = {
-    cost: (cost) => [
-        ['bookedLines', lineOf(cost) === 'expected' ? 0 : 1],
-        [`${cost.category}.lines`, 1],
-        ...PROJECT_WIDE.map((figure) => [figure, cost.share[figure]]),
-        ...BY_CATEGORY.map((figure) => [`${cost.category}.${figure}`, cost.share[figure]]),
-    ],
-    log: (log) => Object.entries({ units: log.units, seconds: secondsWorkedIn(log) }),
-    cash: ({ direction, amountCents }) => [[direction === 'in' ? 'inCents' : 'outCents', amountCents]],
-    safety: () => [],
-};
-
 // The safety index is clamped after each event, so events are kept in their order and cannot be summed.
 const safetyAfter = ({ safety }, { seq, type }, sign) =>
     sign > 0 ? [...safety, [seq, type]].sort(([a], [b]) => a - b) : safety.filter(([otherSeq]) => otherSeq !== seq);
 
 const changed = (day, entry, sign) => {
     const sums = [...day.sums];
-    for (const [name, change] of [[entry.kind, 1], ...SUMS_BY_KIND[entry.kind](entry)])
+    for (const [name, change] of [[entry.kind, 1], ...KIND_RULES[entry.kind].sumsOf(entry)])
         sums[PLACES.get(name)] += sign * change;
     return { date: day.date, sums, safety: entry.kind === 'safety' ? safetyAfter(day, entry, sign) : day.safety };
 };

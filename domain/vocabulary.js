@@ -18,7 +18,6 @@ export const SITE_TYPES = ['residential', 'commercial', 'industrial', 'public', 
 // The project's fields whose old and new values the activity record keeps.
 export const PLAN_AMOUNTS = ['revenueCents', 'budgetCents'];
 
-export const ENTRY_KINDS = ['cost', 'log', 'cash', 'safety'];
 export const COST_LINES = ['billed', 'expected', 'credit'];
 export const CASH_DIRECTIONS = ['in', 'out'];
 export const SAFETY_TYPES = ['near_miss', 'minor', 'lost_time', 'inspection_ok'];

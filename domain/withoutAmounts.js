@@ -1,8 +1,9 @@
 // What a member who may see no money is shown. Every list here names what stays, so whatever is added later stays out.
 import { healthOf } from './alerts/health.js';
+import { ENTRY_KINDS, KIND_RULES } from './entryKinds/index.js';
 import { pick } from './records.js';
 
-const ENTRY_KINDS = ['log', 'safety'];
+const PLAIN_KINDS = ENTRY_KINDS.filter((kind) => KIND_RULES[kind].holdsNoMoney);
 const ALERT_KINDS = ['deadline', 'delay', 'safety'];
 const KPI_NAMES = ['time', 'productivity', 'safety'];
 const THRESHOLDS = ['delayDays', 'safetyMin'];
@@ -18,9 +19,9 @@ const seesOneOf =
         seesAmounts || names.includes(name);
 
 /** Each is `(member, name) => boolean`. A report's sections without money are its KPIs. */
-export const [seesEntryKind, seesAlertKind, seesSection] = [ENTRY_KINDS, ALERT_KINDS, KPI_NAMES].map(seesOneOf);
+export const [seesEntryKind, seesAlertKind, seesSection] = [PLAIN_KINDS, ALERT_KINDS, KPI_NAMES].map(seesOneOf);
 
-export const entryWithoutAmounts = (entry) => (ENTRY_KINDS.includes(entry.kind) ? entry : null);
+export const entryWithoutAmounts = (entry) => (PLAIN_KINDS.includes(entry.kind) ? entry : null);
 
 export const alertWithoutAmounts = (alert) => (ALERT_KINDS.includes(alert.kind) ? alert : null);
 
@@ -42,7 +43,7 @@ export const dashboardWithoutAmounts = ({ project, alerts, today, kpis, entryCou
     today,
     kpis: pick(kpis, KPI_NAMES),
     charts: {},
-    entryCounts: pick(entryCounts, ENTRY_KINDS),
+    entryCounts: pick(entryCounts, PLAIN_KINDS),
 });
 
 /** Whom a dashboard was made for. It tells a change of access before the member's own record is read again. */

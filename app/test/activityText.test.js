@@ -1,4 +1,4 @@
-import { activityTextOf } from '../src/utils/activityText';
+import { activityTextOf } from '../src/wording/activity';
 import feeds from '../src/locales/it/feeds';
 
 const date = '2027-03-01';

@@ -1,6 +1,6 @@
 import { addDays, addMonths } from '../../domain/dates';
-import { cashChartOf, MARGIN_CHARTS } from '../src/utils/charts/content';
-import { AXIS_FONT_SIZE, chartGeometryOf } from '../src/utils/charts/geometry';
+import { cashChartOf, MARGIN_CHARTS } from '../src/wording/charts';
+import { AXIS_FONT_SIZE, chartGeometryOf } from '../src/utils/chartGeometry';
 
 const SIZE = { width: 294, height: 200 };
 

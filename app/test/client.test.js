@@ -39,7 +39,7 @@ test('a token about to expire is renewed before it is used', async () => {
 
 test('a refresh without an answer keeps the sign-in, and marks the app offline', async () => {
     refuseCurrentToken(timeOut);
-    await expect(api.get('/me')).rejects.toMatchObject({ status: 0, isPassing: true });
+    await expect(api.get('/me')).rejects.toMatchObject({ status: 0, isRetryable: true });
     expect([signedInAccountId(), onlineManager.isOnline()]).toEqual([account.accountId, false]);
 });
 
@@ -51,18 +51,18 @@ test('a sign-in that the server has ended returns to Sign In', async () => {
 
 test('a refusal is final, with the server’s words', async () => {
     network.intercept = () => answer(403, 'forbidden', 'Operazione non consentita');
-    await expect(api.get('/me')).rejects.toMatchObject({ message: 'Operazione non consentita', isPassing: false });
+    await expect(api.get('/me')).rejects.toMatchObject({ message: 'Operazione non consentita', isRetryable: false });
     expect(refreshCount()).toBe(0);
 });
 
 test('a Wi-Fi portal’s page is not taken for a successful save', async () => {
     network.intercept = () => ({ status: 200, headers: { 'content-type': 'text/html' }, data: '<h1>Benvenuto</h1>' });
-    await expect(api.post('/teams', { name: 'Cantiere Sud' })).rejects.toMatchObject({ status: 0, isPassing: true });
+    await expect(api.post('/teams', { name: 'Cantiere Sud' })).rejects.toMatchObject({ status: 0, isRetryable: true });
 });
 
 test('a request is never sent as another account', async () => {
     await signUpSomeone();
     network.sent = [];
-    await expect(request({ accountId: account.accountId, url: '/me' })).rejects.toMatchObject({ isPassing: true });
+    await expect(request({ accountId: account.accountId, url: '/me' })).rejects.toMatchObject({ isRetryable: true });
     expect(network.sent).toEqual([]);
 });

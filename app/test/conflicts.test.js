@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { checkProject } from '../../domain/schemas/project';
-import { conflictsOf, mergedOf } from '../src/utils/conflicts';
-import { PROJECT_REVISION_FIELDS as FIELDS } from '../src/utils/projectFields';
+import { conflictsOf, mergedOf } from '../src/forms/conflicts';
+import { PROJECT_REVISION_FIELDS as FIELDS } from '../src/forms/projectRevision';
 
 const base = checkProject({
     ...{ name: 'Villa', startDate: '2027-03-01', dueDate: '2027-09-30', workDays: [1, 2, 3, 4, 5] },

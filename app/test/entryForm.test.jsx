@@ -1,9 +1,9 @@
 import { render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { ENTRY_KINDS } from '../../domain/entryKinds';
 import { readDate } from '../../domain/typed';
-import { ENTRY_KINDS } from '../../domain/vocabulary';
 import DateInput from '../src/components/form/DateInput';
-import { blankTypedEntry, entryRules } from '../src/utils/entryForm';
+import { blankTypedEntry, entryRules } from '../src/forms/entryForm';
 import { newId } from '../src/utils/ids';
 import { cleanTyped } from '../src/utils/typedValues';
 

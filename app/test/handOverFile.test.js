@@ -1,6 +1,6 @@
 import { shared } from './support/printAndShare';
 import { endSession, keepTokens } from '../src/api/session';
-import { handOverFile } from '../src/utils/handOverFile';
+import { handOverFile } from '../src/device/handOverFile';
 import { disk } from './support/fileSystem';
 
 const FILE = { name: 'dati.json', mimeType: 'application/json', UTI: 'public.json', title: 'I miei dati' };

@@ -1,4 +1,4 @@
-import { kpiTextOf, trendTextOf } from '../src/utils/kpiText';
+import { kpiTextOf, trendTextOf } from '../src/wording/kpis';
 
 test('a change too small to show has no direction', () => {
     expect([0, 0.04, -0.04].map((trend) => trendTextOf('time', trend))).toEqual(

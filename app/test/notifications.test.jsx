@@ -14,7 +14,7 @@ import NotificationsCard from '../src/components/account/NotificationsCard';
 import { useAlertNotices, useNotifyPermission } from '../src/hooks/useAlertNotices';
 import { FeedbackContext } from '../src/hooks/useFeedback';
 import settings, { teamChosen } from '../src/store/settingsSlice';
-import { silenceDevice } from '../src/utils/notifications';
+import { silenceDevice } from '../src/device/notifications';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: {} } }));
 jest.mock('../src/hooks/useWidth', () => ({ useHasTwoPanes: () => false }));

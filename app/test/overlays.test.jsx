@@ -2,8 +2,8 @@
 import { useState } from 'react';
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { Keyboard, Modal, NativeModules, Platform } from 'react-native';
-import ActionSheet from '../src/components/ActionSheet';
-import FeedbackProvider from '../src/components/FeedbackProvider';
+import ActionSheet from '../src/components/primitives/ActionSheet';
+import FeedbackProvider from '../src/components/providers/FeedbackProvider';
 import CalendarButton from '../src/components/form/CalendarButton';
 import { useFeedback } from '../src/hooks/useFeedback';
 

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { signIn, signOut } from '../src/api/auth';
 import { noteServerAnswered } from '../src/api/connection';
 import { listEntries, removeEntry, reviseEntry, sendEntry } from '../src/api/entries';
-import { addProject, moveProject, readProject, removeProject } from '../src/api/projects';
+import { addProject, changeProjectStatus, readProject, removeProject } from '../src/api/projects';
 import { createStore } from '../src/store/createStore';
 import { changedItem, itemsLeftBy, movedItems } from '../src/store/queueChanges';
 import { startQueueSender } from '../src/store/queueSender';
@@ -177,7 +177,7 @@ test('a correction or a removal never undoes somebody else’s work, and its ref
 
     const other = itemOf(firm, costOf(7));
     await sendEntry(other);
-    await moveProject(firm.projectId, 'archive');
+    await changeProjectStatus(firm.projectId, 'archive');
     await expect(sendEntry({ ...other, isRemoval: true })).rejects.toMatchObject({
         code: 'archived',
         stored: { actualCents: 7 },

@@ -9,10 +9,10 @@ import { daysOf } from '../../domain/totals';
 import { REPORT_SECTIONS } from '../../domain/vocabulary';
 import { addExport, recordExportFile } from '../src/api/exports';
 import { endSession, keepTokens } from '../src/api/session';
-import { blankChoiceOf, choiceRulesOf } from '../src/utils/report/choice';
-import { documentOf } from '../src/utils/report/document';
-import { exportReport, shareAgain } from '../src/utils/report/exporting';
-import { html } from '../src/utils/report/html';
+import { blankChoiceOf, choiceRulesOf } from '../src/forms/exportForm';
+import { documentOf } from '../src/report/document';
+import { exportReport, shareAgain } from '../src/report/exporting';
+import { html } from '../src/report/html';
 import { cleanTyped } from '../src/utils/typedValues';
 import { disk } from './support/fileSystem';
 

@@ -79,7 +79,7 @@ test('tokens live in the secure store alone, through a restart and until sign-ou
 
 test('a refresh whose reply was lost is sent again after a restart', async () => {
     network.intercept = (_, deliver) => deliver().then(timeOut);
-    await expect(readMeAfterRefresh()).rejects.toMatchObject({ isPassing: true });
+    await expect(readMeAfterRefresh()).rejects.toMatchObject({ isRetryable: true });
     network.intercept = null;
     await restartApp();
     expect((await readMeAfterRefresh()).email).toBe(account.email);
@@ -90,7 +90,7 @@ test('a refresh whose reply was lost is sent again after a restart', async () =>
 test('renewed tokens that cannot be stored are never used, and the sign-in lasts', async () => {
     keychain.failing = ['write'];
     await expect(readMeAfterRefresh()).rejects.toMatchObject({
-        isPassing: true,
+        isRetryable: true,
         message: expect.stringMatching(/salvare l’accesso/),
     });
     expect(sentTo('/me')).toEqual([]);

@@ -1,4 +1,4 @@
-import { keepAmountsWhole } from '../src/utils/wholeAmounts';
+import { keepAmountsWhole } from '../src/wording/wholeAmounts';
 
 test('a line cannot break between an amount’s sign, its euro and its digits', () => {
     expect(keepAmountsWhole('Saldo a -€ 1.500,00, sotto € 0,00')).toBe(

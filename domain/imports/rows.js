@@ -1,4 +1,4 @@
-import { ENTRY_DEFAULTS } from '../entries.js';
+import { KIND_RULES } from '../entryKinds/index.js';
 
 /** A row of the review: a cost's fields, and what the file and the user have said about it. */
 export const BLANK_ROW = {
@@ -6,7 +6,7 @@ export const BLANK_ROW = {
     date: null,
     category: 'other',
     actualCents: 0,
-    ...ENTRY_DEFAULTS.cost,
+    ...KIND_RULES.cost.defaults,
     projectId: null,
     // Names the row until it has an id, so that `parentKey` can link it to a row of the same import.
     key: null,

@@ -1,5 +1,5 @@
 import { addDays } from '../dates.js';
-import { isInspection } from '../entries.js';
+import { isInspection } from '../entryKinds/safety.js';
 import { daysAfter } from '../totals.js';
 
 const SAFETY_WINDOW_DAYS = 90;

@@ -5,7 +5,7 @@ import { readdir, readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { test } from 'node:test';
-import { standingOf } from '../../domain/imports/standing.js';
+import { readinessOf } from '../../domain/imports/readiness.js';
 import { temporaryDir } from '../../server/test/support/harness.js';
 import { PASSWORD, PEOPLE } from '../demo/firm.js';
 import { buildDemo } from '../demo/index.js';
@@ -62,7 +62,7 @@ test('the demo’s sample files have rows that are ready, and some that need the
     for (const file of await writeSampleFiles(dataDir, '2027-03-30')) {
         const { rows, skipped } = await read(previewUrl, { method: 'POST', payload: await readFile(file) });
         const linkedCount = rows.filter(({ parent }) => parent).length;
-        outcomes.push([rows.map(standingOf).join(' '), linkedCount, skipped.length]);
+        outcomes.push([rows.map(readinessOf).join(' '), linkedCount, skipped.length]);
     }
     assert.deepEqual(outcomes, [
         ['ready ready ready ready faulty unassigned', 0, 1],

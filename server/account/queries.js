@@ -65,7 +65,7 @@ export const nameOf = (column, alias) => (eb) =>
     eb.selectFrom('users').select('displayName').whereRef('users.id', '=', column).as(alias);
 
 /** Who did something, as `[id, name]`, from their id and what `nameOf` found. */
-export function credited(userId, name) {
+export function actorOf(userId, name) {
     if (!userId) return [null, null];
     return name === null ? [null, DELETED_USER_NAME] : [userId, name];
 }

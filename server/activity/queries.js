@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { withinPart } from '../access/feeds.js';
-import { credited, nameOf } from '../account/queries.js';
+import { actorOf, nameOf } from '../account/queries.js';
 import { keyset } from '../db/paging.js';
 import { deleteBy, manyRows } from '../db/queries.js';
 
@@ -37,10 +37,10 @@ export const isAwaitingPurge = ({ projectId, projectName, action }) =>
 
 export function presentActivity(row) {
     const { id, teamId, action, targetType, targetId, at } = row;
-    const [actorId, actorName] = credited(row.actorId, row.actorName);
+    const [actorId, actorName] = actorOf(row.actorId, row.actorName);
     // A deleted project leaves one record, which keeps its name.
     const { projectName = row.projectName, ...details } = JSON.parse(row.details);
-    if (NAMING_A_MEMBER.includes(action)) details.memberName = credited(targetId, row.memberName)[1];
+    if (NAMING_A_MEMBER.includes(action)) details.memberName = actorOf(targetId, row.memberName)[1];
     const projectId = row.projectName === null ? null : row.projectId;
     return { id, teamId, projectId, projectName, actorId, actorName, action, targetType, targetId, details, at };
 }

@@ -3,7 +3,7 @@ import { pick } from '../../domain/records.js';
 import { ALERT_KINDS } from '../../domain/vocabulary.js';
 import { alertWithoutAmounts } from '../../domain/withoutAmounts.js';
 import { withinPart } from '../access/feeds.js';
-import { credited, nameOf } from '../account/queries.js';
+import { actorOf, nameOf } from '../account/queries.js';
 import { keyset } from '../db/paging.js';
 import { countAs, insertInto, manyRows, oneRow, opaqueInteger, updateById } from '../db/queries.js';
 
@@ -67,7 +67,7 @@ const PUBLIC_COLUMNS = [
 ];
 
 export function presentAlert(row) {
-    const [acknowledgedBy, acknowledgedByName] = credited(row.acknowledgedBy, row.acknowledgedByName);
+    const [acknowledgedBy, acknowledgedByName] = actorOf(row.acknowledgedBy, row.acknowledgedByName);
     const unresolvedStatus = row.acknowledgedBy ? 'acknowledged' : 'open';
     const status = row.resolved ? 'resolved' : unresolvedStatus;
     return { status, acknowledgedBy, acknowledgedByName, ...pick(row, PUBLIC_COLUMNS) };

@@ -7,7 +7,7 @@ import { recordActivity } from '../activity/record.js';
 import { conflict, found } from '../errors.js';
 import { alertFilters } from '../http/filters.js';
 import { queryOf } from '../http/input.js';
-import { requireUnarchived } from '../projects/life.js';
+import { requireUnarchived } from '../projects/writes.js';
 import { settleProject } from '../projects/settle.js';
 import { alertPages, countAlerts, findAlert, listAlerts, presentAlert, updateAlert } from './queries.js';
 

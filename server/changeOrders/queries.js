@@ -1,6 +1,6 @@
 import { CHANGE_FIELDS } from '../../domain/changeOrders.js';
 import { pick } from '../../domain/records.js';
-import { credited, nameOf } from '../account/queries.js';
+import { actorOf, nameOf } from '../account/queries.js';
 import { deleteBy, insertInto, manyRows, oneRow } from '../db/queries.js';
 
 const insertRow = insertInto('changeOrders');
@@ -30,6 +30,6 @@ const rowsOf = manyRows((db, { projectId }) =>
 export const changesOf = async (db, projectId) => (await rowsOf(db, { projectId })).map(changeFrom);
 
 export function presentChange(change) {
-    const [authorId, authorName] = credited(change.authorId, change.authorName);
+    const [authorId, authorName] = actorOf(change.authorId, change.authorName);
     return { ...pick(change, ['id', 'projectId', ...CHANGE_FIELDS, 'createdAt']), authorId, authorName };
 }

@@ -9,7 +9,7 @@ import { requireUnused, usesOfSentId } from '../entries/writes.js';
 import { found, invalidFields } from '../errors.js';
 import { bodyOf, sentId } from '../http/input.js';
 import { figuresOf, historyOf } from '../projects/days.js';
-import { requireUnarchived, reviseProject } from '../projects/life.js';
+import { requireUnarchived, reviseProject } from '../projects/writes.js';
 import { announceToAll } from '../realtime/events.js';
 import { changesOf, findChange, insertChange, presentChange, removeChange } from './queries.js';
 

@@ -7,7 +7,7 @@ import { enterProject } from '../access/check.js';
 import { recordActivity } from '../activity/record.js';
 import { invalidFields, Refusal } from '../errors.js';
 import { sentId } from '../http/input.js';
-import { requireUnarchived } from '../projects/life.js';
+import { requireUnarchived } from '../projects/writes.js';
 import { findEntryRow, purchaseLinesOf, spendId } from './queries.js';
 import { presentEntry } from './rows.js';
 import { saveEntries } from './save.js';

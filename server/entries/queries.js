@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
+import { ENTRY_KINDS } from '../../domain/entryKinds/index.js';
 import { LISTED_AMOUNTS } from '../../domain/purchases.js';
-import { ENTRY_KINDS } from '../../domain/vocabulary.js';
 import { entryWithoutAmounts } from '../../domain/withoutAmounts.js';
 import { nameOf } from '../account/queries.js';
 import { everyPage, keyset } from '../db/paging.js';

@@ -1,8 +1,8 @@
-import { contentOf, ENTRY_DEFAULTS } from '../../domain/entries.js';
+import { contentOf } from '../../domain/entries.js';
+import { ENTRY_KINDS, KIND_RULES } from '../../domain/entryKinds/index.js';
 import { actionToChange } from '../../domain/permissions.js';
 import { inOrderOfCounting, purchaseIdOf } from '../../domain/purchases.js';
 import { changesBetween } from '../../domain/records.js';
-import { ENTRY_KINDS } from '../../domain/vocabulary.js';
 import { entryWithoutAmounts, seesEntryKind } from '../../domain/withoutAmounts.js';
 import { amountsRefusal, inList } from '../access/amounts.js';
 import { requirePermission } from '../access/check.js';
@@ -23,7 +23,7 @@ async function showPurchase({ db, target }) {
 // Devices keep this for each job, so a line leaves out what is at its default.
 async function listRecentPurchases({ db, project }) {
     const rows = await recentPurchaseRows(db, { projectId: project.id });
-    const brief = (cost) => ({ id: cost.id, ...changesBetween(ENTRY_DEFAULTS.cost, contentOf(cost)) });
+    const brief = (cost) => ({ id: cost.id, ...changesBetween(KIND_RULES.cost.defaults, contentOf(cost)) });
     return { teamId: project.teamId, lines: rows.sort(inOrderOfCounting).map(entryFrom).map(brief) };
 }
 

@@ -1,10 +1,11 @@
 // An entry between its three forms: the row, the domain's entry, and the API's answer.
 import { isOrder, isUnforeseen, lineOf } from '../../domain/costLines.js';
-import { contentOf, ENTRY_DEFAULTS } from '../../domain/entries.js';
+import { contentOf } from '../../domain/entries.js';
+import { KIND_RULES } from '../../domain/entryKinds/index.js';
 import { listedFiguresOf } from '../../domain/purchases.js';
 import { pick } from '../../domain/records.js';
 import { entrySearchTextOf } from '../../domain/search.js';
-import { credited } from '../account/queries.js';
+import { actorOf } from '../account/queries.js';
 
 const COMMON_COLUMNS = ['id', 'projectId', 'seq', 'kind', 'date', 'authorId', 'version', 'createdAt', 'updatedAt'];
 
@@ -34,7 +35,7 @@ export function rowOf(entry) {
     return { parentId, fields: JSON.stringify(fields), ...pick(entry, COMMON_COLUMNS), ...derivedColumnsOf(entry) };
 }
 
-const fieldsIn = (kind, text) => Object.assign({}, ENTRY_DEFAULTS[kind], JSON.parse(text));
+const fieldsIn = (kind, text) => Object.assign({}, KIND_RULES[kind].defaults, JSON.parse(text));
 
 /** The entry with its kind's fields beside the common ones. */
 export const entryFrom = (row) =>
@@ -56,7 +57,7 @@ const costFiguresOf = (row, cost) => ({
 export function presentEntry(row) {
     const entry = entryFrom(row);
     const { id, projectId, kind, version, createdAt, updatedAt } = entry;
-    const [authorId, authorName] = credited(row.authorId, row.authorName);
+    const [authorId, authorName] = actorOf(row.authorId, row.authorName);
     return Object.assign(
         { id, projectId, kind, version, authorId, authorName, createdAt, updatedAt },
         contentOf(entry),

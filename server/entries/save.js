@@ -1,8 +1,8 @@
 import { contentOf } from '../../domain/entries.js';
+import { requireStillParent } from '../../domain/entryKinds/cost.js';
 import { LIMITS } from '../../domain/limits.js';
 import { linesAfter, purchaseIdOf, purchasesIn, withShares } from '../../domain/purchases.js';
 import { isSame } from '../../domain/records.js';
-import { requireStillParent } from '../../domain/schemas/entry.js';
 import { conflict, invalidFields } from '../errors.js';
 import { planDays } from '../projects/days.js';
 import { settleProject } from '../projects/settle.js';

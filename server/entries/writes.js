@@ -1,13 +1,14 @@
 import { isInvoice, isOrder } from '../../domain/costLines.js';
 import { contentOf, entryDigest } from '../../domain/entries.js';
+import { invoiceSchema } from '../../domain/entryKinds/cost.js';
 import { isSame, pick } from '../../domain/records.js';
 import { check } from '../../domain/schemas/check.js';
-import { checkEntry, entryChangeSchema, invoiceSchema } from '../../domain/schemas/entry.js';
+import { checkEntry, entryChangeSchema } from '../../domain/schemas/entry.js';
 import { recordActivity } from '../activity/record.js';
 import { conflict, requireVersion } from '../errors.js';
 import { versionFilter } from '../http/filters.js';
 import { bodyOf, checkedBody, queryOf, sentId } from '../http/input.js';
-import { requireUnarchived } from '../projects/life.js';
+import { requireUnarchived } from '../projects/writes.js';
 import { destinationOf, moveEntry } from './move.js';
 import { findEntry, findEntryRow, spendId, usesOfId } from './queries.js';
 import { entryFrom, presentEntry } from './rows.js';

@@ -1,8 +1,9 @@
 import { object } from 'yup';
+import { ENTRY_KINDS } from '../../domain/entryKinds/index.js';
 import { LIMITS } from '../../domain/limits.js';
 import { PROJECT_FOCUSES, PROJECT_RANKINGS } from '../../domain/portfolio.js';
 import { choice, crossRule, date, text } from '../../domain/schemas/fields.js';
-import { CASH_DIRECTIONS, COST_CATEGORIES, COST_LINES, ENTRY_KINDS } from '../../domain/vocabulary.js';
+import { CASH_DIRECTIONS, COST_CATEGORIES, COST_LINES } from '../../domain/vocabulary.js';
 
 const optionalChoice = (values) => choice(values).optional();
 const searchable = object({ q: text(0, LIMITS.search).optional() });

@@ -2,7 +2,7 @@
 import { checkAccess } from '../access/check.js';
 import { destinationOf } from '../entries/move.js';
 import { planEntries } from '../entries/save.js';
-import { requireUnarchived } from '../projects/life.js';
+import { requireUnarchived } from '../projects/writes.js';
 
 /** The caller's context in each project. In a transaction this locks them, always in the same order. */
 export async function enterProjects(context, projectIds) {

@@ -1,5 +1,5 @@
 // What the team already has that bears on a review: its projects, and some of its costs.
-import { ENTRY_DEFAULTS } from '../../domain/entries.js';
+import { KIND_RULES } from '../../domain/entryKinds/index.js';
 import { duplicateLookupsOf } from '../../domain/imports/duplicates.js';
 import { identityOf, supplierLookupsOf } from '../../domain/imports/identity.js';
 import { IMPORT_LIMITS } from '../../domain/imports/limits.js';
@@ -39,7 +39,7 @@ export async function visibleProjectsOf(context) {
 }
 
 const costFrom = ({ id, date, parentId, line, expectedCents, fields }, projectId) =>
-    Object.assign({ id, projectId, kind: 'cost', date }, ENTRY_DEFAULTS.cost, JSON.parse(fields), {
+    Object.assign({ id, projectId, kind: 'cost', date }, KIND_RULES.cost.defaults, JSON.parse(fields), {
         parentId,
         openCents: expectedCents,
         closed: line === 'closed',
@@ -50,7 +50,7 @@ const traceOf = ({ line, year, number, vat }) => ({
     projectId: null,
     kind: 'cost',
     date: `${year}-01-01`,
-    ...ENTRY_DEFAULTS.cost,
+    ...KIND_RULES.cost.defaults,
     isUnseen: true,
     supplierVat: vat,
     documentNumber: number,

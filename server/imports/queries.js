@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { sumOf } from '../../domain/records.js';
 import { grantedTo } from '../access/queries.js';
-import { credited, nameOf } from '../account/queries.js';
+import { actorOf, nameOf } from '../account/queries.js';
 import { keyset } from '../db/paging.js';
 import { command, insertInto, manyRows, oneRow } from '../db/queries.js';
 import { entryPages } from '../entries/queries.js';
@@ -69,7 +69,7 @@ export const costPage = manyRows((db, { projectId, ...page }) =>
 
 export function presentImport(parts) {
     const [{ id, name, createdAt, undoneAt, ...first }] = parts;
-    const [authorId, authorName] = credited(first.authorId, first.authorName);
+    const [authorId, authorName] = actorOf(first.authorId, first.authorName);
     const projects = parts.map(({ projectId, projectName, rowCount, actualCents }) => ({
         projectId,
         projectName,

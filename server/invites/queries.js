@@ -1,7 +1,7 @@
 import { may } from '../../domain/permissions.js';
 import { pick } from '../../domain/records.js';
 import { ROLES } from '../../domain/vocabulary.js';
-import { credited, nameOf } from '../account/queries.js';
+import { actorOf, nameOf } from '../account/queries.js';
 import { keyset } from '../db/paging.js';
 import { command, countAs, insertInto, manyRows, oneRow, updateById } from '../db/queries.js';
 import { accessOf } from '../teams/members.js';
@@ -69,7 +69,7 @@ export const listInvites = manyRows((db, { teamId, email, pendingAt, ...page }) 
 export const statusOf = ({ status, expiresAt }, now) => (status === 'pending' && expiresAt <= now ? 'expired' : status);
 
 export function presentInvite(row, now) {
-    const [createdBy, invitedByName] = credited(row.createdBy, row.invitedByName);
+    const [createdBy, invitedByName] = actorOf(row.createdBy, row.invitedByName);
     const projectIds = JSON.parse(row.projectIds);
     return {
         ...pick(row, ['id', 'teamId', 'teamName', 'email', 'expiresAt', 'createdAt']),

@@ -8,7 +8,7 @@ import { presentEntry } from '../entries/rows.js';
 import { upToDate } from './catchUp.js';
 import { figuresOf } from './days.js';
 import { deleteProject, purgeProject } from './deletion.js';
-import { createProject, editProject, LIFE_STEPS, replayProject } from './life.js';
+import { createProject, editProject, STATUS_STEPS, replayProject } from './writes.js';
 import { listCards, showSummary } from './list.js';
 import { proposeProject } from './proposal.js';
 import { presentProject } from './queries.js';
@@ -50,6 +50,6 @@ export function projectRoutes(app) {
         needs('project', 'project.manage', {}, { afterCommit: purgeProject }),
         deleteProject,
     );
-    for (const [name, handler] of Object.entries(LIFE_STEPS))
+    for (const [name, handler] of Object.entries(STATUS_STEPS))
         app.post(`/projects/:projectId/${name}`, managing(), handler);
 }

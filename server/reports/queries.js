@@ -1,6 +1,6 @@
 import { pick } from '../../domain/records.js';
 import { presumedAudienceOf } from '../../domain/report.js';
-import { credited, nameOf } from '../account/queries.js';
+import { actorOf, nameOf } from '../account/queries.js';
 import { keyset } from '../db/paging.js';
 import { insertInto, manyRows, oneRow, updateById } from '../db/queries.js';
 
@@ -25,7 +25,7 @@ export const listExports = manyRows((db, { projectId, createdBy, ...page }) =>
 );
 
 export function presentExport(row) {
-    const [createdBy, createdByName] = credited(row.createdBy, row.createdByName);
+    const [createdBy, createdByName] = actorOf(row.createdBy, row.createdByName);
     const shown = pick(row, ['id', 'projectId', 'periodFrom', 'periodTo', 'fileUrl', 'createdAt']);
     const sections = JSON.parse(row.sections);
     return { ...shown, sections, audience: row.audience ?? presumedAudienceOf(sections), createdBy, createdByName };

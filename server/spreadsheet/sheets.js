@@ -2,9 +2,9 @@
 import { isOrder, quoteOf } from '../../domain/costLines.js';
 import { addDays, earlierOf } from '../../domain/dates.js';
 import { showEuro, showNumber } from '../../domain/display.js';
+import { secondsWorkedIn } from '../../domain/entryKinds/log.js';
 import { clockOf, costIn, historyAsOf, hoursLineOf } from '../../domain/history.js';
 import { kpisOf } from '../../domain/kpis/index.js';
-import { secondsWorkedIn } from '../../domain/totals.js';
 import { COST_CATEGORY_NAMES } from '../../domain/vocabulary.js';
 import { costPagesOf } from '../entries/costTotals.js';
 import { everyEntryPage } from '../entries/queries.js';

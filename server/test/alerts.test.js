@@ -6,7 +6,8 @@ import { assertRefused, cost, entry, openFirm } from './support/people.js';
 
 const env = { TRIAL_DAYS: '365' };
 const unresolved = (person) => person.list('/alerts?status=unresolved');
-const standing = async (person) => (await unresolved(person)).map(({ kind, severity }) => `${kind} ${severity}`).sort();
+const openKindsOf = async (person) =>
+    (await unresolved(person)).map(({ kind, severity }) => `${kind} ${severity}`).sort();
 
 async function nightAt(server, instant) {
     server.moveTo(instant);
@@ -40,18 +41,18 @@ test('a safety alert clears when the injury leaves the 90-day window', async (t)
     const { owner, entriesUrl } = await openFirm(server);
     await owner.post(entriesUrl, entry('safety', { type: 'lost_time' }));
     await nightAt(server, '2027-05-29T04:00:00Z');
-    assert.deepEqual(await standing(owner), ['safety critical']);
+    assert.deepEqual(await openKindsOf(owner), ['safety critical']);
     await nightAt(server, '2027-05-30T04:00:00Z');
-    assert.deepEqual(await standing(owner), []);
+    assert.deepEqual(await openKindsOf(owner), []);
 });
 
 test('an overdue job raises deadline and delay alerts until it is completed', async (t) => {
     const server = await startServer(t, { env });
     const { owner, projectUrl } = await openFirm(server, { project: { dueDate: '2027-03-19', plannedUnits: 10 } });
     await nightAt(server, '2027-03-23T05:00:00Z');
-    assert.deepEqual(await standing(owner), ['deadline warning', 'delay warning']);
+    assert.deepEqual(await openKindsOf(owner), ['deadline warning', 'delay warning']);
     await owner.post(`${projectUrl}/complete`);
-    assert.deepEqual(await standing(owner), []);
+    assert.deepEqual(await openKindsOf(owner), []);
 });
 
 for (const [season, eve, sixInRome] of [
@@ -66,10 +67,10 @@ for (const [season, eve, sixInRome] of [
 
         server.moveTo(Date.parse(sixInRome) - SECOND);
         await server.restart();
-        assert.deepEqual(await standing(owner), []);
+        assert.deepEqual(await openKindsOf(owner), []);
         server.moveTo(sixInRome);
         await server.restart();
-        assert.deepEqual(await standing(owner), ['cash warning']);
+        assert.deepEqual(await openKindsOf(owner), ['cash warning']);
     });
 }
 

@@ -38,6 +38,13 @@ const withoutAlertRules = (view) =>
         return Array.isArray(value) ? value.filter((item) => !(item?.kind === 'forecast' && item.severity)) : value;
     });
 
+// Release 1.0.0 let an archived project's clock run on.
+const withoutArchivedTrends = (view) =>
+    JSON.parse(JSON.stringify(view), (key, value) => {
+        if (value?.project?.status === 'archived') for (const kpi of Object.values(value.kpis)) kpi.trend = null;
+        return value;
+    });
+
 /** Edits and then deletes every entry, comparing with a recount after each step. */
 async function assertWritable(server, owner, projectId) {
     const url = `/projects/${projectId}`;
@@ -70,7 +77,7 @@ for (const [file, contents] of [
         const { owner: account, team, view } = await readFixture(contents);
         const server = await serverWith(t, file);
         const owner = await signInTo(server, account);
-        const expected = withoutAlertRules(view);
+        const expected = withoutAlertRules(withoutArchivedTrends(view));
         assert.deepEqual(shapedLike(expected, withoutAlertRules(await viewOf(owner, team.id))), expected);
         await assertWritable(server, owner, (await owner.list(`/teams/${team.id}/projects`))[0].id);
     });

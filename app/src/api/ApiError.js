@@ -6,7 +6,7 @@ export class ApiError extends Error {
     }
 
     /** Whether sending the same request later may succeed. */
-    get isPassing() {
+    get isRetryable() {
         return [0, 401, 408, 429].includes(this.status) || this.status >= 500;
     }
 }

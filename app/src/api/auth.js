@@ -18,7 +18,7 @@ let unansweredSignUp = null;
 /** If the address is taken by this device's own earlier try, whose reply was lost, that account is signed in to. */
 export const signUp = (account) =>
     enter('/auth/signup', account).catch((error) => {
-        if (error.isPassing) unansweredSignUp = account.email;
+        if (error.isRetryable) unansweredSignUp = account.email;
         if (error.code !== 'email_taken' || unansweredSignUp !== account.email) throw error;
         return signIn(account).then(
             () => api.patch('/me', { displayName: account.displayName }),

@@ -1,7 +1,7 @@
 // What shows the server that an account has signed in on this device before, so that a stranger's wrong tries cannot
 // lock it out here. They open nothing, and so outlive a sign-out. Signing in works without them.
 import { MAX_DEVICE_TOKENS } from '../../../domain/schemas/account';
-import { readSecret, writeSecret } from './tokenStorage';
+import { readSecret, writeSecret } from '../device/secrets';
 
 const KEY = 'device.tokens';
 

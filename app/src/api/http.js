@@ -1,6 +1,6 @@
 import axios from 'axios';
 import { t } from '../locales';
-import { Abandoned } from '../utils/conflicts';
+import { Abandoned } from '../utils/Abandoned';
 import { ApiError } from './ApiError';
 import { currentTrouble, isFromOurServer, noteResponse } from './connection';
 import { SERVER_URL } from './serverAddress';

@@ -13,7 +13,7 @@ export const reviseProject = (projectId, changes) => api.patch(`/projects/${proj
 export const removeProject = (projectId) => api.delete(`/projects/${projectId}`);
 
 /** `step` is `complete`, `reopen`, `archive` or `restore`. */
-export const moveProject = (projectId, step) => api.post(`/projects/${projectId}/${step}`);
+export const changeProjectStatus = (projectId, step) => api.post(`/projects/${projectId}/${step}`);
 
 export const readDashboard = (projectId) => api.get(`/projects/${projectId}/dashboard`);
 

@@ -54,7 +54,7 @@ export const createAccountCache = (accountId) => ({
             queries: {
                 staleTime: 60_000,
                 gcTime: Infinity,
-                retry: (failures, error) => error.isPassing && failures < 2,
+                retry: (failures, error) => error.isRetryable && failures < 2,
             },
             mutations: { networkMode: 'always' },
         },

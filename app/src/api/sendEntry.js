@@ -15,11 +15,11 @@ const holds = (stored, fields) => Object.keys(changesBetween(stored, fields)).le
 const callOn = ({ accountId, entry }, projectId, config) =>
     request({ accountId, url: `/projects/${projectId}/entries/${entry.id}`, ...config });
 
-/** Resolves to `{ answer }` or `{ refused }`. A passing failure is thrown, for the queue to try again. */
+/** Resolves to `{ answer }` or `{ refused }`. A retryable failure is thrown, for the queue to try again. */
 const outcomeOf = (call) =>
     call.then(
         (answer) => ({ answer }),
-        (error) => (error.isPassing === false ? { refused: error } : Promise.reject(error)),
+        (error) => (error.isRetryable === false ? { refused: error } : Promise.reject(error)),
     );
 
 const findStored = async (item) => {

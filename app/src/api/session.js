@@ -1,13 +1,14 @@
 import { jwtDecode } from 'jwt-decode';
+import { onWriteByOtherTab } from '../device/otherTabs';
+import { discardPrivateFiles } from '../device/privateFiles';
+import { MAY_HOLD_LEFTOVERS, readSecret, writeSecret } from '../device/secrets';
 import { t } from '../locales';
 import { createEmitter } from '../utils/emitter';
-import { onWriteByOtherTab } from '../utils/otherTabs';
 import { createTurns } from '../utils/turns';
 import { ApiError } from './ApiError';
 import { keepDeviceToken } from './deviceTokens';
 import { readLastSignIn, wasSignedInBeforeUpgrade, writeLastSignIn } from './lastSignIn';
 import { endOnServer } from './signOuts';
-import { MAY_HOLD_LEFTOVERS, readSecret, writeSecret } from './tokenStorage';
 
 const TOKENS_KEY = 'session.tokens';
 const REFRESH_EARLY_MS = 60_000;
@@ -106,3 +107,4 @@ export const noteAddress = ({ id, email }) =>
     inTurn(() => id === signedInAccountId() && last?.email !== email && note({ accountId: id, email }));
 
 onWriteByOtherTab(TOKENS_KEY, loadSession);
+onAccountChange(({ previousAccountId }) => previousAccountId && discardPrivateFiles());

@@ -1,8 +1,8 @@
 // The device's push token belongs to its sign-in, so the server must hear of a sign-out, however late.
 import { onlineManager } from '@tanstack/react-query';
+import { readSecret, writeSecret } from '../device/secrets';
 import { createTurns } from '../utils/turns';
 import { publicRequest } from './http';
-import { readSecret, writeSecret } from './tokenStorage';
 
 const KEY = 'signOuts.owed';
 const RETRY_EVERY_MS = 60_000;
@@ -20,7 +20,7 @@ const changeOwed = (change) =>
 const send = async (refreshToken) => {
     const isStillOwed = await publicRequest({ method: 'post', url: '/auth/logout', data: { refreshToken } }).then(
         () => false,
-        (error) => error.isPassing,
+        (error) => error.isRetryable,
     );
     if (!isStillOwed) await changeOwed((owed) => owed.filter((token) => token !== refreshToken));
 };

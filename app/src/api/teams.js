@@ -25,7 +25,7 @@ export const listMyInvites = () => allItemsOf('/invites');
 export const sendInvite = (teamId, invite) => api.post(`/teams/${teamId}/invites`, invite);
 
 /** `step` is `accept`, `decline`, `resend` or `revoke`. */
-export const moveInvite = (inviteId, step) => api.post(`/invites/${inviteId}/${step}`);
+export const actOnInvite = (inviteId, step) => api.post(`/invites/${inviteId}/${step}`);
 
 /** Every project that the user sees in the team, the archived ones last. */
 export const listProjectNames = async (teamId) => {

@@ -16,8 +16,6 @@ export const KPI_ICONS = {
     cash: 'credit-card',
 };
 
-export const ENTRY_ICONS = { cost: 'file-text', log: 'clipboard', cash: 'credit-card', safety: 'shield' };
-
 export const CATEGORY_ICONS = {
     material: 'package',
     labour: 'tool',

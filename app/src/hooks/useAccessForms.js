@@ -5,14 +5,14 @@ import { pick } from '../../../domain/records';
 import { InvalidInput } from '../../../domain/schemas/check';
 import { inviteSchema, membershipSchema } from '../../../domain/schemas/team';
 import { keys } from '../api/queryKeys';
-import { listMembers, moveInvite, reviseMember, sendInvite } from '../api/teams';
+import { actOnInvite, listMembers, reviseMember, sendInvite } from '../api/teams';
+import { recordField, setField } from '../forms/conflicts';
 import { t } from '../locales';
-import { recordField, setField } from '../utils/conflicts';
-import { useRefetch } from './useAction';
 import { useCreation } from './useCreation';
 import { useFeedback } from './useFeedback';
 import { withoutDeletedProjects } from './useGrants';
-import { useProjectNames } from './useMembers';
+import { useProjectNames } from './useProjects';
+import { useRefetch } from './useRefetch';
 import { useRevision } from './useRevision';
 import { useSchemaForm } from './useSchemaForm';
 
@@ -34,7 +34,7 @@ export const useInviteForm = (teamId) => {
             { email: invite.email, ...tidiedAccess(invite) },
             {
                 send: (body) => sendInvite(teamId, body).catch(underEmailField),
-                undo: ({ id, status }) => status === 'pending' && moveInvite(id, 'revoke'),
+                undo: ({ id, status }) => status === 'pending' && actOnInvite(id, 'revoke'),
             },
         );
         refetch([keys.invites(teamId)]);

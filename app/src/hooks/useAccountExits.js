@@ -5,7 +5,7 @@ import { signOut } from '../api/auth';
 import { endSession } from '../api/session';
 import { t } from '../locales';
 import { entryDropped } from '../store/queueSlice';
-import { questionFrom } from '../utils/questions';
+import { questionFrom } from '../wording/questions';
 import { useConfirmedAction } from './useConfirmedAction';
 import { useFeedback } from './useFeedback';
 import { useQueue } from './useQueue';

@@ -1,21 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { refetchUnder } from '../api/queryCache';
+import { useMutation } from '@tanstack/react-query';
 import { keys } from '../api/queryKeys';
-import { Abandoned } from '../utils/conflicts';
-import { feelSuccess } from '../utils/haptics';
+import { feelSuccess } from '../device/haptics';
+import { Abandoned } from '../utils/Abandoned';
 import { useFeedback } from './useFeedback';
-
-export const useRefetch = () => {
-    const queryClient = useQueryClient();
-    return (queryKeys) => refetchUnder(queryClient, queryKeys);
-};
-
-/** A handler for pulling down to refresh. */
-export const useRefresh = (queryKeys) => {
-    const refetch = useRefetch();
-    return () => refetch(queryKeys);
-};
+import { useRefetch } from './useRefetch';
 
 /** What every refused write does besides showing its message. The screen under the Paywall keeps its state. */
 export const useRefusal = (teamId) => {

@@ -1,18 +1,20 @@
-import { useEffect } from 'react';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { noticeOf } from '../../../domain/alerts/notice';
 import { reviseMe } from '../api/account';
+import { onAccountChange } from '../api/session';
 import { serverEvents } from '../api/socket';
-import { askedToNotify } from '../store/settingsSlice';
 import {
     askPermission,
     forgetTap,
     raiseNotification,
     readPermission,
     registerForPush,
+    silenceDevice,
     useTappedData,
-} from '../utils/notifications';
+} from '../device/notifications';
+import { askedToNotify } from '../store/settingsSlice';
 import { useIsOnline } from './useIsOnline';
 import { ME_QUERY } from './useMe';
 import { useOpenProject } from './useOpenProject';
@@ -28,6 +30,8 @@ const PERMISSION_QUERY = {
 
 // Whatever fails here, the alert is in the app.
 const ignore = () => {};
+
+onAccountChange(({ previousAccountId }) => previousAccountId && silenceDevice().catch(ignore));
 
 /** `status` is `granted`, `askable`, `denied`, or `unsupported` in a browser. */
 export const useNotifyPermission = () => {

@@ -5,11 +5,12 @@ import { faceAmountOf, isOrder, quoteOf } from '../../../domain/costLines';
 import { showEuro } from '../../../domain/display';
 import { listEntries } from '../api/entries';
 import { keys } from '../api/queryKeys';
+import { describeEntry } from '../entryKinds';
+import { costTitleOf } from '../entryKinds/cost';
+import { NO_PARENT, typedUnder } from '../entryKinds/costForm';
 import { t } from '../locales';
-import { Abandoned } from '../utils/conflicts';
-import { NO_PARENT, typedUnder } from '../utils/costForm';
-import { costTitleOf, describeEntry } from '../utils/entryText';
-import { questionFrom } from '../utils/questions';
+import { Abandoned } from '../utils/Abandoned';
+import { questionFrom } from '../wording/questions';
 import { useDebounced } from './useDebounced';
 import { useSaveQuestion } from './useSaveQuestion';
 

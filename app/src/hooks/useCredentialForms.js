@@ -3,11 +3,11 @@ import { addressSchema, passwordSchema } from '../../../domain/schemas/account';
 import { correctAddress, setPassword } from '../api/account';
 import { tryMailingCodeTo } from '../api/auth';
 import { keys } from '../api/queryKeys';
+import { underField } from '../forms/refusals';
 import { t } from '../locales';
-import { underField } from '../utils/refusals';
-import { useRefetch } from './useAction';
 import { useFeedback } from './useFeedback';
 import { useReviseMe } from './useMe';
+import { useRefetch } from './useRefetch';
 import { useSchemaForm } from './useSchemaForm';
 
 const underItsField = underField({ email_taken: 'email', wrong_credentials: 'currentPassword' });

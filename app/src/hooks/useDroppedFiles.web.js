@@ -1,6 +1,6 @@
-import { useEffect, useState } from 'react';
 import { useIsFocused } from '@react-navigation/native';
-import { chosenFileOf } from '../utils/imports/chooseFiles.web';
+import { useEffect, useState } from 'react';
+import { chosenFileOf } from '../device/chooseFiles.web';
 
 // The whole window takes them: a file dropped beside a target would make the browser leave the app.
 export const useDroppedFiles = (onFiles) => {

@@ -2,8 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import { billingService } from '../api/billing';
 import { keys } from '../api/queryKeys';
 import { t } from '../locales';
-import { useAction, useRefetch } from './useAction';
+import { useAction } from './useAction';
 import { useConfirmedAction } from './useConfirmedAction';
+import { useRefetch } from './useRefetch';
 
 // An entitlement runs out without any event, so each screen that shows it reads it again.
 export const useEntitlement = () =>

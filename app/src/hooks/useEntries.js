@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { hashKey, useQuery, useQueryClient } from '@tanstack/react-query';
 import { isOrder } from '../../../domain/costLines';
+import { ENTRY_KINDS } from '../../../domain/entryKinds';
 import { isSame } from '../../../domain/records';
 import { entrySearchTextOf, isFoundBy } from '../../../domain/search';
-import { ENTRY_KINDS } from '../../../domain/vocabulary';
 import { listEntries, readPurchase } from '../api/entries';
 import { keys } from '../api/queryKeys';
 import { useAccess } from './useAccess';

@@ -1,11 +1,11 @@
-import { useRef } from 'react';
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import { readPurchase, removeEntry, reviseEntry } from '../api/entries';
 import { keys, keysStaleAfter } from '../api/queryKeys';
+import { describeEntry } from '../entryKinds';
 import { t } from '../locales';
-import { Abandoned } from '../utils/conflicts';
-import { describeEntry } from '../utils/entryText';
-import { questionFrom } from '../utils/questions';
+import { Abandoned } from '../utils/Abandoned';
+import { questionFrom } from '../wording/questions';
 import { useAction } from './useAction';
 import { useFeedback } from './useFeedback';
 
@@ -48,7 +48,7 @@ export const useEntryActions = ({ teamId, id: projectId }, entry) => {
     const once = (step, questionOf, write) =>
         confirmed(questionOf, (latest) =>
             write(latest).catch((error) => {
-                if (error.isPassing) unanswered.current = step;
+                if (error.isRetryable) unanswered.current = step;
                 throw error;
             }),
         ).catch((error) => (error.status === 404 && unanswered.current === step) || Promise.reject(error));

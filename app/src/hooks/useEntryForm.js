@@ -1,26 +1,27 @@
-import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
 import { isOrder } from '../../../domain/costLines';
+import { ENTRY_KINDS } from '../../../domain/entryKinds';
 import { changesBetween } from '../../../domain/records';
-import { ENTRY_KINDS } from '../../../domain/vocabulary';
 import { readerOf, seesEntryKind } from '../../../domain/withoutAmounts';
 import { readEntry, reviseEntry } from '../api/entries';
 import { keysStaleAfter } from '../api/queryKeys';
+import { kindText } from '../entryKinds';
+import { blankTypedEntry, entryRules, typedEntryOf } from '../forms/entryForm';
+import { revisionFieldsOf } from '../forms/entryRevision';
 import { t } from '../locales';
 import { entryKindUsed } from '../store/settingsSlice';
-import { revisionFieldsOf } from '../utils/entryFields';
-import { blankTypedEntry, entryRules, typedEntryOf } from '../utils/entryForm';
 import { newId } from '../utils/ids';
 import { todayInRome } from '../utils/today';
 import { cleanTyped } from '../utils/typedValues';
 import { useAccountId } from './useAccountId';
-import { useRefetch } from './useAction';
 import { useCostQuestions } from './useCostQuestions';
 import { useFeedback } from './useFeedback';
 import { useKnownCosts } from './useKnownCosts';
 import { currentQueueDelay, useQueueEntry } from './useQueue';
+import { useRefetch } from './useRefetch';
 import { useRevision } from './useRevision';
 import { useEntryDoubts } from './useSaveQuestion';
 import { useTypedForm } from './useTypedForm';
@@ -29,7 +30,7 @@ import { useTypedForm } from './useTypedForm';
 const freshIds = () => ({ id: newId(), spareId: newId() });
 
 const OUTCOME_TEXTS = {
-    sent: ({ kind }) => t(`entryForm.saved.${kind}`),
+    sent: ({ kind }) => kindText(kind, 'saved'),
     pending: () => `${t('queue.savedOnDevice')} ${t(`queue.delays.${currentQueueDelay()}`)}`,
     unchanged: () => t('form.unchanged'),
 };

@@ -2,10 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { readLastExport } from '../api/exports';
 import { keys } from '../api/queryKeys';
+import { blankChoiceOf, choiceRulesOf } from '../forms/exportForm';
+import { exportReport, shareAgain } from '../report/exporting';
 import { newId } from '../utils/ids';
-import { blankChoiceOf, choiceRulesOf } from '../utils/report/choice';
-import { exportReport, shareAgain } from '../utils/report/exporting';
-import { useAction, useRefetch } from './useAction';
+import { useAction } from './useAction';
+import { useRefetch } from './useRefetch';
 import { useTypedForm } from './useTypedForm';
 
 export const useExportForm = (dashboard) => {

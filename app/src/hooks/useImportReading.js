@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 import { IMPORT_LIMITS } from '../../../domain/imports/limits';
 import { previewImport } from '../api/imports';
-import { Abandoned } from '../utils/conflicts';
-import { withFindings } from '../utils/imports/draft';
-import { findingsWithin, readFiles } from '../utils/imports/reading';
+import { withFindings } from '../imports/draft';
+import { findingsWithin, readFiles } from '../imports/reading';
+import { Abandoned } from '../utils/Abandoned';
 import { useRefusal } from './useAction';
 import { useImportDraft } from './useImportReview';
 import { useVatNumber } from './useVatNumber';

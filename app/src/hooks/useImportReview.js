@@ -4,11 +4,11 @@ import { reviewOf } from '../../../domain/imports/review';
 import { lookupsSoughtBy } from '../../../domain/imports/sought';
 import { readKnown } from '../api/imports';
 import { keys } from '../api/queryKeys';
-import { groupsOf } from '../utils/imports/groups';
+import { groupsOf } from '../imports/groups';
 import { useKeptValue } from './useKeptValue';
 
 /** For answers that are large, and of no use once their screen has closed. */
-export const PASSING_QUERY = { gcTime: 0, meta: { isUnstored: true } };
+export const UNSTORED_QUERY = { gcTime: 0, meta: { isUnstored: true } };
 
 export const useImportDraft = (teamId) => useKeptValue(`review.${teamId}`);
 
@@ -27,7 +27,7 @@ export const useImportReview = (teamId) => {
         queryFn: () => readKnown(teamId, [...lookupsSoughtBy(draft.rows)]),
         enabled: Boolean(draft),
         placeholderData: keepPreviousData,
-        ...PASSING_QUERY,
+        ...UNSTORED_QUERY,
     });
     const isCurrent = !query.isPlaceholderData;
     const review = draft && query.data && { ...reviewed(draft, query.data), teamId, change, isCurrent };

@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { addImport, readImportEffect } from '../api/imports';
 import { keys } from '../api/queryKeys';
+import { costOfRow, draftAfterSaving, withChoice } from '../imports/draft';
 import { t } from '../locales';
-import { Abandoned } from '../utils/conflicts';
-import { costOfRow, draftAfterSaving, withChoice } from '../utils/imports/draft';
-import { importNameOf } from '../utils/imports/rowText';
-import { counted } from '../utils/imports/totalsText';
-import { useRefetch } from './useAction';
+import { Abandoned } from '../utils/Abandoned';
+import { importNameOf } from '../wording/importRows';
+import { counted } from '../wording/importTotals';
 import { useFeedback } from './useFeedback';
-import { PASSING_QUERY } from './useImportReview';
+import { UNSTORED_QUERY } from './useImportReview';
 import { staleAfterImport } from './usePastImports';
+import { useRefetch } from './useRefetch';
 import { useTypedForm } from './useTypedForm';
 
 // A save that got no answer is sent again as it was: by now its rows may look like duplicates of themselves.
@@ -53,11 +53,11 @@ export const useImportSaving = (review) => {
                 throw error;
             }),
         enabled: !draft.sent && !form.formState.isSubmitted && !form.formState.isSubmitting,
-        ...PASSING_QUERY,
+        ...UNSTORED_QUERY,
     });
 
     const onFailure = (error) => {
-        if (error.isPassing) throw error;
+        if (error.isRetryable) throw error;
         change((latest) => ({ ...latest, sent: null }));
         if (error.code === 'stale_version') backToReview(t('imports.save.overtaken'));
         else if (!sendsRowBack(error)) throw error;

@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { mailCodeTo, proveMailbox } from '../api/auth';
 import { keys } from '../api/queryKeys';
-import { listMyInvites, listTeamInvites, moveInvite } from '../api/teams';
+import { actOnInvite, listMyInvites, listTeamInvites } from '../api/teams';
 import { t } from '../locales';
-import { useAction, useRefetch } from './useAction';
+import { useAction } from './useAction';
 import { useConfirmedAction } from './useConfirmedAction';
 import { useFeedback } from './useFeedback';
 import { useOpenTeam } from './useOpenTeam';
+import { useRefetch } from './useRefetch';
 
 const SHORTEST_WAIT_MS = 30_000;
 const LONGEST_WAIT_MS = 3_600_000;
@@ -30,7 +31,7 @@ export const useTeamInvites = (teamId) =>
 
 /** `run({ id, step })` resends or revokes one of the team's invites. */
 export const useSentInviteStep = (teamId) =>
-    useAction(({ id, step }) => moveInvite(id, step), {
+    useAction(({ id, step }) => actOnInvite(id, step), {
         teamId,
         stale: [keys.invites(teamId)],
         done: ({ step }) => t(`invites.done.${step}`),
@@ -44,7 +45,7 @@ const useInviteAnswer = () => {
 
     return async (inviteId, step) => {
         // Also after a refusal, so that an invite that has expired or was revoked leaves the list.
-        const { teamId, teamName } = await moveInvite(inviteId, step).finally(() => {
+        const { teamId, teamName } = await actOnInvite(inviteId, step).finally(() => {
             refetch([keys.myInvites]);
         });
         if (step === 'decline') return toast(t('invites.declined'));

@@ -1,8 +1,8 @@
 import { useEffect, useSyncExternalStore } from 'react';
+import { keepText, readKeptText } from '../device/keptFiles';
+import { onDiscardOfPrivateFiles } from '../device/privateFiles';
 import { t } from '../locales';
 import { createEmitter } from '../utils/emitter';
-import { keepText, readKeptText } from '../utils/imports/keptText';
-import { onDiscardOfPrivateFiles } from '../utils/privateFiles';
 import { useAccountId } from './useAccountId';
 import { useFeedback } from './useFeedback';
 

@@ -1,5 +1,5 @@
-import { useEffect, useRef } from 'react';
 import { onlineManager, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 import { may } from '../../../domain/permissions';
 import { isSame, pick } from '../../../domain/records';
 import { sendEntry } from '../api/entries';
@@ -7,9 +7,9 @@ import { forgetProjects, forgetUnseen, refetchUnder } from '../api/queryCache';
 import { keysStaleAfter } from '../api/queryKeys';
 import { createRefetchBatcher } from '../api/refetchBatcher';
 import { keepSocketOpen, serverEvents } from '../api/socket';
+import { discardPrivateFiles } from '../device/privateFiles';
 import { catchUpQueue, store } from '../store';
 import { startQueueSender } from '../store/queueSender';
-import { discardPrivateFiles } from '../utils/privateFiles';
 import { useTeams } from './useTeams';
 
 const useSocket = (accountId) => {

@@ -1,7 +1,8 @@
-import { useCallback } from 'react';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { readMe, reviseMe } from '../api/account';
 import { keys } from '../api/queryKeys';
+import { useRefresh } from './useRefetch';
 
 export const ME_QUERY = { queryKey: keys.me, queryFn: readMe };
 
@@ -25,3 +26,5 @@ export const useReviseMe = (write = reviseMe) => {
         [queryClient, write],
     );
 };
+
+export const useAccountRefresh = () => useRefresh([keys.me, keys.entitlement, keys.myInvites]);

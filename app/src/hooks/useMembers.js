@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { ROLES } from '../../../domain/vocabulary';
 import { keys } from '../api/queryKeys';
-import { listMembers, listProjectNames, removeMember, removeTeam, transferTeam } from '../api/teams';
+import { listMembers, removeMember, removeTeam, transferTeam } from '../api/teams';
 import { t } from '../locales';
 import { useAccountId } from './useAccountId';
-import { useRefresh } from './useAction';
 import { useConfirmedAction } from './useConfirmedAction';
 import { useOpenTeam } from './useOpenTeam';
+import { useRefresh } from './useRefetch';
 
 const byRoleAndName = (members) =>
     [...members].sort(
@@ -15,9 +15,6 @@ const byRoleAndName = (members) =>
 
 export const useMembers = (teamId) =>
     useQuery({ queryKey: keys.members(teamId), queryFn: () => listMembers(teamId), select: byRoleAndName });
-
-export const useProjectNames = (teamId) =>
-    useQuery({ queryKey: [...keys.projects(teamId), 'names'], queryFn: () => listProjectNames(teamId) });
 
 export const useMembersRefresh = (teamId) => useRefresh([keys.members(teamId), keys.invites(teamId), keys.teams]);
 

@@ -1,6 +1,6 @@
 import { readMyData } from '../api/account';
+import { handOverFile } from '../device/handOverFile';
 import { t } from '../locales';
-import { handOverFile } from '../utils/handOverFile';
 import { useAction } from './useAction';
 
 const MY_DATA_FILE = {

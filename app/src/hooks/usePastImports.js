@@ -1,8 +1,8 @@
 import { listImports, readImport, removeImport } from '../api/imports';
 import { keys } from '../api/queryKeys';
 import { t } from '../locales';
-import { Abandoned } from '../utils/conflicts';
-import { undoQuestionOf } from '../utils/imports/rowText';
+import { Abandoned } from '../utils/Abandoned';
+import { undoQuestionOf } from '../wording/importRows';
 import { useAction } from './useAction';
 import { useFeedback } from './useFeedback';
 import { usePagedQuery } from './usePagedQuery';

@@ -4,7 +4,8 @@ import { entryDateRangeOf } from '../../../domain/entries';
 import { readDashboard, readEconomics, readProject, reviseProject } from '../api/projects';
 import { keys, keysStaleAfter } from '../api/queryKeys';
 import { t } from '../locales';
-import { useAction, useRefresh } from './useAction';
+import { useAction } from './useAction';
+import { useRefresh } from './useRefetch';
 
 export const dashboardQueryOf = (projectId) => ({
     queryKey: keys.dashboard(projectId),

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { readerOf } from '../../../domain/withoutAmounts';
-import { moveProject, removeProject } from '../api/projects';
+import { changeProjectStatus, removeProject } from '../api/projects';
 import { keys, keysStaleAfter } from '../api/queryKeys';
+import { kindText } from '../entryKinds';
 import { t } from '../locales';
-import { questionFrom } from '../utils/questions';
+import { questionFrom } from '../wording/questions';
 import { useAccess } from './useAccess';
 import { useAction } from './useAction';
 import { useChangeOrderActions } from './useChangeOrders';
@@ -14,7 +15,7 @@ import { useCloseProject } from './useOpenProject';
 const contentsOf = (entryCounts) =>
     Object.entries(entryCounts)
         .filter(([, count]) => count > 0)
-        .map(([kind, count]) => t(`life.contents.${kind}`, { count }))
+        .map(([kind, count]) => kindText(kind, 'count', { count }))
         .join(', ');
 
 /** MenuRow props for what the user can do with a project: `reading` for everyone, `managing` by role and status. */
@@ -31,7 +32,7 @@ export const useProjectActions = (dashboard) => {
         if (await confirm({ ...asked, confirmLabel: t('life.archive'), cancelLabel: t('life.notNow') }))
             move.run('archive');
     };
-    const move = useAction((step) => moveProject(projectId, step), {
+    const move = useAction((step) => changeProjectStatus(projectId, step), {
         teamId,
         stale: keysStaleAfter({ type: 'project.updated', teamId, projectId }),
         done: (step) => t(`life.done.${step}`),

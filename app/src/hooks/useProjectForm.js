@@ -1,15 +1,15 @@
-import { useEffect, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { isSame, pick } from '../../../domain/records';
 import { addProject, readProject, readProjectProposal, reviseProject } from '../api/projects';
 import { keys, keysStaleAfter } from '../api/queryKeys';
-import { PROJECT_REVISION_FIELDS } from '../utils/projectFields';
-import { blankProject, projectRules, THRESHOLD_NAMES, typedProjectOf } from '../utils/projectForm';
+import { blankProject, projectRules, THRESHOLD_NAMES, typedProjectOf } from '../forms/projectForm';
+import { PROJECT_REVISION_FIELDS } from '../forms/projectRevision';
 import { todayInRome } from '../utils/today';
-import { useRefetch } from './useAction';
 import { useCreation } from './useCreation';
 import { useOpenProject } from './useOpenProject';
+import { useRefetch } from './useRefetch';
 import { useRevision } from './useRevision';
 import { useTypedForm } from './useTypedForm';
 

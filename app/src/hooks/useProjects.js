@@ -1,9 +1,10 @@
-import { useEffect } from 'react';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { PROJECT_FOCUSES, ranked } from '../../../domain/portfolio';
 import { isFoundBy, projectSearchTextOf } from '../../../domain/search';
 import { listProjects, readSummary } from '../api/projects';
 import { keys } from '../api/queryKeys';
+import { listProjectNames } from '../api/teams';
 import { recentPurchasesQueryOf } from './useKnownCosts';
 import { usePagedQuery } from './usePagedQuery';
 import { dashboardQueryOf } from './useProject';
@@ -47,3 +48,6 @@ export const useDashboardsAhead = (projects, listedAt, withOrders) => {
         };
     }, [projects, listedAt, withOrders, queryClient]);
 };
+
+export const useProjectNames = (teamId) =>
+    useQuery({ queryKey: [...keys.projects(teamId), 'names'], queryFn: () => listProjectNames(teamId) });

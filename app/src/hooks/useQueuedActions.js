@@ -1,10 +1,10 @@
 import { useDispatch } from 'react-redux';
+import { describeEntry } from '../entryKinds';
 import { t } from '../locales';
 import { itemsLeftBy, movedItems } from '../store/queueChanges';
 import { entryDropped, entryQueued } from '../store/queueSlice';
-import { Abandoned } from '../utils/conflicts';
-import { describeEntry } from '../utils/entryText';
-import { questionFrom } from '../utils/questions';
+import { Abandoned } from '../utils/Abandoned';
+import { questionFrom } from '../wording/questions';
 import { useAction } from './useAction';
 import { useFeedback } from './useFeedback';
 import { queuedItem, queueItems, useQueue } from './useQueue';

@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { changesBetween } from '../../../domain/records';
-import { Abandoned, agree, conflictsOf, mergedOf } from '../utils/conflicts';
+import { agree, conflictsOf, mergedOf } from '../forms/conflicts';
+import { Abandoned } from '../utils/Abandoned';
 import { useFeedback } from './useFeedback';
 
 // Changes can also be invalid only against values that the user has not seen.
@@ -35,7 +36,7 @@ export const useRevision = () => {
         try {
             return await record.write({ ...changesBetween(base, mine), version: base.version });
         } catch (error) {
-            if (error.isPassing) unanswered.current.push(mine);
+            if (error.isRetryable) unanswered.current.push(mine);
             if (!MAYBE_STALE.includes(error.code)) throw error;
             const theirs = await record.readLatest();
             if (theirs.version === base.version) throw error;

@@ -1,9 +1,9 @@
 import { showDate, showNumber } from '../../../domain/display';
 import { doubtsAbout, unitsBesides } from '../../../domain/entryDoubts';
 import { t } from '../locales';
-import { Abandoned } from '../utils/conflicts';
-import { questionFrom } from '../utils/questions';
+import { Abandoned } from '../utils/Abandoned';
 import { todayInRome } from '../utils/today';
+import { questionFrom } from '../wording/questions';
 import { useFeedback } from './useFeedback';
 
 /** Gives `ask(question)` for use inside a save. It throws Abandoned when the user goes back to the form. */

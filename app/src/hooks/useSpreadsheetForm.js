@@ -5,8 +5,8 @@ import { SPREADSHEET_TYPE, spreadsheetNameOf } from '../../../domain/spreadsheet
 import { readDate } from '../../../domain/typed';
 import { ApiError } from '../api/ApiError';
 import { readSpreadsheet } from '../api/exports';
+import { handOverFile } from '../device/handOverFile';
 import { t } from '../locales';
-import { handOverFile } from '../utils/handOverFile';
 import { PERIODS } from '../utils/periods';
 import { todayInRome } from '../utils/today';
 import { useTypedForm } from './useTypedForm';

@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { teamSchema } from '../../../domain/schemas/team';
 import { keys } from '../api/queryKeys';
 import { addTeam, readTeam, reviseTeam } from '../api/teams';
+import { recordField } from '../forms/conflicts';
 import { t } from '../locales';
-import { recordField } from '../utils/conflicts';
-import { showText } from '../utils/entryFields';
-import { useRefetch } from './useAction';
+import { showText } from '../wording/entryFields';
 import { useCreation } from './useCreation';
 import { useFeedback } from './useFeedback';
 import { useOpenTeam } from './useOpenTeam';
+import { useRefetch } from './useRefetch';
 import { useRevision } from './useRevision';
 import { useSchemaForm } from './useSchemaForm';
 

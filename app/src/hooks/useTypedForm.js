@@ -1,9 +1,10 @@
 import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
+import { feelSuccess } from '../device/haptics';
+import { formFieldOf } from '../forms/refusals';
 import { t } from '../locales';
-import { Abandoned } from '../utils/conflicts';
-import { feelSuccess } from '../utils/haptics';
-import { cleanTyped, formFieldOf } from '../utils/typedValues';
+import { Abandoned } from '../utils/Abandoned';
+import { cleanTyped } from '../utils/typedValues';
 import { useRefusal } from './useAction';
 
 const errorsOf = (fields) =>

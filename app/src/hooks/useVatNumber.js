@@ -2,8 +2,8 @@ import { teamChangeSchema } from '../../../domain/schemas/team';
 import { keys } from '../api/queryKeys';
 import { reviseTeam } from '../api/teams';
 import { useAccess } from './useAccess';
-import { useRefetch } from './useAction';
 import { useKeptValue } from './useKeptValue';
+import { useRefetch } from './useRefetch';
 import { useSchemaForm } from './useSchemaForm';
 
 /** The firm's VAT number. An Editor cannot change the team, so theirs stays on the device until an Admin gives one. */

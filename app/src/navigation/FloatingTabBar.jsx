@@ -1,12 +1,12 @@
 import { useWindowDimensions, View } from 'react-native';
-import AppText from '../components/AppText';
-import Icon from '../components/Icon';
-import Touchable from '../components/Touchable';
+import AppText from '../components/primitives/AppText';
+import Icon from '../components/primitives/Icon';
+import Touchable from '../components/primitives/Touchable';
 import { RADIUS, SIZE, SPACE } from '../constants/layout';
+import { feelSelection } from '../device/haptics';
 import { useTabBarOffset } from '../hooks/useBottomClearance';
 import { themedStyles } from '../hooks/useTheme';
 import { t } from '../locales';
-import { feelSelection } from '../utils/haptics';
 
 const WIDEST = 440;
 

@@ -14,6 +14,7 @@ const Stack = createStackNavigator();
 // Without `flex: 1` a screen does not scroll on the web.
 const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
+// A route gives its screen through `getComponent`, so that the screen is loaded when it is first opened.
 const stackOf = (routes) => ({
     navigator: (
         <Stack.Navigator screenOptions={STACK_OPTIONS}>

@@ -1,13 +1,8 @@
-import { onAccountChange } from '../api/session';
 import { useAccountTheme } from '../hooks/useAccountTheme';
 import { useAlertNotices } from '../hooks/useAlertNotices';
 import { useGreeting } from '../hooks/useGreeting';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useQueueRenewal } from '../hooks/useQueue';
-import { discardMyData } from '../utils/myDataFile';
-import { silenceDevice } from '../utils/notifications';
-
-onAccountChange(({ previousAccountId }) => previousAccountId && Promise.allSettled([silenceDevice(), discardMyData()]));
 
 /** Draws nothing: it holds the work that goes on behind every screen of a signed-in account. */
 const SignedIn = ({ accountId }) => {

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createElement } from 'react';
 import { useAlerts } from '../hooks/useAlerts';
 import { useMyInvites } from '../hooks/useInvites';
 import { useCurrentTeam } from '../hooks/useTeams';
@@ -12,10 +13,10 @@ import FloatingTabBar from './FloatingTabBar';
 const Tab = createBottomTabNavigator();
 
 const TABS = [
-    { name: 'Projects', icon: 'briefcase', path: 'progetti', component: ProjectsScreen },
-    { name: 'Alerts', icon: 'bell', path: 'avvisi', component: AlertsScreen },
-    { name: 'Activity', icon: 'activity', path: 'attivita', component: ActivityScreen },
-    { name: 'Settings', icon: 'settings', path: 'impostazioni', component: SettingsScreen },
+    { name: 'Projects', icon: 'briefcase', path: 'progetti', getComponent: () => ProjectsScreen },
+    { name: 'Alerts', icon: 'bell', path: 'avvisi', getComponent: () => AlertsScreen },
+    { name: 'Activity', icon: 'activity', path: 'attivita', getComponent: () => ActivityScreen },
+    { name: 'Settings', icon: 'settings', path: 'impostazioni', getComponent: () => SettingsScreen },
 ];
 
 export const TAB_PATHS = Object.fromEntries(TABS.map(({ name, path }) => [name, path]));
@@ -34,9 +35,9 @@ const Tabs = () => {
             screenOptions={{ headerShown: false }}
             tabBar={(props) => <CountingTabBar {...props} teamId={team.id} />}
         >
-            {TABS.map(({ name, component: TabScreen }) => (
+            {TABS.map(({ name, getComponent }) => (
                 <Tab.Screen key={name} name={name}>
-                    {(props) => <TabScreen key={team.id} team={team} {...props} />}
+                    {(props) => createElement(getComponent(), { key: team.id, team, ...props })}
                 </Tab.Screen>
             ))}
         </Tab.Navigator>

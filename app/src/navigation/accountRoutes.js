@@ -16,26 +16,26 @@ import TeamsScreen from '../screens/TeamsScreen';
 const unlisted = () => undefined;
 
 export const SIGNED_OUT_ROUTES = [
-    { name: 'SignIn', component: SignInScreen, path: 'accedi' },
+    { name: 'SignIn', getComponent: () => SignInScreen, path: 'accedi' },
     // The e-mail address and the name stay out of the browser's history.
     {
         name: 'CodeSignIn',
-        component: CodeSignInScreen,
+        getComponent: () => CodeSignInScreen,
         path: { path: 'codice', stringify: { email: unlisted, displayName: unlisted } },
     },
 ];
 
 export const ACCOUNT_ROUTES = [
-    { name: 'Teams', component: TeamsScreen, path: 'team' },
-    { name: 'TeamForm', component: TeamFormScreen, path: 'team/nuovo' },
-    { name: 'TeamSettings', component: TeamSettingsScreen, path: 'team/:teamId/membri' },
-    { name: 'MemberForm', component: MemberFormScreen, path: 'team/:teamId/membri/:userId' },
-    { name: 'InviteForm', component: InviteFormScreen, path: 'team/:teamId/invito' },
-    { name: 'ProjectActivity', component: ProjectActivityScreen, path: 'progetto/:projectId/attivita' },
-    { name: 'Paywall', component: PaywallScreen, path: 'abbonamento' },
-    { name: 'Account', component: SettingsScreen, path: 'account' },
-    { name: 'NameForm', component: NameFormScreen, path: 'account/nome' },
-    { name: 'PasswordForm', component: PasswordFormScreen, path: 'account/password' },
-    { name: 'AddressForm', component: AddressFormScreen, path: 'account/email' },
-    { name: 'Mailbox', component: MailboxScreen, path: 'account/conferma-email' },
+    { name: 'Teams', getComponent: () => TeamsScreen, path: 'team' },
+    { name: 'TeamForm', getComponent: () => TeamFormScreen, path: 'team/nuovo' },
+    { name: 'TeamSettings', getComponent: () => TeamSettingsScreen, path: 'team/:teamId/membri' },
+    { name: 'MemberForm', getComponent: () => MemberFormScreen, path: 'team/:teamId/membri/:userId' },
+    { name: 'InviteForm', getComponent: () => InviteFormScreen, path: 'team/:teamId/invito' },
+    { name: 'ProjectActivity', getComponent: () => ProjectActivityScreen, path: 'progetto/:projectId/attivita' },
+    { name: 'Paywall', getComponent: () => PaywallScreen, path: 'abbonamento' },
+    { name: 'Account', getComponent: () => SettingsScreen, path: 'account' },
+    { name: 'NameForm', getComponent: () => NameFormScreen, path: 'account/nome' },
+    { name: 'PasswordForm', getComponent: () => PasswordFormScreen, path: 'account/password' },
+    { name: 'AddressForm', getComponent: () => AddressFormScreen, path: 'account/email' },
+    { name: 'Mailbox', getComponent: () => MailboxScreen, path: 'account/conferma-email' },
 ];

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import ActivityFeed from '../components/activity/ActivityFeed';
-import FilterChip from '../components/FilterChip';
-import Row from '../components/Row';
-import { useProjectNames } from '../hooks/useMembers';
+import FilterChip from '../components/primitives/FilterChip';
+import Row from '../components/primitives/Row';
 import { useOpenProject } from '../hooks/useOpenProject';
+import { useProjectNames } from '../hooks/useProjects';
 import { t } from '../locales';
 
 const ActivityScreen = ({ team }) => {

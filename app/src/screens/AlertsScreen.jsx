@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import AlertCard from '../components/AlertCard';
-import MessageCard from '../components/MessageCard';
-import PagedList from '../components/PagedList';
-import Screen from '../components/Screen';
-import Segmented from '../components/Segmented';
+import AlertCard from '../components/dashboard/AlertCard';
+import MessageCard from '../components/primitives/MessageCard';
+import Segmented from '../components/primitives/Segmented';
+import PagedList from '../components/screen/PagedList';
+import Screen from '../components/screen/Screen';
 import { useAlerts } from '../hooks/useAlerts';
 import { useOpenProject } from '../hooks/useOpenProject';
 import { optionsFrom, t } from '../locales';

@@ -1,22 +1,22 @@
 import { useController, useFormState, useWatch } from 'react-hook-form';
 import { showEuro } from '../../../domain/display';
+import WithDashboard from '../components/dashboard/WithDashboard';
 import ChoiceField from '../components/form/ChoiceField';
 import DateField from '../components/form/DateField';
 import FieldPair from '../components/form/FieldPair';
 import FormScreen from '../components/form/FormScreen';
 import Labelled from '../components/form/Labelled';
 import TextField from '../components/form/TextField';
-import Notice from '../components/Notice';
+import Notice from '../components/primitives/Notice';
+import SwitchRow from '../components/primitives/SwitchRow';
 import CategoryAmountFields from '../components/projects/CategoryAmountFields';
-import SwitchRow from '../components/SwitchRow';
-import WithDashboard from '../components/WithDashboard';
+import { uncoveredOf } from '../forms/changeForm';
 import { useAccess } from '../hooks/useAccess';
 import { useChangeOrderForm } from '../hooks/useChangeOrders';
 import { optionsFrom, t } from '../locales';
-import { uncoveredOf } from '../utils/changeForm';
-import { forecastEffectText } from '../utils/costEffect';
-import { signedText } from '../utils/economic/text';
 import { cleanTyped } from '../utils/typedValues';
+import { forecastEffectText } from '../wording/costEffect';
+import { signedText } from '../wording/money';
 
 const Effect = ({ dashboard: { kpis }, rules }) => {
     // The effect should not wait for the description.

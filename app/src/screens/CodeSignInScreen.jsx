@@ -3,10 +3,10 @@ import CodeForm from '../components/account/CodeForm';
 import KeepPasswordForm from '../components/account/KeepPasswordForm';
 import NameField from '../components/account/NameField';
 import NewAccountForm from '../components/account/NewAccountForm';
-import AppText from '../components/AppText';
-import Button from '../components/Button';
 import FormScreen from '../components/form/FormScreen';
 import TextField from '../components/form/TextField';
+import AppText from '../components/primitives/AppText';
+import Button from '../components/primitives/Button';
 import { CODE_PURPOSES, useCodeRequestForm, useCodeSignIn } from '../hooks/useSignIn';
 import { t } from '../locales';
 

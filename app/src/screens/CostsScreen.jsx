@@ -2,25 +2,25 @@ import { useState } from 'react';
 import { sortedUnique } from '../../../domain/calendar';
 import { showEuro, showMonth, showNumber, withSign } from '../../../domain/display';
 import { COST_LINES } from '../../../domain/vocabulary';
-import Card from '../components/Card';
 import { CATEGORY_OPTIONS } from '../components/costs/CostFields';
+import WithDashboard from '../components/dashboard/WithDashboard';
 import EntryList from '../components/entries/EntryList';
 import QueuedEntries from '../components/entries/QueuedEntries';
 import SummaryLine from '../components/entries/SummaryLine';
-import Figure from '../components/Figure';
-import FilterChip from '../components/FilterChip';
 import ImportButton from '../components/imports/ImportButton';
-import MessageCard from '../components/MessageCard';
-import Row from '../components/Row';
-import Screen from '../components/Screen';
-import SearchBox from '../components/SearchBox';
-import WithDashboard from '../components/WithDashboard';
+import Card from '../components/primitives/Card';
+import Figure from '../components/primitives/Figure';
+import FilterChip from '../components/primitives/FilterChip';
+import MessageCard from '../components/primitives/MessageCard';
+import Row from '../components/primitives/Row';
+import SearchBox from '../components/primitives/SearchBox';
+import Screen from '../components/screen/Screen';
+import { hoursSummaryOf } from '../entryKinds/cost';
 import { useDebounced } from '../hooks/useDebounced';
 import { useEntries } from '../hooks/useEntries';
 import { optionsFrom, t } from '../locales';
-import { overrunMarkOf, overrunToneOf } from '../utils/economic/text';
-import { hoursSummaryOf } from '../utils/entryText';
 import { monthPeriod, PERIODS } from '../utils/periods';
+import { overrunMarkOf, overrunToneOf } from '../wording/money';
 
 // The chart's months hold the cost of hours. A dashboard cached by an earlier release has no `costMonths`.
 const monthsOf = ({ charts, costMonths = [] }) =>

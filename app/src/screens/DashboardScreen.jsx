@@ -1,7 +1,7 @@
-import { useEffect } from 'react';
 import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import ProjectOverview from '../components/dashboard/ProjectOverview';
-import WithDashboard from '../components/WithDashboard';
+import WithDashboard from '../components/dashboard/WithDashboard';
 import { useOpenProject } from '../hooks/useOpenProject';
 import { useDashboard } from '../hooks/useProject';
 import { useHasTwoPanes } from '../hooks/useWidth';

@@ -1,12 +1,8 @@
-import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
-import AddButton from '../components/AddButton';
-import AppText from '../components/AppText';
-import Button from '../components/Button';
-import Card from '../components/Card';
+import { useState } from 'react';
 import Contract from '../components/changes/Contract';
 import MarginChart from '../components/charts/MarginChart';
-import Column from '../components/Column';
+import WithDashboard from '../components/dashboard/WithDashboard';
 import CategoryBreakdown from '../components/economic/CategoryBreakdown';
 import Causes from '../components/economic/Causes';
 import Explanation from '../components/economic/Explanation';
@@ -14,16 +10,20 @@ import Outcome from '../components/economic/Outcome';
 import Outlook from '../components/economic/Outlook';
 import UnpricedHours from '../components/economic/UnpricedHours';
 import EntryLine from '../components/entries/EntryLine';
-import FactRow from '../components/FactRow';
-import Screen from '../components/Screen';
-import ScrollBody from '../components/ScrollBody';
-import Touchable from '../components/Touchable';
-import WithDashboard from '../components/WithDashboard';
+import AddButton from '../components/primitives/AddButton';
+import AppText from '../components/primitives/AppText';
+import Button from '../components/primitives/Button';
+import Card from '../components/primitives/Card';
+import Column from '../components/primitives/Column';
+import FactRow from '../components/primitives/FactRow';
+import Touchable from '../components/primitives/Touchable';
+import Screen from '../components/screen/Screen';
+import ScrollBody from '../components/screen/ScrollBody';
 import { useEntryLinks } from '../hooks/useEntries';
 import { useEconomics, useProjectRefresh } from '../hooks/useProject';
 import { t } from '../locales';
-import { economicFiguresOf } from '../utils/economic/figures';
-import { overrunMarkOf } from '../utils/economic/text';
+import { economicFiguresOf } from '../wording/economicFigures';
+import { overrunMarkOf } from '../wording/money';
 
 const LISTED_FIGURES = [
     'revenue',

@@ -1,21 +1,22 @@
 import { useState } from 'react';
 import { showAmount } from '../../../domain/display';
-import { COST_CATEGORIES, ENTRY_KINDS } from '../../../domain/vocabulary';
-import GoneCard from '../components/GoneCard';
+import { ENTRY_KINDS } from '../../../domain/entryKinds';
+import { COST_CATEGORIES } from '../../../domain/vocabulary';
+import WithDashboard from '../components/dashboard/WithDashboard';
 import EntryDetails from '../components/entries/EntryDetails';
 import EntryEditor from '../components/entries/EntryEditor';
 import QueuedEntryDetails from '../components/entries/QueuedEntryDetails';
 import WithEntry from '../components/entries/WithEntry';
-import PendingScreen from '../components/PendingScreen';
-import Screen from '../components/Screen';
-import ScrollBody from '../components/ScrollBody';
-import WithDashboard from '../components/WithDashboard';
+import GoneCard from '../components/screen/GoneCard';
+import PendingScreen from '../components/screen/PendingScreen';
+import Screen from '../components/screen/Screen';
+import ScrollBody from '../components/screen/ScrollBody';
+import { typedUnder } from '../entryKinds/costForm';
 import { useEntryLinks } from '../hooks/useEntries';
 import { useDashboard } from '../hooks/useProject';
 import { useQueue } from '../hooks/useQueue';
 import { t } from '../locales';
 import { isStranded } from '../store/queueChanges';
-import { typedUnder } from '../utils/costForm';
 
 const SavedEntry = ({ entry, ...purchase }) =>
     useEntryLinks(purchase.dashboard.project).canChange(entry) ? (

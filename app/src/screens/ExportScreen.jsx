@@ -3,19 +3,19 @@ import { showDate } from '../../../domain/display';
 import { AUDIENCE_SECTIONS, moneySectionsOf } from '../../../domain/report';
 import { REPORT_SECTIONS } from '../../../domain/vocabulary';
 import { readerOf, seesSection } from '../../../domain/withoutAmounts';
-import Divider from '../components/Divider';
+import WithDashboard from '../components/dashboard/WithDashboard';
 import LastExport from '../components/export/LastExport';
 import PeriodFields from '../components/export/PeriodFields';
 import SectionsField from '../components/export/SectionsField';
 import ChoiceField from '../components/form/ChoiceField';
 import FormScreen from '../components/form/FormScreen';
-import Notice from '../components/Notice';
-import WithDashboard from '../components/WithDashboard';
+import Divider from '../components/primitives/Divider';
+import Notice from '../components/primitives/Notice';
+import { presetPeriodOf, PRESETS, sectionsText } from '../forms/exportForm';
 import { useAccess } from '../hooks/useAccess';
 import { useExportForm } from '../hooks/useExports';
 import { t } from '../locales';
 import { PERIODS } from '../utils/periods';
-import { presetPeriodOf, PRESETS, sectionsText } from '../utils/report/choice';
 
 const AUDIENCE_ICONS = { internal: 'lock', client: 'user' };
 

@@ -1,5 +1,5 @@
-import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import ResumeCard from '../components/imports/ResumeCard';
 import ReviewBar from '../components/imports/ReviewBar';
@@ -7,19 +7,19 @@ import ReviewItem from '../components/imports/ReviewItem';
 import ReviewSummary from '../components/imports/ReviewSummary';
 import RowActions from '../components/imports/RowActions';
 import WithReview from '../components/imports/WithReview';
-import RoundButton from '../components/RoundButton';
-import Screen from '../components/Screen';
-import ScrollBody from '../components/ScrollBody';
+import RoundButton from '../components/primitives/RoundButton';
+import Screen from '../components/screen/Screen';
+import ScrollBody from '../components/screen/ScrollBody';
 import { SPACE } from '../constants/layout';
 import { useFeedback } from '../hooks/useFeedback';
 import { useSupplierChoice } from '../hooks/useIgnoredSuppliers';
 import { useScrollProps } from '../hooks/useScrollProps';
 import { useSelection } from '../hooks/useSelection';
 import { useToastArea } from '../hooks/useToastFloor';
+import { withoutSupplierOf } from '../imports/draft';
+import { GROUPS, itemsOfGroup } from '../imports/groups';
 import { t } from '../locales';
-import { withoutSupplierOf } from '../utils/imports/draft';
-import { GROUPS, itemsOfGroup } from '../utils/imports/groups';
-import { importNameOf } from '../utils/imports/rowText';
+import { importNameOf } from '../wording/importRows';
 
 const Gap = () => <View style={styles.gap} />;
 

@@ -2,17 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { faceAmountOf, isOrder } from '../../../domain/costLines';
 import { identityOf, mayBeSameSupplier } from '../../../domain/imports/identity';
 import CostFields from '../components/costs/CostFields';
+import WithDashboard from '../components/dashboard/WithDashboard';
 import FormScreen from '../components/form/FormScreen';
 import WithReview from '../components/imports/WithReview';
-import Notice from '../components/Notice';
-import WithDashboard from '../components/WithDashboard';
+import Notice from '../components/primitives/Notice';
+import { costRules } from '../entryKinds/costForm';
+import { typedEntryOf } from '../forms/entryForm';
 import { useKnownCosts } from '../hooks/useKnownCosts';
 import { useTypedForm } from '../hooks/useTypedForm';
+import { costOfRow, withCorrection } from '../imports/draft';
 import { t } from '../locales';
-import { costRules } from '../utils/costForm';
-import { typedEntryOf } from '../utils/entryForm';
-import { costOfRow, withCorrection } from '../utils/imports/draft';
-import { placeTextOf } from '../utils/imports/rowText';
+import { placeTextOf } from '../wording/importRows';
 
 // What could not be read is left blank.
 const typedRowOf = (row) => ({

@@ -1,23 +1,23 @@
 import { showEuro, showPercent, withSign } from '../../../domain/display';
+import { mayRepeat } from '../../../domain/imports/readiness';
 import { signedAmountOf } from '../../../domain/imports/rows';
-import { mayRepeat } from '../../../domain/imports/standing';
 import { sumOf } from '../../../domain/records';
-import AppText from '../components/AppText';
-import Column from '../components/Column';
-import Divider from '../components/Divider';
-import Figure from '../components/Figure';
 import FieldPair from '../components/form/FieldPair';
 import FormScreen from '../components/form/FormScreen';
 import WithReview from '../components/imports/WithReview';
-import NoDataYet from '../components/NoDataYet';
-import Notice from '../components/Notice';
-import Pill from '../components/Pill';
-import Row from '../components/Row';
+import AppText from '../components/primitives/AppText';
+import Column from '../components/primitives/Column';
+import Divider from '../components/primitives/Divider';
+import Figure from '../components/primitives/Figure';
+import Notice from '../components/primitives/Notice';
+import Pill from '../components/primitives/Pill';
+import Row from '../components/primitives/Row';
+import NoDataYet from '../components/screen/NoDataYet';
 import { useAccess } from '../hooks/useAccess';
 import { useImportSaving } from '../hooks/useImportSaving';
 import { t } from '../locales';
-import { forecastToneOf } from '../utils/economic/text';
-import { counted, importTotalsText } from '../utils/imports/totalsText';
+import { counted, importTotalsText } from '../wording/importTotals';
+import { forecastToneOf } from '../wording/money';
 
 const changeMarkOf = (cents) => {
     if (cents === 0) return { label: t('imports.save.unchanged') };

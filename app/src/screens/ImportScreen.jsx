@@ -1,13 +1,13 @@
-import AppText from '../components/AppText';
+import WithDashboard from '../components/dashboard/WithDashboard';
 import ImportSettingsCard from '../components/imports/ImportSettingsCard';
 import PastImport from '../components/imports/PastImport';
 import Reading from '../components/imports/Reading';
 import ResumeCard from '../components/imports/ResumeCard';
 import SourcesCard from '../components/imports/SourcesCard';
-import PagedList from '../components/PagedList';
-import PendingScreen from '../components/PendingScreen';
-import Screen from '../components/Screen';
-import WithDashboard from '../components/WithDashboard';
+import AppText from '../components/primitives/AppText';
+import PagedList from '../components/screen/PagedList';
+import PendingScreen from '../components/screen/PendingScreen';
+import Screen from '../components/screen/Screen';
 import { useAccess } from '../hooks/useAccess';
 import { useImportReading } from '../hooks/useImportReading';
 import { useImportDraft } from '../hooks/useImportReview';

@@ -1,6 +1,6 @@
-import AppText from '../components/AppText';
 import CodeForm from '../components/account/CodeForm';
 import WithMe from '../components/account/WithMe';
+import AppText from '../components/primitives/AppText';
 import { useInviteProof } from '../hooks/useInvites';
 import { t } from '../locales';
 

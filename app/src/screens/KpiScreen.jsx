@@ -1,22 +1,22 @@
 import { kpiHealthOf } from '../../../domain/alerts/health';
 import { seesSection } from '../../../domain/withoutAmounts';
-import AppText from '../components/AppText';
-import Card from '../components/Card';
 import CashChart from '../components/charts/CashChart';
-import Column from '../components/Column';
+import HealthPill from '../components/dashboard/HealthPill';
 import Trend from '../components/dashboard/Trend';
+import WithDashboard from '../components/dashboard/WithDashboard';
 import EntryList from '../components/entries/EntryList';
 import QueuedEntries from '../components/entries/QueuedEntries';
-import FactRow from '../components/FactRow';
-import HealthPill from '../components/HealthPill';
-import MessageCard from '../components/MessageCard';
-import Row from '../components/Row';
-import Screen from '../components/Screen';
-import WithDashboard from '../components/WithDashboard';
-import { ENTRY_ICONS } from '../constants/appearance';
+import AppText from '../components/primitives/AppText';
+import Card from '../components/primitives/Card';
+import Column from '../components/primitives/Column';
+import FactRow from '../components/primitives/FactRow';
+import MessageCard from '../components/primitives/MessageCard';
+import Row from '../components/primitives/Row';
+import Screen from '../components/screen/Screen';
+import { KIND_VIEWS, kindText } from '../entryKinds';
 import { useEntries } from '../hooks/useEntries';
 import { t } from '../locales';
-import { kpiTextOf } from '../utils/kpiText';
+import { kpiTextOf } from '../wording/kpis';
 
 const ENTRY_KIND_OF_KPI = { time: 'log', productivity: 'log', safety: 'safety', cash: 'cash' };
 
@@ -65,9 +65,9 @@ const KpiDetail = ({ name, query }) => {
                 header={header}
                 empty={
                     <MessageCard
-                        icon={ENTRY_ICONS[kind]}
-                        title={t(`entries.empty.${kind}`)}
-                        hint={t(`entries.emptyHints.${kind}`)}
+                        icon={KIND_VIEWS[kind].icon}
+                        title={kindText(kind, 'empty')}
+                        hint={kindText(kind, 'emptyHint')}
                     />
                 }
             />

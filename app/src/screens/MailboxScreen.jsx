@@ -1,6 +1,6 @@
 import CodeForm from '../components/account/CodeForm';
 import WithMe from '../components/account/WithMe';
-import Button from '../components/Button';
+import Button from '../components/primitives/Button';
 import { useFeedback } from '../hooks/useFeedback';
 import { useAddressConfirmation, usePasswordProof } from '../hooks/useMailboxProof';
 import { t } from '../locales';

@@ -1,8 +1,8 @@
-import GoneCard from '../components/GoneCard';
 import FormScreen from '../components/form/FormScreen';
-import NoDataYet from '../components/NoDataYet';
-import Screen from '../components/Screen';
-import ScrollBody from '../components/ScrollBody';
+import GoneCard from '../components/screen/GoneCard';
+import NoDataYet from '../components/screen/NoDataYet';
+import Screen from '../components/screen/Screen';
+import ScrollBody from '../components/screen/ScrollBody';
 import AccessFields from '../components/teams/AccessFields';
 import AccessSummary from '../components/teams/AccessSummary';
 import { useAccess } from '../hooks/useAccess';

@@ -1,8 +1,8 @@
 import WithMe from '../components/account/WithMe';
-import Button from '../components/Button';
 import FormScreen from '../components/form/FormScreen';
 import PasswordInput from '../components/form/PasswordInput';
-import Notice from '../components/Notice';
+import Button from '../components/primitives/Button';
+import Notice from '../components/primitives/Notice';
 import { useAccess } from '../hooks/useAccess';
 import { usePasswordForm } from '../hooks/useCredentialForms';
 import { useOpenMailbox } from '../hooks/useMailboxProof';

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import Offer from '../components/account/Offer';
-import Button from '../components/Button';
-import MessageCard from '../components/MessageCard';
-import NoDataYet from '../components/NoDataYet';
-import RoundButton from '../components/RoundButton';
-import Screen from '../components/Screen';
-import ScrollBody from '../components/ScrollBody';
+import Button from '../components/primitives/Button';
+import MessageCard from '../components/primitives/MessageCard';
+import RoundButton from '../components/primitives/RoundButton';
+import NoDataYet from '../components/screen/NoDataYet';
+import Screen from '../components/screen/Screen';
+import ScrollBody from '../components/screen/ScrollBody';
 import { SIZE } from '../constants/layout';
 import { useEntitlement } from '../hooks/useEntitlement';
 import { useTeam } from '../hooks/useTeams';

@@ -1,5 +1,5 @@
 import ActivityFeed from '../components/activity/ActivityFeed';
-import WithDashboard from '../components/WithDashboard';
+import WithDashboard from '../components/dashboard/WithDashboard';
 import { t } from '../locales';
 
 const ProjectActivityScreen = ({ route }) => (

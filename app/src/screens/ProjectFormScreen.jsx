@@ -1,6 +1,6 @@
+import WithDashboard from '../components/dashboard/WithDashboard';
 import FormScreen from '../components/form/FormScreen';
 import ProjectFields from '../components/projects/ProjectFields';
-import WithDashboard from '../components/WithDashboard';
 import { useAccess } from '../hooks/useAccess';
 import { useProjectForm } from '../hooks/useProjectForm';
 import { useCurrentTeam } from '../hooks/useTeams';

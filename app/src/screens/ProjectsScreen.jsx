@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import ProjectOverview from '../components/dashboard/ProjectOverview';
-import MessageCard from '../components/MessageCard';
+import WithDashboard from '../components/dashboard/WithDashboard';
+import MessageCard from '../components/primitives/MessageCard';
 import ProjectsPane from '../components/projects/ProjectsPane';
-import Screen from '../components/Screen';
-import ScrollBody from '../components/ScrollBody';
-import WithDashboard from '../components/WithDashboard';
+import Screen from '../components/screen/Screen';
+import ScrollBody from '../components/screen/ScrollBody';
 import { SIZE } from '../constants/layout';
 import { useProjectList } from '../hooks/useProjectList';
 import { useProjectSelection } from '../hooks/useProjectSelection';

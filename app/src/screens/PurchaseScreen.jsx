@@ -1,26 +1,26 @@
 import { isOrder, quoteOf } from '../../../domain/costLines';
 import { showEuro, withSign } from '../../../domain/display';
 import { purchaseOf } from '../../../domain/purchases';
-import AppText from '../components/AppText';
-import Button from '../components/Button';
-import Card from '../components/Card';
-import Column from '../components/Column';
 import EntryLine from '../components/entries/EntryLine';
 import MoveEntryRow from '../components/entries/MoveEntryRow';
 import QueuedEntries from '../components/entries/QueuedEntries';
 import WithEntry from '../components/entries/WithEntry';
-import FactRow from '../components/FactRow';
-import MenuRow from '../components/MenuRow';
-import NoDataYet from '../components/NoDataYet';
-import Row from '../components/Row';
-import Screen from '../components/Screen';
-import ScrollBody from '../components/ScrollBody';
-import Touchable from '../components/Touchable';
+import AppText from '../components/primitives/AppText';
+import Button from '../components/primitives/Button';
+import Card from '../components/primitives/Card';
+import Column from '../components/primitives/Column';
+import FactRow from '../components/primitives/FactRow';
+import MenuRow from '../components/primitives/MenuRow';
+import Row from '../components/primitives/Row';
+import Touchable from '../components/primitives/Touchable';
+import NoDataYet from '../components/screen/NoDataYet';
+import Screen from '../components/screen/Screen';
+import ScrollBody from '../components/screen/ScrollBody';
 import { useAccess } from '../hooks/useAccess';
 import { useEntryLinks } from '../hooks/useEntries';
 import { useEntryActions } from '../hooks/useEntryActions';
 import { t } from '../locales';
-import { overrunToneOf } from '../utils/economic/text';
+import { overrunToneOf } from '../wording/money';
 
 const Figures = ({ parent, lines }) => {
     const { billedCents, creditedCents, expectedCents, varianceCents, orderVarianceCents } = purchaseOf(lines);

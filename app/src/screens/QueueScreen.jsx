@@ -1,10 +1,10 @@
-import AppText from '../components/AppText';
-import Card from '../components/Card';
-import Column from '../components/Column';
 import QueuedEntry from '../components/entries/QueuedEntry';
-import MessageCard from '../components/MessageCard';
-import Screen from '../components/Screen';
-import ScrollBody from '../components/ScrollBody';
+import AppText from '../components/primitives/AppText';
+import Card from '../components/primitives/Card';
+import Column from '../components/primitives/Column';
+import MessageCard from '../components/primitives/MessageCard';
+import Screen from '../components/screen/Screen';
+import ScrollBody from '../components/screen/ScrollBody';
 import { useQueue } from '../hooks/useQueue';
 import { useTeam } from '../hooks/useTeams';
 import { t } from '../locales';

@@ -1,19 +1,17 @@
-import { keys } from '../api/queryKeys';
 import AccountCard from '../components/account/AccountCard';
 import AddressReminder from '../components/account/AddressReminder';
 import NotificationsCard from '../components/account/NotificationsCard';
 import SubscriptionCard from '../components/account/SubscriptionCard';
 import ThemeCard from '../components/account/ThemeCard';
-import Card from '../components/Card';
-import Icon from '../components/Icon';
-import MenuRow from '../components/MenuRow';
-import NoDataYet from '../components/NoDataYet';
-import Screen from '../components/Screen';
-import ScrollBody from '../components/ScrollBody';
-import { useRefetch } from '../hooks/useAction';
+import Card from '../components/primitives/Card';
+import Icon from '../components/primitives/Icon';
+import MenuRow from '../components/primitives/MenuRow';
+import NoDataYet from '../components/screen/NoDataYet';
+import Screen from '../components/screen/Screen';
+import ScrollBody from '../components/screen/ScrollBody';
 import { useEntitlement } from '../hooks/useEntitlement';
 import { useMyInvites } from '../hooks/useInvites';
-import { useMe } from '../hooks/useMe';
+import { useAccountRefresh, useMe } from '../hooks/useMe';
 import { t } from '../locales';
 
 /** A tab of the open `team`, or, without one, a screen reached from Teams. The theme and signing out need no server. */
@@ -21,11 +19,11 @@ const SettingsScreen = ({ team, navigation }) => {
     const query = useMe();
     const entitlement = useEntitlement().data;
     const inviteCount = useMyInvites().data?.length ?? 0;
-    const refetch = useRefetch();
+    const refresh = useAccountRefresh();
     const me = query.data;
     return (
         <Screen title={t('tabs.Settings')} left={team ? null : undefined} dataAt={query.dataUpdatedAt}>
-            <ScrollBody onRefresh={() => refetch([keys.me, keys.entitlement, keys.myInvites])}>
+            <ScrollBody onRefresh={refresh}>
                 {!me && <NoDataYet query={query} count={1} />}
                 {me && (
                     <Card gap="xs">

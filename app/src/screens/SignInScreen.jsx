@@ -2,12 +2,12 @@ import { useState } from 'react';
 import EndedNotice from '../components/account/EndedNotice';
 import NameField from '../components/account/NameField';
 import Welcome from '../components/account/Welcome';
-import Button from '../components/Button';
-import Column from '../components/Column';
 import FormScreen from '../components/form/FormScreen';
 import PasswordInput from '../components/form/PasswordInput';
 import TextField from '../components/form/TextField';
-import Segmented from '../components/Segmented';
+import Button from '../components/primitives/Button';
+import Column from '../components/primitives/Column';
+import Segmented from '../components/primitives/Segmented';
 import { useSignInForm } from '../hooks/useSignIn';
 import { optionsFrom, t } from '../locales';
 

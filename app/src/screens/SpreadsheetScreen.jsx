@@ -1,9 +1,9 @@
 import { showDate } from '../../../domain/display';
-import MenuRow from '../components/MenuRow';
 import PeriodFields from '../components/export/PeriodFields';
 import FormScreen from '../components/form/FormScreen';
 import Labelled from '../components/form/Labelled';
-import { ENTRY_ICONS } from '../constants/appearance';
+import MenuRow from '../components/primitives/MenuRow';
+import { KIND_VIEWS } from '../entryKinds';
 import { useAccess } from '../hooks/useAccess';
 import { useSpreadsheetForm } from '../hooks/useSpreadsheetForm';
 import { t } from '../locales';
@@ -11,7 +11,12 @@ import { PERIODS } from '../utils/periods';
 import { todayInRome } from '../utils/today';
 
 const PRESETS = ['previousMonth', 'thisMonth', 'thisYear', 'allTime'];
-const SHEET_ICONS = { projects: 'briefcase', costs: ENTRY_ICONS.cost, cash: ENTRY_ICONS.cash, logs: ENTRY_ICONS.log };
+const SHEET_ICONS = {
+    projects: 'briefcase',
+    costs: KIND_VIEWS.cost.icon,
+    cash: KIND_VIEWS.cash.icon,
+    logs: KIND_VIEWS.log.icon,
+};
 
 const hintOf = (period) => {
     if (period === 'custom' || period === 'allTime') return undefined;

@@ -1,6 +1,6 @@
-import PendingScreen from '../components/PendingScreen';
 import FormScreen from '../components/form/FormScreen';
 import TextField from '../components/form/TextField';
+import PendingScreen from '../components/screen/PendingScreen';
 import { useAccess } from '../hooks/useAccess';
 import { useTeamForm } from '../hooks/useTeamForm';
 import { useTeam, useTeams } from '../hooks/useTeams';

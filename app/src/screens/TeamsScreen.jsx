@@ -1,25 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { keys } from '../api/queryKeys';
 import AddressReminder from '../components/account/AddressReminder';
-import Button from '../components/Button';
-import Card from '../components/Card';
 import QueueReminder from '../components/entries/QueueReminder';
-import Icon from '../components/Icon';
-import MenuRow from '../components/MenuRow';
-import MessageCard from '../components/MessageCard';
-import NoDataYet from '../components/NoDataYet';
-import Notice from '../components/Notice';
-import RoundButton from '../components/RoundButton';
-import Screen from '../components/Screen';
-import ScrollBody from '../components/ScrollBody';
+import Button from '../components/primitives/Button';
+import Card from '../components/primitives/Card';
+import Icon from '../components/primitives/Icon';
+import MenuRow from '../components/primitives/MenuRow';
+import MessageCard from '../components/primitives/MessageCard';
+import Notice from '../components/primitives/Notice';
+import RoundButton from '../components/primitives/RoundButton';
+import NoDataYet from '../components/screen/NoDataYet';
+import Screen from '../components/screen/Screen';
+import ScrollBody from '../components/screen/ScrollBody';
 import ReceivedInvite from '../components/teams/ReceivedInvite';
 import { useAccess } from '../hooks/useAccess';
-import { useRefetch } from '../hooks/useAction';
 import { useMyInvites } from '../hooks/useInvites';
 import { useOpenTeam } from '../hooks/useOpenTeam';
-import { useCurrentTeam, useTeams } from '../hooks/useTeams';
+import { useCurrentTeam, useTeams, useTeamsRefresh } from '../hooks/useTeams';
 import { t } from '../locales';
-import { joinDetails } from '../utils/entryText';
+import { joinDetails } from '../utils/details';
 
 const TeamChoice = ({ team, isCurrent, onPress }) => (
     <Card selected={isCurrent} aria-current={isCurrent} onPress={onPress}>
@@ -42,7 +40,7 @@ const TeamsScreen = ({ isRoot }) => {
     const invites = useMyInvites().data ?? [];
     const currentId = useCurrentTeam()?.id;
     const openTeam = useOpenTeam();
-    const refetch = useRefetch();
+    const refresh = useTeamsRefresh();
     const { offlineReason } = useAccess();
     const teams = query.data;
     const isEmpty = teams?.length === 0 && invites.length === 0;
@@ -66,7 +64,7 @@ const TeamsScreen = ({ isRoot }) => {
             right={settingsButton}
             dataAt={query.dataUpdatedAt}
         >
-            <ScrollBody onRefresh={() => refetch([keys.teams, keys.myInvites])}>
+            <ScrollBody onRefresh={refresh}>
                 {isRoot && <QueueReminder />}
                 {invites.map((invite) => (
                     <ReceivedInvite key={invite.id} invite={invite} />

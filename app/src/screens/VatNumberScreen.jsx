@@ -1,5 +1,5 @@
 import VatNumberForm from '../components/imports/VatNumberForm';
-import PendingScreen from '../components/PendingScreen';
+import PendingScreen from '../components/screen/PendingScreen';
 import { useTeams } from '../hooks/useTeams';
 import { useVatNumber } from '../hooks/useVatNumber';
 import { t } from '../locales';

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onAccountChange } from '../api/session';
-import { onWriteByOtherTab } from '../utils/otherTabs';
+import { onWriteByOtherTab } from '../device/otherTabs';
 import { createStore } from './createStore';
 import { QUEUE_KEY_PREFIX } from './queueStorage';
 import { teamChosen } from './settingsSlice';

@@ -5,7 +5,7 @@ import { entryDropped, entryRejected, lineHeldUp, selectQueue } from './queueSli
 const LONGEST_WAIT_MS = 60_000;
 
 /**
- * Sends one account's entries one at a time, in order. A passing failure holds the line and is tried again, no
+ * Sends one account's entries one at a time, in order. A retryable failure holds the line and is tried again, no
  * sooner than the server asks; a refusal is put aside with its reason.
  * The server knows an id it has seen, so a repeat is never counted twice.
  */
@@ -33,8 +33,8 @@ export const startQueueSender = ({ store, accountId, send, onSent }) => {
             await send(item);
             onSent(item);
             settle(entryDropped(id));
-        } catch ({ isPassing = true, retryAfterMs = 0, status = 0, message, fields, stored }) {
-            if (!isPassing) return settle(entryRejected({ id, rejection: { status, message, fields, stored } }));
+        } catch ({ isRetryable = true, retryAfterMs = 0, status = 0, message, fields, stored }) {
+            if (!isRetryable) return settle(entryRejected({ id, rejection: { status, message, fields, stored } }));
             retry = setTimeout(sendNow, retryAfterMs + backoffMs(failures++, LONGEST_WAIT_MS));
             store.dispatch(lineHeldUp(status));
         }

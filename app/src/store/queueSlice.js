@@ -2,7 +2,7 @@ import { createSelector, createSlice } from '@reduxjs/toolkit';
 
 /**
  * `items` by entry id: `{ accountId, teamId, teamName, projectId, projectName, entry, earlier, isRemoval, position,
- * rejection }`. `holdUp`, which is not stored, is the status of the passing failure that the line is waiting on.
+ * rejection }`. `holdUp`, which is not stored, is the status of the retryable failure that the line is waiting on.
  */
 const queueSlice = createSlice({
     name: 'queue',

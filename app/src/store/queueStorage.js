@@ -1,3 +1,5 @@
+import { createTurns } from '../utils/turns';
+
 // The queue's storage engine for redux-persist: one key per entry, and only differences are written.
 // So two browser tabs cannot overwrite each other, and a failed read can never be followed by a wipe.
 export const QUEUE_KEY_PREFIX = 'queue.';
@@ -19,13 +21,7 @@ const recordOf = (item) => JSON.stringify({ version: FORMAT_VERSION, item });
 
 export const createQueueStorage = (deviceStorage) => {
     let stored = new Map();
-    let lastTurn = Promise.resolve();
-
-    const inTurn = (work) => {
-        const result = lastTurn.then(work);
-        lastTurn = result.catch(() => {});
-        return result;
-    };
+    const inTurn = createTurns();
 
     const readChanges = async () => {
         const keys = (await deviceStorage.getAllKeys()).filter((key) => key.startsWith(QUEUE_KEY_PREFIX));

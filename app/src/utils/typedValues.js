@@ -1,6 +1,5 @@
 import { InvalidInput } from '../../../domain/schemas/check';
 import { TypingError } from '../../../domain/typed';
-import { CATEGORY_FIELDS } from './categoryAmounts';
 
 /**
  * Turns what a form holds into a clean value: `readers` read the typed fields, then `validate` applies the schema
@@ -26,9 +25,6 @@ export const cleanTyped = (typed, { readers = {}, validate }) => {
         return { fields: { ...error.fields, ...unreadable } };
     }
 };
-
-/** Forms are flat: the server's `thresholds.budgetPct` is the form's `budgetPct`, and its categories are a field each. */
-export const formFieldOf = (path) => (path === 'categoryBudgets' ? CATEGORY_FIELDS[0] : path.split('.').at(-1));
 
 /** For previews while typing, where half a value is no error yet. */
 export const readOrNull = (reader, text) =>

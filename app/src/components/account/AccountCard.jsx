@@ -3,8 +3,8 @@ import { useAccess } from '../../hooks/useAccess';
 import { useAccountExits } from '../../hooks/useAccountExits';
 import { useMyDataDownload } from '../../hooks/useMyDataDownload';
 import { t } from '../../locales';
-import Card from '../Card';
-import MenuRow from '../MenuRow';
+import Card from '../primitives/Card';
+import MenuRow from '../primitives/MenuRow';
 
 const AccountCard = ({ hasPassword }) => {
     const navigation = useNavigation();

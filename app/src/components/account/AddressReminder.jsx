@@ -3,8 +3,8 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { useOpenMailbox } from '../../hooks/useMailboxProof';
 import { useUnconfirmedAddress } from '../../hooks/useMe';
 import { t } from '../../locales';
-import Card from '../Card';
-import MenuRow from '../MenuRow';
+import Card from '../primitives/Card';
+import MenuRow from '../primitives/MenuRow';
 
 /** Stays until the address is confirmed. It is checked first, because a code sent to a typo lets a stranger in. */
 const AddressReminder = () => {

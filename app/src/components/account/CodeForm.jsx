@@ -1,12 +1,12 @@
 import { codeVerifySchema } from '../../../../domain/schemas/account';
+import { underField } from '../../forms/refusals';
 import { useCodeMailing } from '../../hooks/useMailboxProof';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { t } from '../../locales';
-import { underField } from '../../utils/refusals';
-import Button from '../Button';
 import FormScreen from '../form/FormScreen';
 import TextField from '../form/TextField';
-import Notice from '../Notice';
+import Button from '../primitives/Button';
+import Notice from '../primitives/Notice';
 
 const codeSchema = codeVerifySchema.pick(['email', 'code']);
 

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import { t } from '../../locales';
 import { selectQueue } from '../../store/queueSlice';
-import Notice from '../Notice';
+import Notice from '../primitives/Notice';
 
 /** Why `signIn` ended, unless the user chose it here, and what it left unsent. */
 const EndedNotice = ({ signIn: { accountId, ending } }) => {

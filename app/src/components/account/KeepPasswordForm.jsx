@@ -1,12 +1,12 @@
 import { signInSchema } from '../../../../domain/schemas/account';
+import { underField } from '../../forms/refusals';
 import { useAction } from '../../hooks/useAction';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { t } from '../../locales';
-import { underField } from '../../utils/refusals';
-import Button from '../Button';
 import FormScreen from '../form/FormScreen';
 import PasswordInput from '../form/PasswordInput';
-import Notice from '../Notice';
+import Button from '../primitives/Button';
+import Notice from '../primitives/Notice';
 
 const typedPasswordSchema = signInSchema.pick(['password']);
 

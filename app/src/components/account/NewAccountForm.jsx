@@ -1,10 +1,10 @@
 import { nameSchema } from '../../../../domain/schemas/account';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { t } from '../../locales';
-import AppText from '../AppText';
-import Button from '../Button';
 import FormScreen from '../form/FormScreen';
-import Notice from '../Notice';
+import AppText from '../primitives/AppText';
+import Button from '../primitives/Button';
+import Notice from '../primitives/Notice';
 import NameField from './NameField';
 
 /** A right code for an address with no account. An empty account made without asking would look like lost data. */

@@ -4,11 +4,11 @@ import { useAccess } from '../../hooks/useAccess';
 import { useNotifyPermission } from '../../hooks/useAlertNotices';
 import { useNotificationToggles } from '../../hooks/useNotificationToggles';
 import { t } from '../../locales';
-import Button from '../Button';
-import Card from '../Card';
-import Column from '../Column';
-import Notice from '../Notice';
-import SwitchRow from '../SwitchRow';
+import Button from '../primitives/Button';
+import Card from '../primitives/Card';
+import Column from '../primitives/Column';
+import Notice from '../primitives/Notice';
+import SwitchRow from '../primitives/SwitchRow';
 
 const NotificationsCard = ({ toggles }) => {
     const { status, ask } = useNotifyPermission();

@@ -2,13 +2,13 @@ import { showEuro } from '../../../../domain/display';
 import { useAccess } from '../../hooks/useAccess';
 import { useActivation } from '../../hooks/useEntitlement';
 import { t } from '../../locales';
-import { entitlementTextOf } from '../../utils/billingText';
-import AppText from '../AppText';
-import Button from '../Button';
-import Card from '../Card';
-import Column from '../Column';
-import MenuRow from '../MenuRow';
-import Notice from '../Notice';
+import { entitlementTextOf } from '../../wording/billing';
+import AppText from '../primitives/AppText';
+import Button from '../primitives/Button';
+import Card from '../primitives/Card';
+import Column from '../primitives/Column';
+import MenuRow from '../primitives/MenuRow';
+import Notice from '../primitives/Notice';
 
 const BENEFIT_ICONS = { kpis: 'trending-up', alerts: 'bell', team: 'users' };
 

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useAccess } from '../../hooks/useAccess';
 import { useCancellation } from '../../hooks/useEntitlement';
 import { t } from '../../locales';
-import { entitlementTextOf } from '../../utils/billingText';
-import { questionFrom } from '../../utils/questions';
-import Button from '../Button';
-import Card from '../Card';
-import MenuRow from '../MenuRow';
+import { entitlementTextOf } from '../../wording/billing';
+import { questionFrom } from '../../wording/questions';
+import Button from '../primitives/Button';
+import Card from '../primitives/Card';
+import MenuRow from '../primitives/MenuRow';
 
 const SubscriptionCard = ({ entitlement }) => {
     const navigation = useNavigation();

@@ -3,8 +3,8 @@ import { THEMES } from '../../../../domain/vocabulary';
 import { useAccountId } from '../../hooks/useAccountId';
 import { optionsFrom, t } from '../../locales';
 import { themeChosen } from '../../store/settingsSlice';
-import Card from '../Card';
-import Chips from '../Chips';
+import Card from '../primitives/Card';
+import Chips from '../primitives/Chips';
 
 const ThemeCard = () => {
     const dispatch = useDispatch();

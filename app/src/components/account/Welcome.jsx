@@ -3,8 +3,8 @@ import { RADIUS, SPACE } from '../../constants/layout';
 import { useIsCramped } from '../../hooks/useIsCramped';
 import { themedStyles } from '../../hooks/useTheme';
 import { t } from '../../locales';
-import AppText from '../AppText';
-import Column from '../Column';
+import AppText from '../primitives/AppText';
+import Column from '../primitives/Column';
 
 const SHOWN_FROM_HEIGHT = 700;
 

@@ -1,5 +1,5 @@
 import { useMe } from '../../hooks/useMe';
-import PendingScreen from '../PendingScreen';
+import PendingScreen from '../screen/PendingScreen';
 
 /** Gives `children` the signed-in account, and stands in for the screen until it is known. */
 const WithMe = ({ title, children }) => {

@@ -1,8 +1,8 @@
 import { useActivity } from '../../hooks/useActivity';
 import { t } from '../../locales';
-import MessageCard from '../MessageCard';
-import PagedList from '../PagedList';
-import Screen from '../Screen';
+import MessageCard from '../primitives/MessageCard';
+import PagedList from '../screen/PagedList';
+import Screen from '../screen/Screen';
 import ActivityLine from './ActivityLine';
 
 /** The screen of a team's activity, or of one project's. With `onOpenProject`, a line leads to its project. */

@@ -1,11 +1,11 @@
 import { showInstant } from '../../../../domain/display';
-import { activityTextOf } from '../../utils/activityText';
-import { joinDetails } from '../../utils/entryText';
-import AppText from '../AppText';
-import Card from '../Card';
-import Column from '../Column';
-import IconBadge from '../IconBadge';
-import Row from '../Row';
+import { joinDetails } from '../../utils/details';
+import { activityTextOf } from '../../wording/activity';
+import AppText from '../primitives/AppText';
+import Card from '../primitives/Card';
+import Column from '../primitives/Column';
+import IconBadge from '../primitives/IconBadge';
+import Row from '../primitives/Row';
 
 const ActivityLine = ({ activity, namesProject, onPress }) => {
     const { icon, tone, sentence, facts } = activityTextOf(activity);

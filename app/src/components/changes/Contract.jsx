@@ -4,18 +4,18 @@ import { PLAN_AMOUNTS } from '../../../../domain/vocabulary';
 import { useAccess } from '../../hooks/useAccess';
 import { useChangeOrderActions, useChangeOrders } from '../../hooks/useChangeOrders';
 import { t } from '../../locales';
-import { changeRemarksText, planAmountLines } from '../../utils/economic/text';
-import { joinDetails } from '../../utils/entryText';
-import AppText from '../AppText';
-import Button from '../Button';
-import Card from '../Card';
-import Column from '../Column';
-import Divider from '../Divider';
+import { joinDetails } from '../../utils/details';
+import { changeRemarksText, planAmountLines } from '../../wording/money';
 import FigureGrid from '../economic/FigureGrid';
-import Fold from '../Fold';
-import NoDataYet from '../NoDataYet';
-import RoundButton from '../RoundButton';
-import Row from '../Row';
+import AppText from '../primitives/AppText';
+import Button from '../primitives/Button';
+import Card from '../primitives/Card';
+import Column from '../primitives/Column';
+import Divider from '../primitives/Divider';
+import Fold from '../primitives/Fold';
+import RoundButton from '../primitives/RoundButton';
+import Row from '../primitives/Row';
+import NoDataYet from '../screen/NoDataYet';
 
 const Amounts = ({ title, contract, show = showEuro }) => (
     <Column gap="xs">

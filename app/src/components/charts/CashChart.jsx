@@ -1,5 +1,5 @@
 import { t } from '../../locales';
-import { cashChartOf } from '../../utils/charts/content';
+import { cashChartOf } from '../../wording/charts';
 import ChartCard from './ChartCard';
 
 const CashChart = ({ dashboard: { charts } }) => (

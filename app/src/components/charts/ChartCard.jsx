@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
+import { feelSelection } from '../../device/haptics';
 import { useMeasuredWidth } from '../../hooks/useWidth';
 import { t } from '../../locales';
-import { chartGeometryOf } from '../../utils/charts/geometry';
-import { feelSelection } from '../../utils/haptics';
-import AppText from '../AppText';
-import Card from '../Card';
-import Column from '../Column';
-import RoundButton from '../RoundButton';
-import Row from '../Row';
+import { chartGeometryOf } from '../../utils/chartGeometry';
+import AppText from '../primitives/AppText';
+import Card from '../primitives/Card';
+import Column from '../primitives/Column';
+import RoundButton from '../primitives/RoundButton';
+import Row from '../primitives/Row';
 import ChartDrawing from './ChartDrawing';
 import LegendRow from './LegendRow';
 

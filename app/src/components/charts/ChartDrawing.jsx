@@ -1,7 +1,7 @@
 import Svg, { Circle, G, Line, Path, Rect, Text } from 'react-native-svg';
 import { TYPEFACES } from '../../constants/typography';
 import { useColors } from '../../hooks/useTheme';
-import { AXIS_FONT_SIZE } from '../../utils/charts/geometry';
+import { AXIS_FONT_SIZE } from '../../utils/chartGeometry';
 
 const ChartDrawing = ({ geometry: { plot, band, xOf, ticks, labels, lines }, size, selected }) => {
     const colors = useColors();

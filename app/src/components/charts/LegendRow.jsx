@@ -1,8 +1,8 @@
 import Svg, { Line } from 'react-native-svg';
 import { showEuro } from '../../../../domain/display';
 import { useColors } from '../../hooks/useTheme';
-import AppText from '../AppText';
-import Row from '../Row';
+import AppText from '../primitives/AppText';
+import Row from '../primitives/Row';
 
 const LegendRow = ({ name, color, dash, thickness = 2, value }) => (
     <Row wrap spread>

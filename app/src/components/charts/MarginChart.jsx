@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { optionsFrom, t } from '../../locales';
-import { MARGIN_CHARTS } from '../../utils/charts/content';
-import Chips from '../Chips';
+import { MARGIN_CHARTS } from '../../wording/charts';
+import Chips from '../primitives/Chips';
 import ChartCard from './ChartCard';
 
 const MarginChart = ({ dashboard: { charts, entryCounts, kpis }, firstView = 'booked' }) => {

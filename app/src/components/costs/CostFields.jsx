@@ -1,14 +1,14 @@
 import { useController, useWatch } from 'react-hook-form';
 import { showEuro } from '../../../../domain/display';
 import { COST_CATEGORIES, COST_CATEGORY_NAMES, COST_LINES } from '../../../../domain/vocabulary';
+import { parentIdIn } from '../../entryKinds/costForm';
 import { optionsFrom, t } from '../../locales';
-import { parentIdIn } from '../../utils/costForm';
 import EntryDateField from '../entries/EntryDateField';
 import ChoiceField from '../form/ChoiceField';
 import FieldPair from '../form/FieldPair';
 import TextField from '../form/TextField';
-import Notice from '../Notice';
-import SwitchRow from '../SwitchRow';
+import Notice from '../primitives/Notice';
+import SwitchRow from '../primitives/SwitchRow';
 import LinkFields from './LinkFields';
 import SupplierField from './SupplierField';
 

@@ -1,10 +1,10 @@
 import { useController } from 'react-hook-form';
 import { useSuppliers } from '../../hooks/useKnownCosts';
 import { t } from '../../locales';
-import Chip from '../Chip';
-import Column from '../Column';
 import TextField from '../form/TextField';
-import Row from '../Row';
+import Chip from '../primitives/Chip';
+import Column from '../primitives/Column';
+import Row from '../primitives/Row';
 
 const SUGGESTED = 3;
 

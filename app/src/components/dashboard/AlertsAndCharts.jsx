@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import AlertCard from '../AlertCard';
 import CashChart from '../charts/CashChart';
 import MarginChart from '../charts/MarginChart';
-import Column from '../Column';
+import Column from '../primitives/Column';
+import AlertCard from './AlertCard';
 
 const AlertsAndCharts = ({ dashboard, alertsRef }) => (
     <>

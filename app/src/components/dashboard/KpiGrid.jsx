@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
-import { PLAIN_KPIS } from '../../utils/kpiText';
+import { PLAIN_KPIS } from '../../wording/kpis';
 import KpiTile from './KpiTile';
 
 const LARGE_TEXT_FROM = 1.3;

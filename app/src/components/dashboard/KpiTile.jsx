@@ -3,12 +3,12 @@ import { kpiHealthOf } from '../../../../domain/alerts/health';
 import { HEALTH_LOOK, KPI_ICONS } from '../../constants/appearance';
 import { SPACE } from '../../constants/layout';
 import { t } from '../../locales';
-import { kpiTextOf } from '../../utils/kpiText';
-import AppText from '../AppText';
-import Card from '../Card';
-import HealthPill from '../HealthPill';
-import IconBadge from '../IconBadge';
-import Row from '../Row';
+import { kpiTextOf } from '../../wording/kpis';
+import AppText from '../primitives/AppText';
+import Card from '../primitives/Card';
+import IconBadge from '../primitives/IconBadge';
+import Row from '../primitives/Row';
+import HealthPill from './HealthPill';
 import Trend from './Trend';
 
 const LONG_VALUE = 12;

@@ -1,7 +1,7 @@
-import { trendTextOf } from '../../utils/kpiText';
-import AppText from '../AppText';
-import Icon from '../Icon';
-import Row from '../Row';
+import { trendTextOf } from '../../wording/kpis';
+import AppText from '../primitives/AppText';
+import Icon from '../primitives/Icon';
+import Row from '../primitives/Row';
 
 const ICONS = { '-1': 'arrow-down-right', 0: 'minus', 1: 'arrow-up-right' };
 

@@ -6,11 +6,11 @@ import { SEVERITY_LOOK } from '../../constants/appearance';
 import { RADIUS, SPACE } from '../../constants/layout';
 import { themedStyles, useColors } from '../../hooks/useTheme';
 import { t } from '../../locales';
-import { budgetBarOf } from '../../utils/economic/budgetBar';
-import AppText from '../AppText';
-import Column from '../Column';
-import Figure from '../Figure';
-import Row from '../Row';
+import { budgetBarOf } from '../../utils/budgetBar';
+import AppText from '../primitives/AppText';
+import Column from '../primitives/Column';
+import Figure from '../primitives/Figure';
+import Row from '../primitives/Row';
 
 const RING_SIZE = 64;
 const RING_SHOWS_UP_TO_PCT = 999;

@@ -3,15 +3,15 @@ import { CATEGORY_ICONS } from '../../constants/appearance';
 import { RADIUS, SPACE } from '../../constants/layout';
 import { themedStyles } from '../../hooks/useTheme';
 import { t } from '../../locales';
-import { categoryTableOf, isSplit } from '../../utils/economic/categories';
-import { coverageText } from '../../utils/economic/text';
-import AppText from '../AppText';
-import Card from '../Card';
-import Column from '../Column';
-import Icon from '../Icon';
-import Notice from '../Notice';
-import Row from '../Row';
-import Touchable from '../Touchable';
+import { categoryTableOf, isSplit } from '../../wording/categories';
+import { coverageText } from '../../wording/money';
+import AppText from '../primitives/AppText';
+import Card from '../primitives/Card';
+import Column from '../primitives/Column';
+import Icon from '../primitives/Icon';
+import Notice from '../primitives/Notice';
+import Row from '../primitives/Row';
+import Touchable from '../primitives/Touchable';
 import FigureGrid from './FigureGrid';
 
 const Bars = ({ bars: { spent, ordered, plan } }) => {

@@ -1,11 +1,11 @@
 import { showEuro, withSign } from '../../../../domain/display';
 import { t } from '../../locales';
-import { needsCauses } from '../../utils/economic/categories';
-import { causeFactOf, signedText } from '../../utils/economic/text';
-import Card from '../Card';
-import Column from '../Column';
-import Divider from '../Divider';
-import FactRow from '../FactRow';
+import { needsCauses } from '../../wording/categories';
+import { causeFactOf, signedText } from '../../wording/money';
+import Card from '../primitives/Card';
+import Column from '../primitives/Column';
+import Divider from '../primitives/Divider';
+import FactRow from '../primitives/FactRow';
 
 /** Why the margin is off its target: a few amounts that add up to the gap, each leading to its costs. */
 const Causes = ({ economic, onOpenCosts }) => {

@@ -1,7 +1,7 @@
 import { t } from '../../locales';
-import AppText from '../AppText';
-import Button from '../Button';
-import Sheet from '../Sheet';
+import AppText from '../primitives/AppText';
+import Button from '../primitives/Button';
+import Sheet from '../primitives/Sheet';
 
 const Explanation = ({ figure: { label, value, explanation, costFilter }, onOpenCosts, onClose }) => {
     const openCosts = () => {

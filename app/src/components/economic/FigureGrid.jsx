@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import Figure from '../Figure';
-import Row from '../Row';
+import Figure from '../primitives/Figure';
+import Row from '../primitives/Row';
 
 /** Figures two to a line, or three if that is all, so that those of one row stand above those of the next. */
 const FigureGrid = ({ figures }) => (

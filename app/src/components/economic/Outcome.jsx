@@ -1,13 +1,13 @@
 import { showEuro, withSign } from '../../../../domain/display';
 import { t } from '../../locales';
-import { isSplit, outcomeOf } from '../../utils/economic/categories';
-import { overrunToneOf } from '../../utils/economic/text';
-import AppText from '../AppText';
-import Card from '../Card';
-import Column from '../Column';
-import Divider from '../Divider';
-import Row from '../Row';
-import Touchable from '../Touchable';
+import { isSplit, outcomeOf } from '../../wording/categories';
+import { overrunToneOf } from '../../wording/money';
+import AppText from '../primitives/AppText';
+import Card from '../primitives/Card';
+import Column from '../primitives/Column';
+import Divider from '../primitives/Divider';
+import Row from '../primitives/Row';
+import Touchable from '../primitives/Touchable';
 import FigureGrid from './FigureGrid';
 
 const Comparison = ({ row: { name, quote, outcome, excessCents, remark }, quoteLabel }) => (

@@ -1,10 +1,10 @@
 import { RADIUS, SPACE } from '../../constants/layout';
 import { themedStyles } from '../../hooks/useTheme';
-import AppText from '../AppText';
-import Column from '../Column';
 import Trend from '../dashboard/Trend';
-import Row from '../Row';
-import Touchable from '../Touchable';
+import AppText from '../primitives/AppText';
+import Column from '../primitives/Column';
+import Row from '../primitives/Row';
+import Touchable from '../primitives/Touchable';
 
 const LONG_VALUE = 15;
 

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { showNumber } from '../../../../domain/display';
 import { useAccess } from '../../hooks/useAccess';
 import { t } from '../../locales';
-import Button from '../Button';
-import Notice from '../Notice';
+import Button from '../primitives/Button';
+import Notice from '../primitives/Notice';
 
 /** Hours that nothing prices make every margin look better than it is. */
 const UnpricedHours = ({ dashboard: { project, kpis } }) => {

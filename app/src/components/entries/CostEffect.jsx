@@ -1,9 +1,9 @@
 import { useWatch } from 'react-hook-form';
 import { useIsCramped } from '../../hooks/useIsCramped';
-import { costEffectOf } from '../../utils/costEffect';
 import { cleanTyped } from '../../utils/typedValues';
-import AppText from '../AppText';
-import Notice from '../Notice';
+import { costEffectOf } from '../../wording/costEffect';
+import AppText from '../primitives/AppText';
+import Notice from '../primitives/Notice';
 
 /** What the surrounding form would do to the budget, as soon as it holds a valid value. */
 const CostEffect = ({ dashboard, rulesFor, before, known, subject }) => {

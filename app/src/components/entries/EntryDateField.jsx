@@ -6,9 +6,9 @@ import { useAccess } from '../../hooks/useAccess';
 import { useRangeExtension } from '../../hooks/useProject';
 import { t } from '../../locales';
 import { readOrNull } from '../../utils/typedValues';
-import Button from '../Button';
-import Column from '../Column';
 import DateField from '../form/DateField';
+import Button from '../primitives/Button';
+import Column from '../primitives/Column';
 
 /** An entry's date. Past the project's range, an Admin can extend the range to it with one tap. */
 const EntryDateField = ({ project, hint }) => {

@@ -1,23 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFormState, useWatch } from 'react-hook-form';
 import { isOrder } from '../../../../domain/costLines';
+import { kindText } from '../../entryKinds';
 import { useAccess } from '../../hooks/useAccess';
 import { useEntryActions } from '../../hooks/useEntryActions';
 import { useEntryForm } from '../../hooks/useEntryForm';
 import { useQueuedActions } from '../../hooks/useQueuedActions';
-import { optionsFrom, t } from '../../locales';
-import Column from '../Column';
-import Divider from '../Divider';
+import { t } from '../../locales';
 import FormScreen from '../form/FormScreen';
-import RoundButton from '../RoundButton';
-import Segmented from '../Segmented';
+import Column from '../primitives/Column';
+import Divider from '../primitives/Divider';
+import RoundButton from '../primitives/RoundButton';
+import Segmented from '../primitives/Segmented';
 import CostEffect from './CostEffect';
 import EntryFields from './EntryFields';
 import MoveEntryRow from './MoveEntryRow';
 import PurchaseRow from './PurchaseRow';
 
 const titleOf = ({ isNew, preset, kind, line }) => {
-    if (!isNew) return t(`entryForm.editTitles.${kind === 'cost' && line === 'expected' ? 'order' : kind}`);
+    if (!isNew) return kind === 'cost' && line === 'expected' ? t('entryForm.editOrder') : kindText(kind, 'edit');
     if (!preset.parentId) return t('entryForm.newTitle');
     return t(preset.line === 'credit' ? 'costLines.credit' : 'purchase.bill');
 };
@@ -78,7 +79,7 @@ const EntryEditor = ({ dashboard, preset, saved, lines, isPartial, queued }) => 
                 isFree && (
                     <Segmented
                         label={t('entryForm.kind')}
-                        options={optionsFrom(kinds, 'entryKinds')}
+                        options={kinds.map((value) => ({ value, label: kindText(value, 'name') }))}
                         value={kind}
                         onChange={changeKind}
                     />

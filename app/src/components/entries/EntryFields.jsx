@@ -1,70 +1,28 @@
-import { CASH_DIRECTIONS, SAFETY_TYPES } from '../../../../domain/vocabulary';
-import { optionsFrom, t } from '../../locales';
+import { KIND_VIEWS } from '../../entryKinds';
 import CostFields from '../costs/CostFields';
 import ChoiceField from '../form/ChoiceField';
 import FieldPair from '../form/FieldPair';
-import { FIGURES_KEYPAD } from '../form/keypad';
 import TextField from '../form/TextField';
 import EntryDateField from './EntryDateField';
 
-const LogFields = ({ project, autoFocus }) => (
-    <>
-        <FieldPair minWidth={130}>
-            <TextField name="people" type="whole" large selectTextOnFocus label={t('entryForm.people')} />
-            <TextField
-                name="hours"
-                keyboardType={FIGURES_KEYPAD.type}
-                large
-                autoFocus={autoFocus}
-                label={t('entryForm.hours')}
-                hint={t(`entryForm.hoursHints.${FIGURES_KEYPAD.keys}`)}
-            />
-        </FieldPair>
-        <TextField name="units" type="whole" large selectTextOnFocus label={t('entryForm.units')} />
-        <EntryDateField project={project} />
-        <TextField name="notes" multiline label={t('entryForm.notes')} placeholder={t('form.optional')} />
-    </>
-);
+const Field = ({ field: { isFirst, ...props }, project, autoFocus }) => {
+    if (props.name === 'date') return <EntryDateField project={project} hint={props.hint} />;
+    return props.options ? <ChoiceField {...props} /> : <TextField {...props} autoFocus={isFirst && autoFocus} />;
+};
 
-const CashFields = ({ project, autoFocus }) => (
-    <>
-        <TextField
-            name="amountCents"
-            type="amount"
-            large
-            autoFocus={autoFocus}
-            label={t('entryForm.cashAmount')}
-            hint={t('entryForm.cashHint')}
-        />
-        <ChoiceField
-            name="direction"
-            label={t('entryForm.direction')}
-            options={optionsFrom(CASH_DIRECTIONS, 'directions')}
-        />
-        <TextField name="description" label={t('entryForm.description')} placeholder={t('entryForm.cashPlaceholder')} />
-        <EntryDateField project={project} hint={t('entryForm.futureHint')} />
-    </>
-);
-
-const SafetyFields = ({ project }) => (
-    <>
-        <ChoiceField name="type" label={t('entryForm.safetyType')} options={optionsFrom(SAFETY_TYPES, 'safetyTypes')} />
-        <EntryDateField project={project} />
-        <TextField
-            name="notes"
-            multiline
-            label={t('entryForm.notes')}
-            placeholder={t('form.optional')}
-            hint={t('entryForm.safetyNotesHint')}
-        />
-    </>
-);
-
-const FIELDS_BY_KIND = { cost: CostFields, log: LogFields, cash: CashFields, safety: SafetyFields };
-
-const EntryFields = ({ kind, ...fieldsProps }) => {
-    const Fields = FIELDS_BY_KIND[kind];
-    return <Fields {...fieldsProps} />;
+/** A list within a kind's `fields` shares a line. */
+const EntryFields = ({ kind, known, ...shared }) => {
+    if (kind === 'cost') return <CostFields known={known} {...shared} />;
+    const drawn = (field) => <Field key={`${kind} ${field.name}`} field={field} {...shared} />;
+    return KIND_VIEWS[kind].fields.map((field) =>
+        Array.isArray(field) ? (
+            <FieldPair key={field[0].name} minWidth={130}>
+                {field.map(drawn)}
+            </FieldPair>
+        ) : (
+            drawn(field)
+        ),
+    );
 };
 
 export default EntryFields;

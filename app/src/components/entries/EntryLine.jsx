@@ -1,11 +1,12 @@
 import { isUnforeseen, lineOf } from '../../../../domain/costLines';
 import { showDate, showEuro } from '../../../../domain/display';
 import { isUpcoming } from '../../../../domain/entries';
+import { entrySummaryOf } from '../../entryKinds';
 import { t } from '../../locales';
-import { overrunMarkOf } from '../../utils/economic/text';
-import { linkTextOf } from '../../utils/entryFields';
-import { entrySummaryOf, joinDetails } from '../../utils/entryText';
-import AppText from '../AppText';
+import { joinDetails } from '../../utils/details';
+import { linkTextOf } from '../../wording/entryFields';
+import { overrunMarkOf } from '../../wording/money';
+import AppText from '../primitives/AppText';
 import SummaryLine from './SummaryLine';
 
 const orderMarkOf = ({ closed, openCents, estimatedCents }) => {

@@ -5,11 +5,11 @@ import { clockOf } from '../../../../domain/history';
 import { SPACE } from '../../constants/layout';
 import { useEntryLinks } from '../../hooks/useEntries';
 import { t } from '../../locales';
-import AddButton from '../AddButton';
-import Button from '../Button';
-import Card from '../Card';
-import PagedList from '../PagedList';
-import Touchable from '../Touchable';
+import AddButton from '../primitives/AddButton';
+import Button from '../primitives/Button';
+import Card from '../primitives/Card';
+import Touchable from '../primitives/Touchable';
+import PagedList from '../screen/PagedList';
 import EntryLine from './EntryLine';
 
 const EntryCard = memo(function EntryCard({ entry, today, canInvoice, follow }) {

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { may } from '../../../../domain/permissions';
-import { useProjectNames } from '../../hooks/useMembers';
+import { useProjectNames } from '../../hooks/useProjects';
 import { useTeams } from '../../hooks/useTeams';
 import { t } from '../../locales';
-import AppText from '../AppText';
 import Labelled from '../form/Labelled';
-import MenuRow from '../MenuRow';
-import NoDataYet from '../NoDataYet';
-import Sheet from '../Sheet';
+import AppText from '../primitives/AppText';
+import MenuRow from '../primitives/MenuRow';
+import Sheet from '../primitives/Sheet';
+import NoDataYet from '../screen/NoDataYet';
 
 const Nowhere = () => <AppText tone="muted">{t('move.nowhere')}</AppText>;
 

@@ -2,7 +2,7 @@ import { isOrder } from '../../../../domain/costLines';
 import { purchaseIdOf } from '../../../../domain/purchases';
 import { useEntryLinks } from '../../hooks/useEntries';
 import { t } from '../../locales';
-import MenuRow from '../MenuRow';
+import MenuRow from '../primitives/MenuRow';
 
 /** The way from an invoice or a credit note to its whole purchase. */
 const PurchaseRow = ({ project, entry, lines, disabledReason }) => {

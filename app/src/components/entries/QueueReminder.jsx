@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueue, useQueueDelay } from '../../hooks/useQueue';
 import { t } from '../../locales';
-import Card from '../Card';
-import MenuRow from '../MenuRow';
+import Card from '../primitives/Card';
+import MenuRow from '../primitives/MenuRow';
 
 /** The way to unsent entries whose project may no longer be listed. */
 const QueueReminder = () => {

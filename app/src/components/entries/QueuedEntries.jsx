@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueue } from '../../hooks/useQueue';
 import { t } from '../../locales';
-import AppText from '../AppText';
-import Button from '../Button';
-import Card from '../Card';
+import AppText from '../primitives/AppText';
+import Button from '../primitives/Button';
+import Card from '../primitives/Card';
 import QueuedEntry from './QueuedEntry';
 
 const SHOWN_IN_PLACE = 3;

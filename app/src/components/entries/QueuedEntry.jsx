@@ -4,10 +4,10 @@ import { useQueuedActions } from '../../hooks/useQueuedActions';
 import { t } from '../../locales';
 import { isStranded } from '../../store/queueChanges';
 import { entryDropped } from '../../store/queueSlice';
-import Button from '../Button';
-import Column from '../Column';
-import Row from '../Row';
-import Touchable from '../Touchable';
+import Button from '../primitives/Button';
+import Column from '../primitives/Column';
+import Row from '../primitives/Row';
+import Touchable from '../primitives/Touchable';
 import EntryLine from './EntryLine';
 import RejectionNotice from './RejectionNotice';
 

@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { quoteOf } from '../../../../domain/costLines';
 import { showEuro } from '../../../../domain/display';
+import { kindText } from '../../entryKinds';
 import { useQueuedActions } from '../../hooks/useQueuedActions';
 import { t } from '../../locales';
 import { todayInRome } from '../../utils/today';
-import AppText from '../AppText';
-import Card from '../Card';
-import Column from '../Column';
-import MenuRow from '../MenuRow';
-import Screen from '../Screen';
-import ScrollBody from '../ScrollBody';
+import AppText from '../primitives/AppText';
+import Card from '../primitives/Card';
+import Column from '../primitives/Column';
+import MenuRow from '../primitives/MenuRow';
+import Screen from '../screen/Screen';
+import ScrollBody from '../screen/ScrollBody';
 import EntryLine from './EntryLine';
 import MoveEntryRow from './MoveEntryRow';
 import RejectionNotice from './RejectionNotice';
@@ -20,7 +21,7 @@ const QueuedEntryDetails = ({ item }) => {
     const { askToDelete, askToMove } = useQueuedActions(item, useNavigation().goBack);
     const quoteCents = entry.kind === 'cost' && quoteOf(entry);
     return (
-        <Screen title={t(`entryForm.readTitles.${entry.kind}`)} subtitle={projectName}>
+        <Screen title={kindText(entry.kind, 'title')} subtitle={projectName}>
             <ScrollBody>
                 <Card>
                     <EntryLine entry={entry} today={todayInRome()} isWhole />

@@ -1,6 +1,6 @@
 import { t } from '../../locales';
 import { isStranded } from '../../store/queueChanges';
-import Notice from '../Notice';
+import Notice from '../primitives/Notice';
 
 const RejectionNotice = ({ item }) => {
     const { stored, message } = item.rejection;

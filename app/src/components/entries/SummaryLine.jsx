@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
-import AppText from '../AppText';
-import Column from '../Column';
-import IconBadge from '../IconBadge';
-import Pill from '../Pill';
-import Row from '../Row';
+import AppText from '../primitives/AppText';
+import Column from '../primitives/Column';
+import IconBadge from '../primitives/IconBadge';
+import Pill from '../primitives/Pill';
+import Row from '../primitives/Row';
 
 /** A line of a list of entries. `marks` are Pill props; falsy ones are skipped. */
 const SummaryLine = ({ icon, tone, title, detail, figure, marks, isWhole, children }) => (

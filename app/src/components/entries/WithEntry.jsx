@@ -1,7 +1,7 @@
 import { readerOf, seesEntryKind } from '../../../../domain/withoutAmounts';
 import { usePurchase } from '../../hooks/useEntries';
-import PendingScreen from '../PendingScreen';
-import WithDashboard from '../WithDashboard';
+import WithDashboard from '../dashboard/WithDashboard';
+import PendingScreen from '../screen/PendingScreen';
 
 /** Gives `children` `{ dashboard, entry, lines, isPartial, query }`: a saved entry and its purchase, once they are there. */
 const WithEntry = ({ projectId, entryId, title, children }) => {

@@ -1,19 +1,19 @@
 import { showInstant } from '../../../../domain/display';
 import { moneySectionsOf } from '../../../../domain/report';
+import { sectionsText } from '../../forms/exportForm';
 import { useLastExport } from '../../hooks/useExports';
 import { t } from '../../locales';
-import { joinDetails } from '../../utils/entryText';
-import { sectionsText } from '../../utils/report/choice';
-import { rangeText } from '../../utils/report/document';
-import { storedPdfOf } from '../../utils/report/pdf';
-import AppText from '../AppText';
-import Button from '../Button';
-import Column from '../Column';
+import { rangeText } from '../../report/document';
+import { storedPdfOf } from '../../report/pdf';
+import { joinDetails } from '../../utils/details';
 import Labelled from '../form/Labelled';
-import MenuRow from '../MenuRow';
-import NoDataYet from '../NoDataYet';
-import Pill from '../Pill';
-import Row from '../Row';
+import AppText from '../primitives/AppText';
+import Button from '../primitives/Button';
+import Column from '../primitives/Column';
+import MenuRow from '../primitives/MenuRow';
+import Pill from '../primitives/Pill';
+import Row from '../primitives/Row';
+import NoDataYet from '../screen/NoDataYet';
 
 const LastExport = ({ project, disabled }) => {
     const { query, sharing } = useLastExport(project);

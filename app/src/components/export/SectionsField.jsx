@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { REPORT_SECTIONS } from '../../../../domain/vocabulary';
 import { t } from '../../locales';
 import Labelled from '../form/Labelled';
-import SwitchRow from '../SwitchRow';
+import SwitchRow from '../primitives/SwitchRow';
 
 const SectionsField = ({ offered }) => {
     const { field, fieldState } = useController({ name: 'sections' });

@@ -1,12 +1,12 @@
-import { useState } from 'react';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { dateFromParts } from '../../../../domain/dates';
 import { useColors } from '../../hooks/useTheme';
 import { t } from '../../locales';
-import Button from '../Button';
-import RoundButton from '../RoundButton';
-import Sheet from '../Sheet';
+import Button from '../primitives/Button';
+import RoundButton from '../primitives/RoundButton';
+import Sheet from '../primitives/Sheet';
 
 // The picker works in the device's time zone, so only the calendar day goes in and comes out.
 const localNoonOf = (date) => new Date(`${date}T12:00:00`);

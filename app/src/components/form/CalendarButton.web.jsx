@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
-import RoundButton from '../RoundButton';
+import RoundButton from '../primitives/RoundButton';
 
 const ANCHOR = { position: 'absolute', inset: 0, width: '100%', visibility: 'hidden' };
 

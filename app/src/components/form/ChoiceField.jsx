@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import Chips from '../Chips';
+import Chips from '../primitives/Chips';
 import Labelled from './Labelled';
 
 const ChoiceField = ({ name, label, hint, ...chipsProps }) => {

@@ -1,11 +1,11 @@
 import { showDate } from '../../../../domain/display';
 import { readDate } from '../../../../domain/typed';
+import { FIGURES_KEYPAD } from '../../device/keypad';
 import { t } from '../../locales';
 import { todayInRome } from '../../utils/today';
 import { readOrNull } from '../../utils/typedValues';
 import CalendarButton from './CalendarButton';
 import InputBox from './InputBox';
-import { FIGURES_KEYPAD } from './keypad';
 
 /** A date that can be typed or picked. `value` is the text; on leaving the field it is respelled as it was read. */
 const DateInput = ({ value, onChange, onBlur, ...inputProps }) => {

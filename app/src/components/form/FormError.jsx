@@ -1,6 +1,6 @@
 import { useTrouble } from '../../hooks/useIsOnline';
 import { t } from '../../locales';
-import Notice from '../Notice';
+import Notice from '../primitives/Notice';
 
 const TROUBLE_CODES = ['unreachable', 'unavailable', 'storage_full'];
 

@@ -7,11 +7,11 @@ import { useIsCramped } from '../../hooks/useIsCramped';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { themedStyles } from '../../hooks/useTheme';
 import { useToastArea } from '../../hooks/useToastFloor';
-import Button from '../Button';
-import Column from '../Column';
-import Notice from '../Notice';
-import Row from '../Row';
-import Screen from '../Screen';
+import Button from '../primitives/Button';
+import Column from '../primitives/Column';
+import Notice from '../primitives/Notice';
+import Row from '../primitives/Row';
+import Screen from '../screen/Screen';
 import FormError from './FormError';
 
 // An iPhone's number pad has no key that closes it.

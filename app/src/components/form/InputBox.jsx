@@ -3,8 +3,8 @@ import { TextInput } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '../../constants/layout';
 import { TEXT_STYLES } from '../../constants/typography';
 import { themedStyles, useColors } from '../../hooks/useTheme';
-import AppText from '../AppText';
-import Row from '../Row';
+import AppText from '../primitives/AppText';
+import Row from '../primitives/Row';
 import Labelled from './Labelled';
 
 const InputBox = ({ name, label, hint, error, unit, trailing, large, style, onBlur, ...inputProps }) => {

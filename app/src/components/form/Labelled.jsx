@@ -1,6 +1,6 @@
 import { useShownError } from '../../hooks/useErrorsInView';
-import AppText from '../AppText';
-import Column from '../Column';
+import AppText from '../primitives/AppText';
+import Column from '../primitives/Column';
 
 /** A control's bold label above, and its error, or else its hint, below. */
 const Labelled = ({ label, hint, error, focusName, style, children }) => (

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { t } from '../../locales';
-import RoundButton from '../RoundButton';
+import RoundButton from '../primitives/RoundButton';
 import TextField from './TextField';
 
 const PasswordInput = ({ isNew, ...fieldProps }) => {

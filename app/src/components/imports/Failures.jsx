@@ -1,4 +1,4 @@
-import Notice from '../Notice';
+import Notice from '../primitives/Notice';
 
 const SHOWN = 5;
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAccess } from '../../hooks/useAccess';
 import { t } from '../../locales';
-import RoundButton from '../RoundButton';
+import RoundButton from '../primitives/RoundButton';
 
 const ImportButton = ({ project: { id, teamId, status } }) => {
     const navigation = useNavigation();

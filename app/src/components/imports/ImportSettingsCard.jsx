@@ -1,14 +1,14 @@
-import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useIgnoredSuppliers, useSupplierChoice } from '../../hooks/useIgnoredSuppliers';
 import { useVatNumber } from '../../hooks/useVatNumber';
 import { t } from '../../locales';
-import { counted } from '../../utils/imports/totalsText';
-import AppText from '../AppText';
-import Button from '../Button';
-import Card from '../Card';
-import MenuRow from '../MenuRow';
-import Sheet from '../Sheet';
+import { counted } from '../../wording/importTotals';
+import AppText from '../primitives/AppText';
+import Button from '../primitives/Button';
+import Card from '../primitives/Card';
+import MenuRow from '../primitives/MenuRow';
+import Sheet from '../primitives/Sheet';
 
 /** What earlier imports were told to remember, so that it can be corrected. */
 const ImportSettingsCard = ({ teamId }) => {

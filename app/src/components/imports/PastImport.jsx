@@ -2,12 +2,12 @@ import { showEuro, showInstant } from '../../../../domain/display';
 import { useAccess } from '../../hooks/useAccess';
 import { useImportUndoing } from '../../hooks/usePastImports';
 import { t } from '../../locales';
-import { joinDetails } from '../../utils/entryText';
-import { counted } from '../../utils/imports/totalsText';
-import AppText from '../AppText';
-import Button from '../Button';
-import Card from '../Card';
+import { joinDetails } from '../../utils/details';
+import { counted } from '../../wording/importTotals';
 import SummaryLine from '../entries/SummaryLine';
+import AppText from '../primitives/AppText';
+import Button from '../primitives/Button';
+import Card from '../primitives/Card';
 
 const PastImport = ({ teamId, past }) => {
     const { id, name, createdAt, undoneAt, authorName, rowCount, actualCents, projects } = past;

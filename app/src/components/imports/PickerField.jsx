@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { t } from '../../locales';
-import Chip from '../Chip';
 import Labelled from '../form/Labelled';
-import RadioRow from '../RadioRow';
-import Sheet from '../Sheet';
+import Chip from '../primitives/Chip';
+import RadioRow from '../primitives/RadioRow';
+import Sheet from '../primitives/Sheet';
 
 /** A choice of the surrounding form whose `options` (`{ value, label, hint? }`) are too many for chips. */
 const PickerField = ({ name, label, hint, options, placeholder = t('imports.choose') }) => {

@@ -1,13 +1,13 @@
 import ProgressBar from 'react-native-progress/Bar';
 import { useColors } from '../../hooks/useTheme';
 import { t } from '../../locales';
-import AppText from '../AppText';
-import Button from '../Button';
-import Card from '../Card';
-import Notice from '../Notice';
-import RoundButton from '../RoundButton';
-import Screen from '../Screen';
-import ScrollBody from '../ScrollBody';
+import AppText from '../primitives/AppText';
+import Button from '../primitives/Button';
+import Card from '../primitives/Card';
+import Notice from '../primitives/Notice';
+import RoundButton from '../primitives/RoundButton';
+import Screen from '../screen/Screen';
+import ScrollBody from '../screen/ScrollBody';
 import { ColumnsQuestion, SheetQuestion, VatRateQuestion } from './TableQuestions';
 import VatNumberForm from './VatNumberForm';
 

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAccess } from '../../hooks/useAccess';
 import { t } from '../../locales';
-import { joinDetails } from '../../utils/entryText';
-import { importNameOf } from '../../utils/imports/rowText';
-import { counted } from '../../utils/imports/totalsText';
-import AppText from '../AppText';
-import Button from '../Button';
-import Card from '../Card';
-import Notice from '../Notice';
+import { joinDetails } from '../../utils/details';
+import { importNameOf } from '../../wording/importRows';
+import { counted } from '../../wording/importTotals';
+import AppText from '../primitives/AppText';
+import Button from '../primitives/Button';
+import Card from '../primitives/Card';
+import Notice from '../primitives/Notice';
 
 const ResumeCard = ({ teamId, draft: { names, rows, sent } }) => {
     const navigation = useNavigation();

@@ -5,13 +5,13 @@ import { useAccess } from '../../hooks/useAccess';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { themedStyles } from '../../hooks/useTheme';
 import { t } from '../../locales';
-import { counted } from '../../utils/imports/totalsText';
-import AppText from '../AppText';
-import Button from '../Button';
-import Column from '../Column';
-import Notice from '../Notice';
-import RoundButton from '../RoundButton';
-import Row from '../Row';
+import { counted } from '../../wording/importTotals';
+import AppText from '../primitives/AppText';
+import Button from '../primitives/Button';
+import Column from '../primitives/Column';
+import Notice from '../primitives/Notice';
+import RoundButton from '../primitives/RoundButton';
+import Row from '../primitives/Row';
 
 const SelectionActions = ({ selected, shown, selection, onStep }) => (
     <Column>

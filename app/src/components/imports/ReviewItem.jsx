@@ -1,21 +1,22 @@
 import { StyleSheet } from 'react-native';
 import { showDate } from '../../../../domain/display';
+import { mayRepeat } from '../../../../domain/imports/readiness';
 import { isLeftOut } from '../../../../domain/imports/review';
-import { mayRepeat } from '../../../../domain/imports/standing';
 import { SPACE } from '../../constants/layout';
+import { feelSelection } from '../../device/haptics';
+import { entrySummaryOf } from '../../entryKinds';
+import { costOfRow } from '../../imports/draft';
 import { t } from '../../locales';
-import { linkTextOf } from '../../utils/entryFields';
-import { entrySummaryOf, joinDetails } from '../../utils/entryText';
-import { feelSelection } from '../../utils/haptics';
-import { costOfRow } from '../../utils/imports/draft';
-import { marksOfRow, matchTextOf, placeTextOf, skippedTextOf } from '../../utils/imports/rowText';
-import { counted } from '../../utils/imports/totalsText';
-import AppText from '../AppText';
-import Card from '../Card';
+import { joinDetails } from '../../utils/details';
+import { linkTextOf } from '../../wording/entryFields';
+import { marksOfRow, matchTextOf, placeTextOf, skippedTextOf } from '../../wording/importRows';
+import { counted } from '../../wording/importTotals';
 import SummaryLine from '../entries/SummaryLine';
-import RoundButton from '../RoundButton';
-import Row from '../Row';
-import Touchable from '../Touchable';
+import AppText from '../primitives/AppText';
+import Card from '../primitives/Card';
+import RoundButton from '../primitives/RoundButton';
+import Row from '../primitives/Row';
+import Touchable from '../primitives/Touchable';
 
 const Tick = ({ label, rows, selection }) => {
     const isChecked = rows.every(({ key }) => selection.keys.has(key));

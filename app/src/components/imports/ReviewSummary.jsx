@@ -1,11 +1,11 @@
 import { showNumber } from '../../../../domain/display';
+import { GROUPS, summaryTextOf } from '../../imports/groups';
 import { t } from '../../locales';
-import { GROUPS, summaryTextOf } from '../../utils/imports/groups';
-import { counted } from '../../utils/imports/totalsText';
-import AppText from '../AppText';
-import Card from '../Card';
-import Chips from '../Chips';
-import Notice from '../Notice';
+import { counted } from '../../wording/importTotals';
+import AppText from '../primitives/AppText';
+import Card from '../primitives/Card';
+import Chips from '../primitives/Chips';
+import Notice from '../primitives/Notice';
 
 const ReviewSummary = ({ groups, group, onGroup }) => {
     const options = GROUPS.filter((name) => groups[name].length > 0).map((name) => ({

@@ -1,18 +1,19 @@
 // The sheets that act on one row of the review, or on several.
 import { useNavigation } from '@react-navigation/native';
+import { mayRepeat } from '../../../../domain/imports/readiness';
 import { isLeftOut } from '../../../../domain/imports/review';
-import { mayRepeat } from '../../../../domain/imports/standing';
+import { categoryNameOf, costTitleOf } from '../../entryKinds/cost';
+import { withChoice, withProject, withRejoined } from '../../imports/draft';
+import { projectOptionsOf } from '../../imports/groups';
 import { t } from '../../locales';
-import { categoryNameOf, costTitleOf, joinDetails } from '../../utils/entryText';
-import { withChoice, withProject, withRejoined } from '../../utils/imports/draft';
-import { projectOptionsOf } from '../../utils/imports/groups';
-import { placeTextOf } from '../../utils/imports/rowText';
-import { counted } from '../../utils/imports/totalsText';
-import AppText from '../AppText';
+import { joinDetails } from '../../utils/details';
+import { placeTextOf } from '../../wording/importRows';
+import { counted } from '../../wording/importTotals';
 import { CATEGORY_OPTIONS } from '../costs/CostFields';
-import MenuRow from '../MenuRow';
-import RadioRow from '../RadioRow';
-import Sheet from '../Sheet';
+import AppText from '../primitives/AppText';
+import MenuRow from '../primitives/MenuRow';
+import RadioRow from '../primitives/RadioRow';
+import Sheet from '../primitives/Sheet';
 
 /** The value that all the rows have, or nothing. */
 const sharedBy = (rows, name) => (rows.every((row) => row[name] === rows[0][name]) ? rows[0][name] : undefined);

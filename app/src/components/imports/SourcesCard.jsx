@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { RADIUS, SPACE } from '../../constants/layout';
+import { chooseFiles } from '../../device/chooseFiles';
 import { useAccess } from '../../hooks/useAccess';
 import { useDroppedFiles } from '../../hooks/useDroppedFiles';
 import { useFeedback } from '../../hooks/useFeedback';
 import { themedStyles } from '../../hooks/useTheme';
 import { t } from '../../locales';
-import { chooseFiles } from '../../utils/imports/chooseFiles';
-import AppText from '../AppText';
-import Button from '../Button';
-import Card from '../Card';
-import Column from '../Column';
-import IconBadge from '../IconBadge';
-import Notice from '../Notice';
-import Row from '../Row';
+import AppText from '../primitives/AppText';
+import Button from '../primitives/Button';
+import Card from '../primitives/Card';
+import Column from '../primitives/Column';
+import IconBadge from '../primitives/IconBadge';
+import Notice from '../primitives/Notice';
+import Row from '../primitives/Row';
 import Failures from './Failures';
 
 /** `isAdding` while there is a review, which the files then join. */

@@ -3,12 +3,12 @@ import { COLUMN_FIELDS, VAT_RATES } from '../../../../domain/imports/columns';
 import { InvalidInput } from '../../../../domain/schemas/check';
 import { useTypedForm } from '../../hooks/useTypedForm';
 import { t } from '../../locales';
-import { joinDetails } from '../../utils/entryText';
-import { counted } from '../../utils/imports/totalsText';
-import AppText from '../AppText';
+import { joinDetails } from '../../utils/details';
+import { counted } from '../../wording/importTotals';
 import ChoiceField from '../form/ChoiceField';
 import FieldPair from '../form/FieldPair';
 import FormScreen from '../form/FormScreen';
+import AppText from '../primitives/AppText';
 import PickerField from './PickerField';
 
 const NEEDED_COLUMNS = ['date', 'amount'];

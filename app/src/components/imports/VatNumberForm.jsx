@@ -1,9 +1,9 @@
 import { useAccess } from '../../hooks/useAccess';
 import { useVatNumberForm } from '../../hooks/useVatNumber';
 import { t } from '../../locales';
-import AppText from '../AppText';
 import FormScreen from '../form/FormScreen';
 import TextField from '../form/TextField';
+import AppText from '../primitives/AppText';
 
 const VatNumberForm = ({ teamId, initial, hint, onSaved, ...screenProps }) => {
     const { form, submit } = useVatNumberForm(teamId, initial, onSaved);

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useImportReview } from '../../hooks/useImportReview';
-import PendingScreen from '../PendingScreen';
+import PendingScreen from '../screen/PendingScreen';
 
 /**
  * Gives `children` the team's review, and stands in for the screen until then. With `asOpened` it is the review of

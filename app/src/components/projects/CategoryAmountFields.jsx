@@ -1,5 +1,5 @@
 import { COST_CATEGORIES, COST_CATEGORY_NAMES } from '../../../../domain/vocabulary';
-import { categoryFieldOf } from '../../utils/categoryAmounts';
+import { categoryFieldOf } from '../../forms/categoryAmounts';
 import FieldPair from '../form/FieldPair';
 import TextField from '../form/TextField';
 

@@ -4,8 +4,8 @@ import { entryDateRangeOf } from '../../../../domain/entries';
 import { readDate } from '../../../../domain/typed';
 import { t } from '../../locales';
 import { readOrNull } from '../../utils/typedValues';
-import Fold from '../Fold';
 import DateField from '../form/DateField';
+import Fold from '../primitives/Fold';
 
 /** Says which dates the project's entries may have, and opens on the field that extends them. */
 const EntryRangeField = ({ hasErrors }) => {

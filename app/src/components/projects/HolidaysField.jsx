@@ -1,18 +1,18 @@
 import { useController, useFormContext } from 'react-hook-form';
 import { nationalHolidaysBetween, sortedUnique } from '../../../../domain/calendar';
 import { readDate } from '../../../../domain/typed';
+import { closureRules, runsOf, runTextOf } from '../../forms/projectForm';
 import { useShownError } from '../../hooks/useErrorsInView';
 import { useFeedback } from '../../hooks/useFeedback';
 import { t } from '../../locales';
-import { closureRules, runsOf, runTextOf } from '../../utils/projectForm';
 import { cleanTyped, readOrNull } from '../../utils/typedValues';
-import Button from '../Button';
-import Chip from '../Chip';
-import Fold from '../Fold';
 import DateField from '../form/DateField';
 import FieldPair from '../form/FieldPair';
-import Notice from '../Notice';
-import Row from '../Row';
+import Button from '../primitives/Button';
+import Chip from '../primitives/Chip';
+import Fold from '../primitives/Fold';
+import Notice from '../primitives/Notice';
+import Row from '../primitives/Row';
 
 const HolidaysField = ({ hasErrors }) => {
     const form = useFormContext();

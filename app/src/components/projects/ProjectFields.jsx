@@ -1,13 +1,13 @@
 import { useFormState } from 'react-hook-form';
 import { PROJECT_CATEGORIES, SITE_TYPES } from '../../../../domain/vocabulary';
+import { THRESHOLD_NAMES } from '../../forms/projectForm';
 import { optionsFrom, t } from '../../locales';
-import { THRESHOLD_NAMES } from '../../utils/projectForm';
-import Divider from '../Divider';
-import Fold from '../Fold';
 import ChoiceField from '../form/ChoiceField';
 import DateField from '../form/DateField';
 import FieldPair from '../form/FieldPair';
 import TextField from '../form/TextField';
+import Divider from '../primitives/Divider';
+import Fold from '../primitives/Fold';
 import BudgetFields from './BudgetFields';
 import EntryRangeField from './EntryRangeField';
 import HolidaysField from './HolidaysField';

@@ -2,15 +2,15 @@ import ProgressBar from 'react-native-progress/Bar';
 import { showEuro, showPercent } from '../../../../domain/display';
 import { useColors } from '../../hooks/useTheme';
 import { t } from '../../locales';
-import { forecastToneOf, signedText } from '../../utils/economic/text';
-import { joinDetails } from '../../utils/entryText';
-import AppText from '../AppText';
-import Card from '../Card';
-import Column from '../Column';
-import FactRow from '../FactRow';
-import Figure from '../Figure';
-import HealthPill from '../HealthPill';
-import Row from '../Row';
+import { joinDetails } from '../../utils/details';
+import { forecastToneOf, signedText } from '../../wording/money';
+import HealthPill from '../dashboard/HealthPill';
+import AppText from '../primitives/AppText';
+import Card from '../primitives/Card';
+import Column from '../primitives/Column';
+import FactRow from '../primitives/FactRow';
+import Figure from '../primitives/Figure';
+import Row from '../primitives/Row';
 
 const SUMMED_FIGURES = ['revenueCents', 'forecastMarginCents', 'balanceCents'];
 

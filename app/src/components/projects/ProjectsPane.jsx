@@ -1,25 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAccess } from '../../hooks/useAccess';
+import { useUnconfirmedAddress } from '../../hooks/useMe';
 import { useOpenProject } from '../../hooks/useOpenProject';
 import { useDashboardsAhead } from '../../hooks/useProjects';
 import { useQueue } from '../../hooks/useQueue';
 import { useSteadyOrder } from '../../hooks/useSteadyOrder';
 import { useHasTwoPanes } from '../../hooks/useWidth';
 import { optionsFrom, t } from '../../locales';
-import AddButton from '../AddButton';
-import AppText from '../AppText';
-import Button from '../Button';
-import Card from '../Card';
-import Column from '../Column';
-import MenuRow from '../MenuRow';
-import MessageCard from '../MessageCard';
-import PagedList from '../PagedList';
-import RoundButton from '../RoundButton';
-import Row from '../Row';
-import Screen from '../Screen';
-import SearchBox from '../SearchBox';
-import Segmented from '../Segmented';
+import AddressReminder from '../account/AddressReminder';
 import QueueReminder from '../entries/QueueReminder';
+import AddButton from '../primitives/AddButton';
+import AppText from '../primitives/AppText';
+import Button from '../primitives/Button';
+import Card from '../primitives/Card';
+import Column from '../primitives/Column';
+import MenuRow from '../primitives/MenuRow';
+import MessageCard from '../primitives/MessageCard';
+import RoundButton from '../primitives/RoundButton';
+import Row from '../primitives/Row';
+import SearchBox from '../primitives/SearchBox';
+import Segmented from '../primitives/Segmented';
+import PagedList from '../screen/PagedList';
+import Screen from '../screen/Screen';
 import FirmActions from './FirmActions';
 import FirmSummary from './FirmSummary';
 import ProjectListItem from './ProjectListItem';
@@ -42,6 +44,7 @@ const ProjectsPane = ({ team, view, selectedId, onChangeTab }) => {
     const { can, paid, offlineReason } = useAccess(team.id);
     const { items, onScroll, touchProps } = useSteadyOrder(list);
     const hasQueue = useQueue().length > 0;
+    const isUnconfirmed = Boolean(useUnconfirmedAddress());
     useDashboardsAhead(list.items, list.query.dataUpdatedAt, can('amounts.read'));
 
     const canCreate = !archived && can('project.create');
@@ -135,7 +138,7 @@ const ProjectsPane = ({ team, view, selectedId, onChangeTab }) => {
                             </>
                         )
                     }
-                    footer={toArchive}
+                    footer={q ? toArchive : isUnconfirmed && <AddressReminder />}
                     empty={toArchive ? null : empty}
                     hasAddButton={hasAddButton}
                     initialNumToRender={hasTwoPanes ? 5 : 3}

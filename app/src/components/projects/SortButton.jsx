@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { PROJECT_RANKINGS } from '../../../../domain/portfolio';
 import { optionsFrom, t } from '../../locales';
-import ChoiceSheet from '../ChoiceSheet';
-import RoundButton from '../RoundButton';
+import ChoiceSheet from '../primitives/ChoiceSheet';
+import RoundButton from '../primitives/RoundButton';
 
 const SortButton = ({ value, disabled, onChange }) => {
     const [isOpen, setIsOpen] = useState(false);

@@ -2,17 +2,17 @@ import { useController } from 'react-hook-form';
 import { needsGrants, seesEveryProject } from '../../../../domain/permissions';
 import { ASSIGNABLE_ROLES } from '../../../../domain/vocabulary';
 import { useUntickDeleted } from '../../hooks/useGrants';
-import { useProjectNames } from '../../hooks/useMembers';
+import { useProjectNames } from '../../hooks/useProjects';
 import { t } from '../../locales';
-import { joinDetails } from '../../utils/entryText';
-import AppText from '../AppText';
-import Button from '../Button';
-import Column from '../Column';
+import { joinDetails } from '../../utils/details';
 import Labelled from '../form/Labelled';
-import NoDataYet from '../NoDataYet';
-import Notice from '../Notice';
-import RadioRow from '../RadioRow';
-import SwitchRow from '../SwitchRow';
+import AppText from '../primitives/AppText';
+import Button from '../primitives/Button';
+import Column from '../primitives/Column';
+import Notice from '../primitives/Notice';
+import RadioRow from '../primitives/RadioRow';
+import SwitchRow from '../primitives/SwitchRow';
+import NoDataYet from '../screen/NoDataYet';
 
 const BULK_CHOICE_FROM = 3;
 

@@ -1,8 +1,8 @@
 import { useWatch } from 'react-hook-form';
 import { needsGrants, tidiedAccess } from '../../../../domain/permissions';
 import { t } from '../../locales';
-import { describeAccess } from '../../utils/accessText';
-import AppText from '../AppText';
+import { describeAccess } from '../../wording/access';
+import AppText from '../primitives/AppText';
 
 /** What AccessFields holds, said beside the button, since on a phone the projects are out of sight. */
 const AccessSummary = () => {

@@ -1,16 +1,16 @@
-import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { mayBecomeOwner, mayManageMember } from '../../../../domain/permissions';
 import { useAccess } from '../../hooks/useAccess';
 import { useAccountId } from '../../hooks/useAccountId';
 import { useMemberSteps } from '../../hooks/useMembers';
 import { t } from '../../locales';
-import { describeAccess } from '../../utils/accessText';
-import { questionFrom } from '../../utils/questions';
-import ActionSheet from '../ActionSheet';
-import Card from '../Card';
-import Icon from '../Icon';
-import MenuRow from '../MenuRow';
+import { describeAccess } from '../../wording/access';
+import { questionFrom } from '../../wording/questions';
+import ActionSheet from '../primitives/ActionSheet';
+import Card from '../primitives/Card';
+import Icon from '../primitives/Icon';
+import MenuRow from '../primitives/MenuRow';
 
 const ROLE_ICONS = { owner: 'award', admin: 'shield', editor: 'edit-3', viewer: 'eye' };
 

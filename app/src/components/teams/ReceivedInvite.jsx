@@ -2,12 +2,12 @@ import { showInstant } from '../../../../domain/display';
 import { useAccess } from '../../hooks/useAccess';
 import { useReceivedInvite } from '../../hooks/useInvites';
 import { t } from '../../locales';
-import { questionFrom } from '../../utils/questions';
-import AppText from '../AppText';
-import Button from '../Button';
-import Card from '../Card';
-import MenuRow from '../MenuRow';
-import Row from '../Row';
+import { questionFrom } from '../../wording/questions';
+import AppText from '../primitives/AppText';
+import Button from '../primitives/Button';
+import Card from '../primitives/Card';
+import MenuRow from '../primitives/MenuRow';
+import Row from '../primitives/Row';
 
 const ReceivedInvite = ({ invite }) => {
     const { role, teamName, invitedByName, expiresAt } = invite;

@@ -3,12 +3,12 @@ import { showInstant } from '../../../../domain/display';
 import { useAccess } from '../../hooks/useAccess';
 import { useSentInviteStep, useTeamInvites } from '../../hooks/useInvites';
 import { t } from '../../locales';
-import { describeAccess } from '../../utils/accessText';
-import ActionSheet from '../ActionSheet';
-import Card from '../Card';
-import Icon from '../Icon';
-import MenuRow from '../MenuRow';
-import NoDataYet from '../NoDataYet';
+import { describeAccess } from '../../wording/access';
+import ActionSheet from '../primitives/ActionSheet';
+import Card from '../primitives/Card';
+import Icon from '../primitives/Icon';
+import MenuRow from '../primitives/MenuRow';
+import NoDataYet from '../screen/NoDataYet';
 
 const LOOKS = {
     pending: { icon: 'mail' },
@@ -46,13 +46,13 @@ const SentInvitesCard = ({ teamId }) => {
         <Card title={t('invites.unanswered')} gap="sm">
             {query.data.map((invite) => {
                 const state = stateOf(invite);
-                const standing = t(`invites.states.${state}`, { time: showInstant(invite.expiresAt) });
+                const stateText = t(`invites.states.${state}`, { time: showInstant(invite.expiresAt) });
                 return (
                     <MenuRow
                         key={invite.id}
                         {...LOOKS[state]}
                         title={invite.email}
-                        hint={`${describeAccess(invite)}\n${standing}`}
+                        hint={`${describeAccess(invite)}\n${stateText}`}
                         trailing={<Icon name="more-vertical" tone="muted" />}
                         onPress={() => setChosen(invite)}
                     />

@@ -1,9 +1,9 @@
 import { useAccess } from '../../hooks/useAccess';
 import { useTeamExit } from '../../hooks/useMembers';
 import { t } from '../../locales';
-import { questionFrom } from '../../utils/questions';
-import Card from '../Card';
-import MenuRow from '../MenuRow';
+import { questionFrom } from '../../wording/questions';
+import Card from '../primitives/Card';
+import MenuRow from '../primitives/MenuRow';
 
 /** The Owner can delete the team, and anyone else can leave it. */
 const TeamExitCard = ({ team }) => {

@@ -1,5 +1,4 @@
 export default {
-    entryKinds: { cost: 'Costo', log: 'Posa', cash: 'Cassa', safety: 'Sicurezza' },
     costLines: { billed: 'Fattura', expected: 'Ordine', credit: 'Nota di credito' },
     costMarks: {
         expected: 'Ordine da fatturare',
@@ -22,37 +21,12 @@ export default {
         documentNumber: 'n. %{number}',
         points: '%{points} punti',
         upcoming: 'Futuro: conta dalla sua data',
-        empty: { log: 'Nessun rapportino', cash: 'Nessun movimento', safety: 'Nessun evento' },
-        emptyHints: {
-            log: 'A fine giornata vanno registrati i pezzi posati e le ore lavorate.',
-            cash: 'Qui compaiono gli incassi dal cliente e i pagamenti ai fornitori.',
-            safety: 'Qui compaiono infortuni, quasi infortuni e ispezioni.',
-        },
     },
     entryForm: {
         title: 'Registrazione',
         add: 'Aggiungi registrazione',
         newTitle: 'Nuova registrazione',
-        editTitles: {
-            cost: 'Modifica costo',
-            order: 'Modifica ordine',
-            log: 'Modifica rapportino',
-            cash: 'Modifica movimento',
-            safety: 'Modifica evento',
-        },
-        readTitles: {
-            cost: 'Costo',
-            log: 'Rapportino',
-            cash: 'Movimento di cassa',
-            safety: 'Evento di sicurezza',
-            unknown: 'Registrazione',
-        },
-        saved: {
-            cost: 'Costo salvato',
-            log: 'Rapportino salvato',
-            cash: 'Movimento salvato',
-            safety: 'Evento salvato',
-        },
+        editOrder: 'Modifica ordine',
         kind: 'Tipo di registrazione',
         saveAndAdd: 'Salva e aggiungi altro',
         date: 'Data',

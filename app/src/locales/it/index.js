@@ -2,6 +2,7 @@ import account from './account';
 import common from './common';
 import economic from './economic';
 import entries from './entries';
+import entryKinds from './entryKinds';
 import feeds from './feeds';
 import imports from './imports';
 import kpis from './kpis';
@@ -19,6 +20,7 @@ export default {
     ...kpis,
     ...economic,
     ...entries,
+    ...entryKinds,
     ...imports,
     ...feeds,
     ...report,

@@ -159,12 +159,5 @@ export default {
             'Un progetto archiviato è in sola lettura. Se aspetti ancora delle fatture, lascialo tra gli attivi.',
         notNow: 'Non ora',
         readOnly: 'Progetto archiviato, in sola lettura. Un amministratore può ripristinarlo.',
-        contents: {
-            cost: { one: '1 costo', other: '%{count} costi' },
-            log: { one: '1 rapportino', other: '%{count} rapportini' },
-            cash: { one: '1 movimento di cassa', other: '%{count} movimenti di cassa' },
-            safety: { one: '1 evento di sicurezza', other: '%{count} eventi di sicurezza' },
-            unknown: { one: '1 altra voce', other: '%{count} altre voci' },
-        },
     },
 };

@@ -1,0 +1,60 @@
+import { useEffect, useRef } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/layout';
+import { useScrollProps } from '../../hooks/useScrollProps';
+import { t } from '../../locales';
+import Column from '../primitives/Column';
+import Notice from '../primitives/Notice';
+import NoDataYet from './NoDataYet';
+
+const Gap = () => <View style={styles.gap} />;
+
+const keyOf = (item) => item.id;
+
+/** A Screen's body for a `usePagedQuery` list. Only the rows near the viewport are drawn. */
+const PagedList = ({ list, renderRow, header, footer, empty, hasAddButton, ...listProps }) => {
+    const { query, name, items, isKnown, isPartial } = list;
+    const scroller = useRef(null);
+
+    useEffect(() => {
+        scroller.current.scrollToOffset({ offset: 0, animated: false });
+    }, [name]);
+
+    const more = query.hasNextPage ? <NoDataYet query={query} count={1} /> : footer;
+    const caveat = isPartial && items.length > 0 && (
+        <Notice tone="warn" icon="wifi-off" message={t('offline.partial')} />
+    );
+
+    return (
+        <FlatList
+            ref={scroller}
+            data={items}
+            keyExtractor={keyOf}
+            renderItem={({ item }) => renderRow(item)}
+            ItemSeparatorComponent={Gap}
+            ListHeaderComponent={
+                header || caveat ? (
+                    <Column gap="md" style={styles.header}>
+                        {header}
+                        {caveat}
+                    </Column>
+                ) : null
+            }
+            ListEmptyComponent={isKnown ? empty : <NoDataYet query={query} />}
+            ListFooterComponent={more ? <View style={styles.footer}>{more}</View> : null}
+            onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+            onEndReachedThreshold={2}
+            windowSize={7}
+            {...useScrollProps({ onRefresh: query.refetch, hasAddButton })}
+            {...listProps}
+        />
+    );
+};
+
+const styles = StyleSheet.create({
+    gap: { height: SPACE.sm },
+    header: { marginBottom: SPACE.md },
+    footer: { marginTop: SPACE.sm },
+});
+
+export default PagedList;

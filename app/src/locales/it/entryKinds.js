@@ -1,0 +1,46 @@
+export default {
+    entryKinds: {
+        cost: {
+            name: 'Costo',
+            title: 'Costo',
+            edit: 'Modifica costo',
+            saved: 'Costo salvato',
+            count: { one: '1 costo', other: '%{count} costi' },
+        },
+        log: {
+            name: 'Posa',
+            title: 'Rapportino',
+            edit: 'Modifica rapportino',
+            saved: 'Rapportino salvato',
+            count: { one: '1 rapportino', other: '%{count} rapportini' },
+            inSentence: 'un rapportino',
+            empty: 'Nessun rapportino',
+            emptyHint: 'A fine giornata vanno registrati i pezzi posati e le ore lavorate.',
+        },
+        cash: {
+            name: 'Cassa',
+            title: 'Movimento di cassa',
+            edit: 'Modifica movimento',
+            saved: 'Movimento salvato',
+            count: { one: '1 movimento di cassa', other: '%{count} movimenti di cassa' },
+            inSentence: 'un movimento di cassa',
+            empty: 'Nessun movimento',
+            emptyHint: 'Qui compaiono gli incassi dal cliente e i pagamenti ai fornitori.',
+        },
+        safety: {
+            name: 'Sicurezza',
+            title: 'Evento di sicurezza',
+            edit: 'Modifica evento',
+            saved: 'Evento salvato',
+            count: { one: '1 evento di sicurezza', other: '%{count} eventi di sicurezza' },
+            inSentence: 'un evento di sicurezza',
+            empty: 'Nessun evento',
+            emptyHint: 'Qui compaiono infortuni, quasi infortuni e ispezioni.',
+        },
+        unknown: {
+            title: 'Registrazione',
+            count: { one: '1 altra voce', other: '%{count} altre voci' },
+            inSentence: 'una voce',
+        },
+    },
+};

@@ -1,0 +1,1 @@
+export const joinDetails = (details) => details.filter(Boolean).join(' · ');
