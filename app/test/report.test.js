@@ -59,7 +59,11 @@ beforeEach(async () => {
 test('check 10: last month’s report is printed on A4, stored under its name and shared', async () => {
     await exportApril();
 
-    expect(addExport).toHaveBeenCalledWith('p1', { ...APRIL, sections: expect.arrayContaining(REPORT_SECTIONS) });
+    expect(addExport).toHaveBeenCalledWith('p1', {
+        ...APRIL,
+        audience: 'internal',
+        sections: expect.arrayContaining(REPORT_SECTIONS),
+    });
     expect(printToFileAsync.mock.calls).toEqual([[expect.objectContaining({ width: 595, height: 842 })]]);
     expect(shareAsync.mock.calls).toEqual([[STORED, expect.objectContaining({ mimeType: 'application/pdf' })]]);
     expect(recordExportFile).toHaveBeenCalledWith(expect.objectContaining({ id: 'e1' }), STORED);

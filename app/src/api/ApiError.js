@@ -1,8 +1,8 @@
 /** `status` is 0 when the server did not answer. `message` is Italian and ready to show. */
 export class ApiError extends Error {
-    constructor({ status, code, message, fields, retryAfterMs = 0 }) {
+    constructor({ status, code, message, fields, reason, retryAfterMs = 0 }) {
         super(message);
-        Object.assign(this, { status, code, fields, retryAfterMs });
+        Object.assign(this, { status, code, fields, reason, retryAfterMs });
     }
 
     /** Whether sending the same request later may succeed. */

@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import { privateFolder, writeFile } from './files';
 
 const FOLDERS = ['reports', 'outbox', 'imports'];
