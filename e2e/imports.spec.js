@@ -156,7 +156,7 @@ for (const [look, device] of Object.entries(LOOKS)) {
         await button(page, 'Leggi le righe').click();
         await tick(page, 'le righe di Senza fornitore');
         await button(page, 'Categoria').click();
-        await pickOption(page, 'Trasporto');
+        await pickOption(page, 'Trasporti');
         await saveRows(page);
         await expect(text(page, '3 righe importate')).toBeVisible();
         expect(await owner.list(`/projects/${school.id}/entries`)).toMatchObject([

@@ -1,6 +1,5 @@
-import { useEffect } from 'react';
-import { View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import { useEffect, useState } from 'react';
+import { Animated, Platform, View } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/layout';
 import { themedStyles } from '../../hooks/useTheme';
 import { t } from '../../locales';
@@ -11,14 +10,20 @@ const LINE_WIDTHS = ['55%', '90%', '70%'];
 
 const LoadingCards = ({ count = 3 }) => {
     const styles = useStyles();
-    const opacity = useSharedValue(1);
-    useEffect(() => opacity.set(withRepeat(withTiming(0.4, { duration: 700 }), -1, true)), [opacity]);
-    const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }), [opacity]);
+    const [opacity] = useState(() => new Animated.Value(1));
+    useEffect(() => {
+        const fadeTo = (toValue) =>
+            Animated.timing(opacity, { toValue, duration: 700, useNativeDriver: Platform.OS !== 'web' });
+        const pulse = Animated.loop(Animated.sequence([fadeTo(0.4), fadeTo(1)]));
+        pulse.start();
+        return pulse.stop;
+    }, [opacity]);
+
     return (
         <Column gap="md" role="progressbar" aria-label={t('common.loading')}>
             {Array.from({ length: count }, (_, index) => (
                 <Card key={index}>
-                    <Animated.View style={[styles.lines, pulse]}>
+                    <Animated.View style={[styles.lines, { opacity }]}>
                         {LINE_WIDTHS.map((width) => (
                             <View key={width} style={[styles.line, { width }]} />
                         ))}

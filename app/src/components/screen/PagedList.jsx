@@ -1,7 +1,8 @@
 import { useEffect, useRef } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { useScrollProps } from '../../hooks/useScrollProps';
+import { useColors } from '../../hooks/useTheme';
 import { t } from '../../locales';
 import Column from '../primitives/Column';
 import Notice from '../primitives/Notice';
@@ -14,13 +15,20 @@ const keyOf = (item) => item.id;
 /** A Screen's body for a `usePagedQuery` list. Only the rows near the viewport are drawn. */
 const PagedList = ({ list, renderRow, header, footer, empty, hasAddButton, ...listProps }) => {
     const { query, name, items, isKnown, isPartial } = list;
+    const colors = useColors();
     const scroller = useRef(null);
 
     useEffect(() => {
         scroller.current.scrollToOffset({ offset: 0, animated: false });
     }, [name]);
 
-    const more = query.hasNextPage ? <NoDataYet query={query} count={1} /> : footer;
+    const isStuck = query.isError || query.isPaused;
+    const next = isStuck ? (
+        <NoDataYet query={query} count={1} />
+    ) : (
+        <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
+    );
+    const more = query.hasNextPage ? next : footer;
     const caveat = isPartial && items.length > 0 && (
         <Notice tone="warn" icon="wifi-off" message={t('offline.partial')} />
     );

@@ -18,7 +18,7 @@ export default {
     entries: {
         unitsFitted: { zero: 'Nessun pezzo posato', one: '1 pezzo posato', other: '%{count} pezzi posati' },
         crew: '%{people} persone × %{hours}',
-        documentNumber: 'n. %{number}',
+        documentNumber: 'n.\u00A0%{number}',
         points: '%{points} punti',
         upcoming: 'Futuro: conta dalla sua data',
     },
