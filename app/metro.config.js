@@ -4,7 +4,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 config.watchFolders.push(path.resolve(__dirname, '../domain'));
 
-// A module is run when it is first used, so the report, the import and the settings cost nothing at start-up.
+// A module with named imports is run when one of them is first used, and not at start-up.
 config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
 });

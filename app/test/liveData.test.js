@@ -25,6 +25,14 @@ describe('socket events', () => {
         }
     });
 
+    test('the user’s own entry refetches without a pause, but an emptied queue does not do so for each', () => {
+        batcher.add(keysStaleAfter(ENTRY_CREATED));
+        for (let count = 0; count < 100; count++) batcher.add(keysStaleAfter(ENTRY_CREATED), true);
+        const atOnce = projectRefetches();
+        jest.runAllTimers();
+        expect([atOnce, projectRefetches()]).toEqual([1, 2]);
+    });
+
     test('a burst of 100 costs a handful of refetches, the last after its end', () => {
         for (let count = 0; count < 100; count++) {
             jest.advanceTimersByTime(30);

@@ -5,7 +5,8 @@ import { ApiError } from './ApiError';
 import { currentTrouble, isFromOurServer, noteResponse } from './connection';
 import { SERVER_URL } from './serverAddress';
 
-const http = axios.create({ baseURL: SERVER_URL, timeout: 15_000, responseType: 'json' });
+// There are no cookies, and looking for one would hold each request back until the next frame has been drawn.
+const http = axios.create({ baseURL: SERVER_URL, timeout: 15_000, responseType: 'json', withXSRFToken: false });
 
 /** A call that needs no sign-in. */
 export const publicRequest = async (config) => {

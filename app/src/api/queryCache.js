@@ -7,6 +7,8 @@ import { onAccountChange, signedInAccountId } from './session';
 // Android's AsyncStorage holds about 2 MB a key and 6 MB in all, and the queue must always fit.
 const MAX_STORED_CHARACTERS = 900_000;
 
+const WRITE_PAUSE_MS = 500;
+
 const storageKeyOf = (accountId) => `cache.${accountId}`;
 
 onAccountChange(
@@ -41,6 +43,22 @@ export const serializeWithinLimit = (stored) => {
     return JSON.stringify({ ...stored, clientState: { queries, mutations: [] } });
 };
 
+// The library writes at the first change, which is in the very frame that a tap is waiting for.
+const afterAPause = (persister) => {
+    let waiting = null;
+    const write = () => {
+        persister.persistClient(waiting);
+        waiting = null;
+    };
+    return {
+        ...persister,
+        persistClient: (client) => {
+            if (!waiting) setTimeout(write, WRITE_PAUSE_MS);
+            waiting = client;
+        },
+    };
+};
+
 const dropWhatIsRefused = (error, query) => {
     if (error.status === 403 || error.status === 404) query.setState({ data: undefined });
 };
@@ -66,18 +84,20 @@ export const createAccountCache = (accountId) => ({
             shouldDehydrateQuery: (query) => query.state.data !== undefined && !query.meta?.isUnstored,
             shouldDehydrateMutation: () => false,
         },
-        persister: createAsyncStoragePersister({
-            key: storageKeyOf(accountId),
-            serialize: serializeWithinLimit,
-            deserialize: (text) => upgradedCache(JSON.parse(text)),
-            storage: {
-                getItem: (key) => AsyncStorage.getItem(key),
-                removeItem: (key) => AsyncStorage.removeItem(key),
-                // A throttled write can arrive after the sign-out that cleared the cache.
-                setItem: (key, value) =>
-                    accountId && accountId === signedInAccountId() && AsyncStorage.setItem(key, value),
-            },
-        }),
+        persister: afterAPause(
+            createAsyncStoragePersister({
+                key: storageKeyOf(accountId),
+                serialize: serializeWithinLimit,
+                deserialize: (text) => upgradedCache(JSON.parse(text)),
+                storage: {
+                    getItem: (key) => AsyncStorage.getItem(key),
+                    removeItem: (key) => AsyncStorage.removeItem(key),
+                    // A throttled write can arrive after the sign-out that cleared the cache.
+                    setItem: (key, value) =>
+                        accountId && accountId === signedInAccountId() && AsyncStorage.setItem(key, value),
+                },
+            }),
+        ),
     },
 });
 

@@ -5,21 +5,30 @@ const PAUSES_MS = [20, 250, 600, 1200, 2000];
 export const createRefetchBatcher = (invalidate) => {
     const stale = new Map();
     let timer = null;
+    let isInBurst = false;
 
     const flushAfter = (step) => {
-        timer = setTimeout(() => {
-            timer = null;
-            if (stale.size === 0) return;
-            invalidate([...stale.values()]);
-            stale.clear();
-            flushAfter(Math.min(step + 1, PAUSES_MS.length - 1));
-        }, PAUSES_MS[step]);
+        timer = setTimeout(() => flush(step), PAUSES_MS[step]);
+    };
+
+    const flush = (step) => {
+        timer = null;
+        isInBurst = stale.size > 0;
+        if (!isInBurst) return;
+        invalidate([...stale.values()]);
+        stale.clear();
+        flushAfter(Math.min(step + 1, PAUSES_MS.length - 1));
     };
 
     return {
-        add: (queryKeys) => {
+        /** With `isAwaited` it skips the first pause, which on a busy device lasts until the next screen is drawn. */
+        add: (queryKeys, isAwaited) => {
             for (const queryKey of queryKeys) stale.set(queryKey.join('/'), queryKey);
-            if (timer === null) flushAfter(0);
+            if (isInBurst) return;
+            if (isAwaited) {
+                clearTimeout(timer);
+                flush(0);
+            } else if (timer === null) flushAfter(0);
         },
         stop: () => clearTimeout(timer),
     };

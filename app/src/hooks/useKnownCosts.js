@@ -1,5 +1,5 @@
-import { useEffect } from 'react';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { withEntryDefaults } from '../../../domain/entries';
 import { readRecentPurchases } from '../api/entries';
 import { keys } from '../api/queryKeys';
@@ -18,6 +18,8 @@ export const usePurchasesAhead = (projectId, readAt, isWanted) => {
     }, [projectId, readAt, isWanted, queryClient]);
 };
 
+const NO_LINES = [];
+
 const asCost = (line) => withEntryDefaults({ kind: 'cost', ...line });
 
 // Until its purchase has been read, a line knows its parent only by the few words that it shows of it.
@@ -30,7 +32,7 @@ const parentsNamedIn = (lines) =>
  * The job's cost lines that this device knows, oldest first: open orders, the latest purchases, the `lines` of the one
  * on screen, and what is queued (`isQueued`).
  */
-export const useKnownCosts = (projectId, enabled, lines = []) => {
+export const useKnownCosts = (projectId, enabled, lines = NO_LINES) => {
     const recent = useQuery({ ...recentPurchasesQueryOf(projectId), enabled }).data?.lines ?? [];
     const queued = useQueue()
         .filter((item) => item.projectId === projectId && !item.rejection && !item.isRemoval)

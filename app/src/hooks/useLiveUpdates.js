@@ -19,7 +19,7 @@ const useSocket = (accountId) => {
         const unsubscribe = serverEvents.subscribe((event) => {
             if (event.type === 'socket.opened') queryClient.invalidateQueries();
             else if (event.type === 'access.changed') forgetUnseen(queryClient);
-            else batcher.add(keysStaleAfter(event));
+            else batcher.add(keysStaleAfter(event), event.isOwn);
         });
         const closeSocket = keepSocketOpen(accountId);
         return () => {
@@ -33,7 +33,8 @@ const useSocket = (accountId) => {
 const useQueueSender = (accountId) => {
     useEffect(() => {
         // The socket says the same, but it may be down while requests still work.
-        const onSent = ({ teamId, projectId }) => serverEvents.emit({ type: 'entry.created', teamId, projectId });
+        const onSent = ({ teamId, projectId }) =>
+            serverEvents.emit({ type: 'entry.created', teamId, projectId, isOwn: true });
         const sender = startQueueSender({ store, accountId, send: sendEntry, onSent });
         // Reading the queue again also recovers from a read that failed at start-up.
         const resume = () => catchUpQueue().then(sender.sendNow, sender.sendNow);

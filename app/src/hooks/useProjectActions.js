@@ -52,11 +52,11 @@ export const useProjectActions = (dashboard) => {
         });
     };
 
-    const managing = (icon, step, onPress = () => move.run(step)) => ({
+    const managing = (icon, step, onPress) => ({
         icon,
         title: t(`life.${step}`),
         disabledReason: offlineReason,
-        onPress: paid('project.manage', onPress),
+        onPress: paid('project.manage', onPress ?? (() => move.run(step))),
     });
     const managingActions = [
         status !== 'archived' && managing('edit-2', 'edit', () => navigation.navigate('ProjectForm', { projectId })),

@@ -1,5 +1,5 @@
-import { useEffect, useRef } from 'react';
 import { onlineManager } from '@tanstack/react-query';
+import { useDeferredValue, useEffect, useRef } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { ApiError } from '../api/ApiError';
 import { currentTrouble } from '../api/connection';
@@ -17,7 +17,8 @@ const WAIT_FOR_SERVER_MS = 1500;
 /** This account's entries and removals that the server has not confirmed, in the order they are sent. */
 export const useQueue = () => {
     const accountId = useAccountId();
-    return useSelector((state) => selectQueue(state, accountId));
+    // Online, an entry leaves the queue within a moment: drawing it meanwhile would only hold up the sending.
+    return useDeferredValue(useSelector((state) => selectQueue(state, accountId)));
 };
 
 export const queuedItem = (id) => store.getState().queue.items[id];

@@ -36,27 +36,32 @@ export const useTypedForm = ({ defaultValues, rulesFor, teamId }) => {
         if (onFields.length === 0) form.setError('root', ofWholeForm);
     };
 
+    const showFailure = (error) => {
+        if (error instanceof Abandoned) return;
+        const isOurs = error.fields || error.status !== undefined;
+        const message = isOurs ? error.message : t('errors.unexpected');
+        // The Paywall says it, and the message would outlive the subscribing.
+        if (error.status !== 402) showErrors(errorsOf(error.fields ?? {}), { type: error.code, message });
+        onRefusal(error);
+    };
+
     const submitWith = (save) => async () => {
         // A second tap can land before the button has been redrawn as busy.
         if (isSaving.current) return;
         isSaving.current = true;
-        try {
-            await form.handleSubmit(async (value) => {
-                try {
-                    await save(value);
-                    feelSuccess();
-                } catch (error) {
-                    if (error instanceof Abandoned) return;
-                    const isOurs = error.fields || error.status !== undefined;
-                    const message = isOurs ? error.message : t('errors.unexpected');
-                    // The Paywall says it, and the message would outlive the subscribing.
-                    if (error.status !== 402) showErrors(errorsOf(error.fields ?? {}), { type: error.code, message });
-                    onRefusal(error);
-                }
-            })();
-        } finally {
-            isSaving.current = false;
-        }
+        const attempt = async (value) => {
+            try {
+                await save(value);
+                feelSuccess();
+            } catch (error) {
+                showFailure(error);
+            }
+        };
+        await form
+            .handleSubmit(attempt)()
+            .finally(() => {
+                isSaving.current = false;
+            });
     };
 
     return { form, submitWith };

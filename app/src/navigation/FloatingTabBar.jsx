@@ -1,8 +1,10 @@
 import { useWindowDimensions, View } from 'react-native';
+import { Badge } from 'react-native-paper';
 import AppText from '../components/primitives/AppText';
 import Icon from '../components/primitives/Icon';
 import Touchable from '../components/primitives/Touchable';
 import { RADIUS, SIZE, SPACE } from '../constants/layout';
+import { TYPEFACES } from '../constants/typography';
 import { feelSelection } from '../device/haptics';
 import { useTabBarOffset } from '../hooks/useBottomClearance';
 import { themedStyles } from '../hooks/useTheme';
@@ -38,15 +40,9 @@ const FloatingTabBar = ({ state, navigation, tabs, counts }) => {
                         <View>
                             <Icon name={icon} size={22} tone={tone} />
                             {count > 0 && (
-                                <AppText
-                                    variant="captionStrong"
-                                    tone="onGradient"
-                                    maxFontSizeMultiplier={1}
-                                    centered
-                                    style={styles.badge}
-                                >
+                                <Badge size={18} maxFontSizeMultiplier={1} style={styles.badge}>
                                     {count > 99 ? '99+' : count}
-                                </AppText>
+                                </Badge>
                             )}
                         </View>
                         <AppText
@@ -77,17 +73,7 @@ const useStyles = themedStyles((colors) => ({
         boxShadow: colors.raisedShadow,
     },
     tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 1, paddingTop: SPACE.xs },
-    badge: {
-        position: 'absolute',
-        top: -6,
-        left: 14,
-        minWidth: 18,
-        maxWidth: 40,
-        paddingHorizontal: SPACE.xs,
-        borderRadius: 9,
-        overflow: 'hidden',
-        backgroundColor: colors.badge,
-    },
+    badge: { position: 'absolute', top: -6, left: 14, maxWidth: 40, fontFamily: TYPEFACES.semibold, fontSize: 12 },
     dot: { width: 5, height: 5, borderRadius: RADIUS.round },
     activeDot: { backgroundColor: colors.primary },
 }));

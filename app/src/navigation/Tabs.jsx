@@ -3,20 +3,31 @@ import { createElement } from 'react';
 import { useAlerts } from '../hooks/useAlerts';
 import { useMyInvites } from '../hooks/useInvites';
 import { useCurrentTeam } from '../hooks/useTeams';
-import ActivityScreen from '../screens/ActivityScreen';
-import AlertsScreen from '../screens/AlertsScreen';
-import ProjectsScreen from '../screens/ProjectsScreen';
-import SettingsScreen from '../screens/SettingsScreen';
 import TeamsScreen from '../screens/TeamsScreen';
 import FloatingTabBar from './FloatingTabBar';
 
 const Tab = createBottomTabNavigator();
 
 const TABS = [
-    { name: 'Projects', icon: 'briefcase', path: 'progetti', getComponent: () => ProjectsScreen },
-    { name: 'Alerts', icon: 'bell', path: 'avvisi', getComponent: () => AlertsScreen },
-    { name: 'Activity', icon: 'activity', path: 'attivita', getComponent: () => ActivityScreen },
-    { name: 'Settings', icon: 'settings', path: 'impostazioni', getComponent: () => SettingsScreen },
+    {
+        name: 'Projects',
+        icon: 'briefcase',
+        path: 'progetti',
+        getComponent: () => require('../screens/ProjectsScreen').default,
+    },
+    { name: 'Alerts', icon: 'bell', path: 'avvisi', getComponent: () => require('../screens/AlertsScreen').default },
+    {
+        name: 'Activity',
+        icon: 'activity',
+        path: 'attivita',
+        getComponent: () => require('../screens/ActivityScreen').default,
+    },
+    {
+        name: 'Settings',
+        icon: 'settings',
+        path: 'impostazioni',
+        getComponent: () => require('../screens/SettingsScreen').default,
+    },
 ];
 
 export const TAB_PATHS = Object.fromEntries(TABS.map(({ name, path }) => [name, path]));

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import Contract from '../components/changes/Contract';
 import MarginChart from '../components/charts/MarginChart';
 import WithDashboard from '../components/dashboard/WithDashboard';
@@ -36,6 +36,39 @@ const LISTED_FIGURES = [
     'costPerformance',
 ];
 
+const Particulars = ({ dashboard, onExplain, onOpenCosts }) => {
+    const { project } = dashboard;
+    const economics = useEconomics(project.id);
+    const links = useEntryLinks(project);
+    const figures = economicFiguresOf(dashboard);
+    return (
+        <>
+            <Card title={t('economic.figures')}>
+                <Column>
+                    {LISTED_FIGURES.map((name) => (
+                        <FactRow key={name} {...figures[name]} onPress={() => onExplain(name)} />
+                    ))}
+                </Column>
+                <AppText variant="caption" tone="muted">
+                    {t('economic.footnote')}
+                </AppText>
+                <Button small variant="secondary" icon="list" label={t('dashboard.allCosts')} onPress={onOpenCosts} />
+            </Card>
+            {economics.data?.overruns.length > 0 && (
+                <Card title={t('economic.overruns')}>
+                    {economics.data.overruns.map((entry) => (
+                        <Touchable key={entry.id} onPress={() => links.open(entry)}>
+                            <EntryLine entry={entry} mark={overrunMarkOf(entry.overrunCents)} />
+                        </Touchable>
+                    ))}
+                </Card>
+            )}
+            <MarginChart dashboard={dashboard} firstView="forecast" />
+            <Contract project={project} edits={economics.data?.changes ?? []} />
+        </>
+    );
+};
+
 const EconomicDetail = ({ query }) => {
     const dashboard = query.data;
     const {
@@ -44,7 +77,8 @@ const EconomicDetail = ({ query }) => {
     } = dashboard;
     const navigation = useNavigation();
     const refresh = useProjectRefresh(project.id);
-    const economics = useEconomics(project.id);
+    // What starts below the fold is drawn a moment later, so that the forecast shows sooner.
+    const later = useDeferredValue(dashboard, null);
     const links = useEntryLinks(project);
     const [explained, setExplained] = useState(null);
     const figures = economicFiguresOf(dashboard);
@@ -60,28 +94,7 @@ const EconomicDetail = ({ query }) => {
                 </Card>
                 <Causes economic={economic} onOpenCosts={openCosts} />
                 <Categories economic={economic} onOpenCosts={openCosts} />
-                <Card title={t('economic.figures')}>
-                    <Column>
-                        {LISTED_FIGURES.map((name) => (
-                            <FactRow key={name} {...figures[name]} onPress={() => setExplained(name)} />
-                        ))}
-                    </Column>
-                    <AppText variant="caption" tone="muted">
-                        {t('economic.footnote')}
-                    </AppText>
-                    <Button small variant="secondary" icon="list" label={t('dashboard.allCosts')} onPress={openCosts} />
-                </Card>
-                {economics.data?.overruns.length > 0 && (
-                    <Card title={t('economic.overruns')}>
-                        {economics.data.overruns.map((entry) => (
-                            <Touchable key={entry.id} onPress={() => links.open(entry)}>
-                                <EntryLine entry={entry} mark={overrunMarkOf(entry.overrunCents)} />
-                            </Touchable>
-                        ))}
-                    </Card>
-                )}
-                <MarginChart dashboard={dashboard} firstView="forecast" />
-                <Contract project={project} edits={economics.data?.changes ?? []} />
+                {later && <Particulars dashboard={later} onExplain={setExplained} onOpenCosts={openCosts} />}
             </ScrollBody>
             {links.add && <AddButton label={t('entryForm.add')} onPress={() => links.add({ kind: 'cost' })} />}
             {explained && (

@@ -1,4 +1,5 @@
 import { useFormState, useWatch } from 'react-hook-form';
+import { Divider } from 'react-native-paper';
 import { showDate } from '../../../domain/display';
 import { AUDIENCE_SECTIONS, moneySectionsOf } from '../../../domain/report';
 import { REPORT_SECTIONS } from '../../../domain/vocabulary';
@@ -9,7 +10,6 @@ import PeriodFields from '../components/export/PeriodFields';
 import SectionsField from '../components/export/SectionsField';
 import ChoiceField from '../components/form/ChoiceField';
 import FormScreen from '../components/form/FormScreen';
-import Divider from '../components/primitives/Divider';
 import Notice from '../components/primitives/Notice';
 import { presetPeriodOf, PRESETS, sectionsText } from '../forms/exportForm';
 import { useAccess } from '../hooks/useAccess';
@@ -78,7 +78,7 @@ const ExportForm = ({ dashboard }) => {
                 hintOf={(period) => periodHintOf(period, dashboard)}
             />
             {audience && <SectionsField offered={offered} />}
-            <Divider />
+            <Divider bold />
             <LastExport project={project} disabled={Boolean(offlineReason) || isSubmitting} />
         </FormScreen>
     );

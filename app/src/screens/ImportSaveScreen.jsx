@@ -1,3 +1,4 @@
+import { Divider } from 'react-native-paper';
 import { showEuro, showPercent, withSign } from '../../../domain/display';
 import { mayRepeat } from '../../../domain/imports/readiness';
 import { signedAmountOf } from '../../../domain/imports/rows';
@@ -7,7 +8,6 @@ import FormScreen from '../components/form/FormScreen';
 import WithReview from '../components/imports/WithReview';
 import AppText from '../components/primitives/AppText';
 import Column from '../components/primitives/Column';
-import Divider from '../components/primitives/Divider';
 import Figure from '../components/primitives/Figure';
 import Notice from '../components/primitives/Notice';
 import Pill from '../components/primitives/Pill';
@@ -38,7 +38,7 @@ const Margin = ({ label, figures, tone }) => (
 
 const JobEffect = ({ job }) => (
     <Column gap="sm" role="article" aria-label={job.projectName}>
-        <Divider />
+        <Divider bold />
         <Row wrap spread>
             <AppText variant="heading">{job.projectName}</AppText>
             <Pill {...changeMarkOf(job.after.forecastMarginCents - job.before.forecastMarginCents)} />

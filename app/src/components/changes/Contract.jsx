@@ -1,3 +1,4 @@
+import { Divider } from 'react-native-paper';
 import { originalContractOf, signOf } from '../../../../domain/changeOrders';
 import { showDate, showEuro, showInstant, withSign } from '../../../../domain/display';
 import { PLAN_AMOUNTS } from '../../../../domain/vocabulary';
@@ -11,7 +12,6 @@ import AppText from '../primitives/AppText';
 import Button from '../primitives/Button';
 import Card from '../primitives/Card';
 import Column from '../primitives/Column';
-import Divider from '../primitives/Divider';
 import Fold from '../primitives/Fold';
 import RoundButton from '../primitives/RoundButton';
 import Row from '../primitives/Row';
@@ -80,7 +80,7 @@ const Contract = ({ project, edits }) => {
             ))}
             {changes.length > 0 && (
                 <>
-                    <Divider />
+                    <Divider bold />
                     <Amounts title={t('contract.present')} contract={project} />
                 </>
             )}

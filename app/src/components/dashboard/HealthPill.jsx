@@ -2,6 +2,6 @@ import { HEALTH_LOOK } from '../../constants/appearance';
 import { t } from '../../locales';
 import Pill from '../primitives/Pill';
 
-const HealthPill = ({ health, label = t(`health.${health}`) }) => <Pill label={label} {...HEALTH_LOOK[health]} />;
+const HealthPill = ({ health, label }) => <Pill label={label ?? t(`health.${health}`)} {...HEALTH_LOOK[health]} />;
 
 export default HealthPill;

@@ -1,10 +1,10 @@
+import { Divider } from 'react-native-paper';
 import { showEuro, withSign } from '../../../../domain/display';
 import { t } from '../../locales';
 import { needsCauses } from '../../wording/categories';
 import { causeFactOf, signedText } from '../../wording/money';
 import Card from '../primitives/Card';
 import Column from '../primitives/Column';
-import Divider from '../primitives/Divider';
 import FactRow from '../primitives/FactRow';
 
 /** Why the margin is off its target: a few amounts that add up to the gap, each leading to its costs. */
@@ -26,7 +26,7 @@ const Causes = ({ economic, onOpenCosts }) => {
             </Column>
             {causes.length > 1 && (
                 <>
-                    <Divider />
+                    <Divider bold />
                     <FactRow label={t('economic.causesTotal')} value={withSign(-gapCents, showEuro)} />
                 </>
             )}

@@ -1,3 +1,4 @@
+import { Divider } from 'react-native-paper';
 import { showEuro, withSign } from '../../../../domain/display';
 import { t } from '../../locales';
 import { isSplit, outcomeOf } from '../../wording/categories';
@@ -5,7 +6,6 @@ import { overrunToneOf } from '../../wording/money';
 import AppText from '../primitives/AppText';
 import Card from '../primitives/Card';
 import Column from '../primitives/Column';
-import Divider from '../primitives/Divider';
 import Row from '../primitives/Row';
 import Touchable from '../primitives/Touchable';
 import FigureGrid from './FigureGrid';
@@ -45,9 +45,9 @@ const Outcome = ({ economic, onOpenCosts }) => {
                     <Comparison row={row} quoteLabel={isSplit(economic) ? budget : t('economic.columns.quotes')} />
                 </Touchable>
             ))}
-            <Divider />
+            <Divider bold />
             <Comparison row={total} quoteLabel={budget} />
-            <Divider />
+            <Divider bold />
             {perUnit.map((row) => (
                 <Comparison key={row.name} row={row} quoteLabel={t('outcome.planned')} />
             ))}

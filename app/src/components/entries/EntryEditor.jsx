@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFormState, useWatch } from 'react-hook-form';
+import { Divider } from 'react-native-paper';
 import { isOrder } from '../../../../domain/costLines';
 import { kindText } from '../../entryKinds';
 import { useAccess } from '../../hooks/useAccess';
@@ -9,7 +10,6 @@ import { useQueuedActions } from '../../hooks/useQueuedActions';
 import { t } from '../../locales';
 import FormScreen from '../form/FormScreen';
 import Column from '../primitives/Column';
-import Divider from '../primitives/Divider';
 import RoundButton from '../primitives/RoundButton';
 import Segmented from '../primitives/Segmented';
 import CostEffect from './CostEffect';
@@ -94,7 +94,7 @@ const EntryEditor = ({ dashboard, preset, saved, lines, isPartial, queued }) => 
             <EntryFields key={id} kind={kind} project={project} known={known} autoFocus={isNew} />
             {hasActions && (
                 <Column gap="xs">
-                    <Divider />
+                    <Divider bold />
                     <PurchaseRow
                         project={project}
                         entry={saved}
@@ -110,7 +110,7 @@ const EntryEditor = ({ dashboard, preset, saved, lines, isPartial, queued }) => 
             )}
             {queued && (
                 <Column gap="xs">
-                    <Divider />
+                    <Divider bold />
                     <MoveEntryRow
                         project={project}
                         disabledReason={isDirty ? t('move.saveFirst') : undefined}

@@ -1,4 +1,5 @@
 import { useFormState } from 'react-hook-form';
+import { Divider } from 'react-native-paper';
 import { PROJECT_CATEGORIES, SITE_TYPES } from '../../../../domain/vocabulary';
 import { THRESHOLD_NAMES } from '../../forms/projectForm';
 import { optionsFrom, t } from '../../locales';
@@ -6,7 +7,6 @@ import ChoiceField from '../form/ChoiceField';
 import DateField from '../form/DateField';
 import FieldPair from '../form/FieldPair';
 import TextField from '../form/TextField';
-import Divider from '../primitives/Divider';
 import Fold from '../primitives/Fold';
 import BudgetFields from './BudgetFields';
 import EntryRangeField from './EntryRangeField';
@@ -34,7 +34,7 @@ const ProjectFields = ({ isNew, focus }) => {
             <EntryRangeField hasErrors={hasErrorIn(['entriesUntil'])} />
             <ChoiceField {...labelled('workDays')} multiple compact options={WEEKDAYS} />
             <HolidaysField hasErrors={hasErrorIn(['holidays', 'closedFrom', 'closedTo'])} />
-            <Divider />
+            <Divider bold />
             <FieldPair>
                 <TextField
                     {...labelled('plannedUnits')}
@@ -59,7 +59,7 @@ const ProjectFields = ({ isNew, focus }) => {
             <DateField {...labelled('installStartDate')} hint={t('projectForm.installStartHint')} />
             <ChoiceField {...labelled('category')} options={optionsFrom(PROJECT_CATEGORIES, 'projectCategories')} />
             <ChoiceField {...labelled('siteType')} options={optionsFrom(SITE_TYPES, 'siteTypes')} />
-            <Divider />
+            <Divider bold />
             <Fold
                 icon="bell"
                 title={t('projectFields.thresholds')}

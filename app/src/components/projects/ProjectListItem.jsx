@@ -1,5 +1,7 @@
+import { memo } from 'react';
 import ProgressBar from 'react-native-progress/Bar';
 import { showEuro, showPercent } from '../../../../domain/display';
+import { useOpenProject } from '../../hooks/useOpenProject';
 import { useColors } from '../../hooks/useTheme';
 import { t } from '../../locales';
 import { joinDetails } from '../../utils/details';
@@ -17,14 +19,20 @@ const SUMMED_FIGURES = ['revenueCents', 'forecastMarginCents', 'balanceCents'];
 const signToneOf = (value) => (value < 0 ? 'bad' : 'primary');
 
 /** `figure` names the figure of the summary that the user has tapped, of which the card then gives its share. */
-const ProjectListItem = ({ project, figure, selected, onPress }) => {
+const ProjectListItem = ({ project, figure, selected }) => {
     const { name, client, status, timePct, marginPct, forecastMarginPct, gapCents, alertCount } = project;
     const colors = useColors();
+    const openProject = useOpenProject();
     const share = (key, pct) =>
         pct !== undefined && <Figure label={t(key)} value={showPercent(pct)} tone={signToneOf(pct)} />;
 
     return (
-        <Card gap="sm" selected={selected} aria-current={selected} onPress={onPress}>
+        <Card
+            gap="sm"
+            selected={selected}
+            aria-current={selected}
+            onPress={() => openProject({ teamId: project.teamId, projectId: project.id })}
+        >
             <Column>
                 <AppText variant="heading">{name}</AppText>
                 <Row>
@@ -69,4 +77,4 @@ const ProjectListItem = ({ project, figure, selected, onPress }) => {
     );
 };
 
-export default ProjectListItem;
+export default memo(ProjectListItem);

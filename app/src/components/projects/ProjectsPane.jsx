@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAccess } from '../../hooks/useAccess';
 import { useUnconfirmedAddress } from '../../hooks/useMe';
-import { useOpenProject } from '../../hooks/useOpenProject';
 import { useDashboardsAhead } from '../../hooks/useProjects';
-import { useQueue } from '../../hooks/useQueue';
 import { useSteadyOrder } from '../../hooks/useSteadyOrder';
 import { useHasTwoPanes } from '../../hooks/useWidth';
 import { optionsFrom, t } from '../../locales';
@@ -39,11 +37,9 @@ const emptyCaseOf = ({ q, archived, focus }, canCreate) => {
 const ProjectsPane = ({ team, view, selectedId, onChangeTab }) => {
     const { list, archived, q, focus } = view;
     const navigation = useNavigation();
-    const openProject = useOpenProject();
     const hasTwoPanes = useHasTwoPanes();
     const { can, paid, offlineReason } = useAccess(team.id);
     const { items, onScroll, touchProps } = useSteadyOrder(list);
-    const hasQueue = useQueue().length > 0;
     const isUnconfirmed = Boolean(useUnconfirmedAddress());
     useDashboardsAhead(list.items, list.query.dataUpdatedAt, can('amounts.read'));
 
@@ -131,12 +127,10 @@ const ProjectsPane = ({ team, view, selectedId, onChangeTab }) => {
                 <PagedList
                     list={{ ...list, items }}
                     header={
-                        (hasQueue || hasOverview) && (
-                            <>
-                                {hasQueue && <QueueReminder />}
-                                {hasOverview && overview}
-                            </>
-                        )
+                        <>
+                            <QueueReminder />
+                            {hasOverview && overview}
+                        </>
                     }
                     footer={q ? toArchive : isUnconfirmed && <AddressReminder />}
                     empty={toArchive ? null : empty}
@@ -148,7 +142,6 @@ const ProjectsPane = ({ team, view, selectedId, onChangeTab }) => {
                             project={project}
                             figure={focus?.figure}
                             selected={project.id === selectedId}
-                            onPress={() => openProject({ teamId: team.id, projectId: project.id })}
                         />
                     )}
                 />

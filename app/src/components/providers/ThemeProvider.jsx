@@ -11,7 +11,13 @@ const materialThemeOf = (colors) => {
     return {
         ...base,
         fonts: configureFonts({ config: { fontFamily: TYPEFACES.regular, letterSpacing: 0 } }),
-        colors: { ...base.colors, primary: colors.primary, backdrop: colors.backdrop },
+        colors: {
+            ...base.colors,
+            primary: colors.primary,
+            outlineVariant: colors.border,
+            error: colors.badge,
+            onError: colors.onGradient,
+        },
     };
 };
 

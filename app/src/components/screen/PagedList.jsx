@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { useScrollProps } from '../../hooks/useScrollProps';
@@ -21,6 +21,15 @@ const PagedList = ({ list, renderRow, header, footer, empty, hasAddButton, ...li
     useEffect(() => {
         scroller.current.scrollToOffset({ offset: 0, animated: false });
     }, [name]);
+
+    // A list reports its end once. If it is being refetched just then, the next page must wait for that.
+    const [endReached, setEndReached] = useState(null);
+    const end = `${name} ${query.data?.pages.length}`;
+    const { fetchNextPage } = query;
+    const wantsMore = endReached === end && query.hasNextPage && query.fetchStatus === 'idle' && !query.isError;
+    useEffect(() => {
+        if (wantsMore) fetchNextPage();
+    }, [wantsMore, end, fetchNextPage]);
 
     const isStuck = query.isError || query.isPaused;
     const next = isStuck ? (
@@ -50,7 +59,7 @@ const PagedList = ({ list, renderRow, header, footer, empty, hasAddButton, ...li
             }
             ListEmptyComponent={isKnown ? empty : <NoDataYet query={query} />}
             ListFooterComponent={more ? <View style={styles.footer}>{more}</View> : null}
-            onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+            onEndReached={() => setEndReached(end)}
             onEndReachedThreshold={2}
             windowSize={7}
             {...useScrollProps({ onRefresh: query.refetch, hasAddButton })}

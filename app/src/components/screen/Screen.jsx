@@ -24,7 +24,7 @@ const withBothEnds = (name) =>
  * The gradient header and the body under it, whose first card overlaps the header's edge.
  * `left` is the back button unless given (null for none); `below` holds a search box or segments.
  */
-const Screen = ({ title, subtitle, left = <BackButton />, right, below, dataAt, squareHeader, children }) => {
+const Screen = ({ title, subtitle, left, right, below, dataAt, squareHeader, children }) => {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const isCramped = useIsCramped();
@@ -43,7 +43,7 @@ const Screen = ({ title, subtitle, left = <BackButton />, right, below, dataAt, 
                 <HeaderBackdrop square={squareHeader} />
                 <Column gap={gap} style={styles.headerContent}>
                     <Row>
-                        <View style={styles.side}>{left}</View>
+                        <View style={styles.side}>{left === undefined ? <BackButton /> : left}</View>
                         <Column fill>
                             <AppText
                                 variant={titleVariantOf(title)}
