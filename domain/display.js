@@ -1,4 +1,3 @@
-import { I18n } from 'i18n-js';
 import { romeClockAt } from './dates.js';
 
 export const NO_VALUE = '—';
@@ -6,12 +5,11 @@ export const NO_VALUE = '—';
 const MONTH_NAMES =
     'gennaio febbraio marzo aprile maggio giugno luglio agosto settembre ottobre novembre dicembre'.split(' ');
 
-// Intl would write "1234,56 €" in Italian, and differs between JavaScript engines.
-const numbers = new I18n();
-const ITALIAN_MARKS = { delimiter: '.', separator: ',' };
+// German has Italian's marks, and unlike Italian it groups four digits on every JavaScript engine.
+const numbers = new Intl.NumberFormat('de-DE');
 
 export const showNumber = (value, decimals = 0) =>
-    value === null ? NO_VALUE : numbers.numberToDelimited(Number(value.toFixed(decimals)) || 0, ITALIAN_MARKS);
+    value === null ? NO_VALUE : numbers.format(Number(value.toFixed(decimals)) || 0);
 
 /** Cents without the euro sign, as a field shows them: `1.234,56`. */
 export const showAmount = (cents) => `${showNumber(Math.trunc(cents / 100))},${String(cents % 100).padStart(2, '0')}`;

@@ -47,15 +47,23 @@ export async function createServices(app, { settings, clock }) {
             return { now: instant.toISOString(), today: dateAt(instant), ...services, ...extras };
         },
 
-        /** Runs `work(context)` in a transaction, and publishes `context.events` once it is committed. */
+        /**
+         * Runs `work(context)` in a transaction, and publishes `context.events` once it is committed. Where other writes share
+         * the transaction, `context.atEnd(key, work)` does once, after them all, what each of them would.
+         */
         async write(work, extras) {
             let events;
+            const run = async (step, db, atEnd) => {
+                const own = [];
+                const outcome = await step(services.read(extended(extras, { db, events: own, atEnd })));
+                if (own.length > 0) await services.bus.stage(db, own);
+                events.push(...own);
+                return outcome;
+            };
             const result = await database
-                .transact(async (db) => {
+                .transact((db, atEnd) => {
                     events = [];
-                    const outcome = await work(services.read(extended(extras, { db, events })));
-                    if (events.length > 0) await services.bus.stage(db, events);
-                    return outcome;
+                    return run(work, db, atEnd && ((key, ending) => atEnd(key, () => run(ending, db))));
                 }, laneOf(extras?.request))
                 .catch((error) => {
                     services.health.noteFault(error);

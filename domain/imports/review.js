@@ -52,13 +52,11 @@ const projectProblemFinder = (projectsById) => {
 /** `choice` is the user's `in` or `out`. Without one, only a duplicate stays out. */
 export const isLeftOut = ({ choice, duplicate }) => (choice ? choice === 'out' : duplicate);
 
-/**
- * The rows with their proposals made afresh, and with `duplicate`, `possibleDuplicate`, `match`, `parent` and `problem`.
- * `stored` are the saved costs that bear on them, and `projects` those that the user may write to.
- */
-export const reviewOf = (rows, { stored, projects }) => {
+/** The work of `reviewOf`, with pauses in which a server can answer others. The last step gives the rows. */
+export function* stepsOfReview(rows, { stored, projects }) {
     const projectsById = new Map(projects.map((project) => [project.id, project]));
     const repeats = repeatsAmong(rows, stored);
+    yield;
     const lastCostFrom = lastCostFinder(stored);
     const reviewed = rows.map((given, index) => {
         const { same, alike } = repeats[index];
@@ -76,13 +74,21 @@ export const reviewOf = (rows, { stored, projects }) => {
         }
         return row;
     });
+    yield;
     proposeLinks(
         reviewed.filter((row) => !row.fault && !isLeftOut(row)),
         stored,
     );
+    yield;
     const projectProblemOf = projectProblemFinder(projectsById);
     for (const row of reviewed) {
         Object.assign(row, { problem: row.fault ?? projectProblemOf(row), parent: summaryOf(row.parent) });
     }
-    return reviewed;
-};
+    yield reviewed;
+}
+
+/**
+ * The rows with their proposals made afresh, and with `duplicate`, `possibleDuplicate`, `match`, `parent` and `problem`.
+ * `known` has `stored`, the saved costs that bear on them, and `projects`, those that the user may write to.
+ */
+export const reviewOf = (rows, known) => [...stepsOfReview(rows, known)].at(-1);

@@ -1,5 +1,6 @@
 // Many rows to a statement. A statement takes one of a few sizes, so each is still compiled and prepared once.
-import { manyRows } from './queries.js';
+import { extended } from '../../domain/records.js';
+import { known, manyRows } from './queries.js';
 
 const SIZES = [200, 20, 1];
 
@@ -30,10 +31,12 @@ export function overRows(build) {
         const { adapter } = db.getExecutor();
         if (!byDialect.has(adapter)) byDialect.set(adapter, {});
         for (const batch of batchesOf(rows)) {
-            const compiled = (byDialect.get(adapter)[batch.length] ??= build(db, batch).compile());
+            const compiled = (byDialect.get(adapter)[batch.length] ??= known(build(db, batch).compile(), {
+                isCommand: true,
+            }));
             const parameters = [];
             for (const row of batch) for (const name in row) parameters.push(row[name]);
-            await db.executeQuery({ ...compiled, parameters });
+            await db.executeQuery(extended(compiled, { parameters }));
         }
     };
 }

@@ -10,16 +10,18 @@ const BEGIN = known(CompiledQuery.raw('savepoint job'), { isCommand: true });
 const [UNDO, RELEASE] = ['rollback to job', 'release job'].map((text) => CompiledQuery.raw(text));
 
 /** Each of these two gives the function that settles its job. */
-async function runAlone(transaction, job) {
-    const result = await job.work(transaction);
+async function runAlone(transaction, job, atEnd) {
+    const result = await job.work(transaction, atEnd);
     return () => job.resolve(result);
 }
 
-async function runInSavepoint(transaction, job) {
+async function runInSavepoint(transaction, job, endings) {
     await transaction.executeQuery(BEGIN);
     try {
-        const settle = await runAlone(transaction, job);
+        const own = new Map();
+        const settle = await runAlone(transaction, job, (key, work) => own.set(key, work));
         await transaction.executeQuery(RELEASE);
+        for (const [key, work] of own) endings.set(key, work);
         return settle;
     } catch (error) {
         // These may have ended the whole transaction.
@@ -31,11 +33,13 @@ async function runInSavepoint(transaction, job) {
 }
 
 async function commit(db, batch) {
-    const run = batch.length > 1 ? runInSavepoint : runAlone;
     const outcomes = [];
     try {
         await db.transaction().execute(async (transaction) => {
-            for (const job of batch) outcomes.push(await run(transaction, job));
+            if (batch.length === 1) return outcomes.push(await runAlone(transaction, batch[0]));
+            const endings = new Map();
+            for (const job of batch) outcomes.push(await runInSavepoint(transaction, job, endings));
+            for (const work of endings.values()) await work();
         });
         outcomes.forEach((settle) => settle());
     } catch (error) {
@@ -46,7 +50,7 @@ async function commit(db, batch) {
 /**
  * Gives `transact(work, lane)`. A lane has one transaction at a time, and the writes that wait in it are committed
  * together, with one fsync. One that throws leaves no trace, and none is settled before the commit. `work` may await
- * only queries.
+ * only queries. In company it also gets `atEnd(key, ending)`: of the endings with one key, the last runs before the commit.
  */
 export function groupCommit(db) {
     const lanes = new Map();

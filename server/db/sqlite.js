@@ -11,6 +11,9 @@ import { sqliteDialect } from './sqliteDialect.js';
 
 const databaseFile = (dataDir) => join(dataDir, 'database.sqlite');
 
+const CHECKPOINT_AFTER_MS = 200;
+const LOG_PAGES_AT_MOST = 10_000;
+
 const OPENING_FAULTS = {
     SQLITE_NOTADB: (dataDir) => `The key does not open ${databaseFile(dataDir)}. Check DATA_KEY or data.key.`,
     SQLITE_BUSY: (dataDir) => `The data in ${dataDir} is in use. Stop the server, or let the restore end, first.`,
@@ -71,6 +74,21 @@ async function connect(settings, role, connections) {
     return { sqlite, db, secrets };
 }
 
+/**
+ * SQLite copies its log into the database inside whichever commit has filled it. Done a moment later instead, that
+ * holds up no answer, and a large write and its copying are two short waits for the others and not one long one.
+ */
+function checkpointsAfterWrites(sqlite, db) {
+    let timer = null;
+    sqlite.pragma(`wal_autocheckpoint = ${LOG_PAGES_AT_MOST}`);
+    // If it fails, the log still holds everything.
+    const checkpoint = () => {
+        timer = null;
+        sql`pragma wal_checkpoint(passive)`.execute(db).catch(() => {});
+    };
+    return { schedule: () => (timer ??= setTimeout(checkpoint, CHECKPOINT_AFTER_MS)), stop: () => clearTimeout(timer) };
+}
+
 export async function openSqlite(settings, role) {
     const connections = [];
     const disconnect = () => connections.forEach((connection) => connection.close());
@@ -79,17 +97,19 @@ export async function openSqlite(settings, role) {
         throw OPENING_FAULTS[error.code] ? new OperatorError(OPENING_FAULTS[error.code](settings.dataDir)) : error;
     });
     const { transact, drained } = groupCommit(db);
+    const checkpoints = checkpointsAfterWrites(sqlite, db);
     return {
         db,
         secrets,
         // With one connection there is one lane.
-        transact: (work) => transact(work),
+        transact: (work) => transact(work).finally(checkpoints.schedule),
         readAtOneInstant: (work) =>
             sqlite.memory ? db.transaction().execute(work) : readOnOwnConnection(sqlite.name, secrets, work),
         claimNight: (work) => work().then(() => true),
         openBus: createLocalBus,
         async close() {
             await drained();
+            checkpoints.stop();
             disconnect();
         },
     };

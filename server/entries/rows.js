@@ -3,7 +3,7 @@ import { isOrder, isUnforeseen, lineOf } from '../../domain/costLines.js';
 import { contentOf } from '../../domain/entries.js';
 import { KIND_RULES } from '../../domain/entryKinds/index.js';
 import { listedFiguresOf } from '../../domain/purchases.js';
-import { pick } from '../../domain/records.js';
+import { changesBetween, pick } from '../../domain/records.js';
 import { entrySearchTextOf } from '../../domain/search.js';
 import { actorOf } from '../account/queries.js';
 
@@ -30,9 +30,15 @@ export function derivedColumnsOf(entry) {
     };
 }
 
+/** A field at its default is not stored. */
 export function rowOf(entry) {
     const { date, parentId = null, ...fields } = contentOf(entry);
-    return { parentId, fields: JSON.stringify(fields), ...pick(entry, COMMON_COLUMNS), ...derivedColumnsOf(entry) };
+    return {
+        parentId,
+        fields: JSON.stringify(changesBetween(KIND_RULES[entry.kind].defaults ?? {}, fields)),
+        ...pick(entry, COMMON_COLUMNS),
+        ...derivedColumnsOf(entry),
+    };
 }
 
 const fieldsIn = (kind, text) => Object.assign({}, KIND_RULES[kind].defaults, JSON.parse(text));

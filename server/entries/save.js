@@ -96,7 +96,7 @@ export async function planEntries(context, changes) {
  * `after` for a deletion. The lines linked to them follow. Gives the rows of all that remain, by id.
  * An earlier `plan` of the same changes is used if nothing has been written to the project since.
  */
-export async function saveEntries(context, changes, plan) {
+export async function saveEntries(context, changes, { plan, sharesEvaluation } = {}) {
     const { db, project } = context;
     const { lastSeq, removed, added, dayPlan, rows, writes } =
         plan?.stamp === project.ledger.stamp ? plan : await planEntries(context, changes);
@@ -107,6 +107,6 @@ export async function saveEntries(context, changes, plan) {
         if (written.length > 0) announce(context, `entry.${deed}`, project.id);
     }
     project.ledger.lastSeq = lastSeq;
-    await settleProject(context, { removed, added, dayPlan });
+    await settleProject(context, { removed, added, dayPlan, sharesEvaluation });
     return rows;
 }

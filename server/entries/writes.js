@@ -25,7 +25,7 @@ async function create(context, fields, parent) {
     const { caller, now } = context;
     const authorship = { authorId: caller.id, authorName: caller.displayName, createdAt: now, updatedAt: now };
     const entry = { version: 1, ...fields, ...authorship };
-    const rows = await saveEntries(context, [{ after: entry }]);
+    const rows = await saveEntries(context, [{ after: entry }], { sharesEvaluation: true });
     const details = { kind: entry.kind, after: entryDigest(entry) };
     if (parent && isInvoice(entry)) {
         const billing = { ...details, before: entryDigest(parent), final: entry.final };

@@ -1,7 +1,7 @@
 import { columnsIn } from '../../domain/imports/columns.js';
 import { identityOf, isSameSupplier, supplierKeysOf } from '../../domain/imports/identity.js';
 import { IMPORT_LIMITS } from '../../domain/imports/limits.js';
-import { reviewOf } from '../../domain/imports/review.js';
+import { stepsOfReview } from '../../domain/imports/review.js';
 import { BLANK_ROW } from '../../domain/imports/rows.js';
 import { previewOptionsSchema } from '../../domain/imports/schemas.js';
 import { lookupsSoughtBy } from '../../domain/imports/sought.js';
@@ -53,7 +53,7 @@ export async function previewFile(context, reader) {
     const { rows, skipped } = await withoutIgnored(context, findings, ignoredSuppliersIn(teamRow));
     const isCompared = rows.length > 0 && compare !== 'false';
     const stored = isCompared ? await storedCostsFor(context, projects, lookupsSoughtBy(rows)) : [];
-    const reviewed = reviewOf(rows, { stored, projects });
-    await giveWay();
+    let reviewed;
+    for (reviewed of stepsOfReview(rows, { stored, projects })) await giveWay();
     return { rows: reviewed, skipped, table, likelyFirm: vatNumber ? null : likelyFirm };
 }

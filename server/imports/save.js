@@ -85,7 +85,7 @@ async function importRows(outer) {
         for (const inProject of await enterProjects(context, rows.keys())) {
             const projectId = inProject.project.id;
             const { changes, plan } = await upToDate(inProject, rows.get(projectId), prepared.get(projectId));
-            await saveEntries(inProject, changes, plan);
+            await saveEntries(inProject, changes, { plan });
             const costs = changes.map(({ after }) => after);
             const [totals, entryIds] = [totalsOf(costs), JSON.stringify(costs.map((cost) => cost.id))];
             await insertImportPart(db, {

@@ -102,7 +102,7 @@ export async function undoImport(outer) {
         const prepared = isCurrent ? early : await prepareRemovals(context);
         requireAsSeen(prepared, changedCount);
         for (const [index, inProject] of (isCurrent ? locked : await enter(prepared)).entries()) {
-            await saveEntries(inProject, prepared[index].changes, prepared[index].plan);
+            await saveEntries(inProject, prepared[index].changes, { plan: prepared[index].plan });
             await recordActivity(inProject, 'import.undone', target[0].id, totalsOf(linesIn(prepared[index])));
         }
         await markUndone(db, { ...keyOf(context), undoneAt: now });

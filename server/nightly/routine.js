@@ -6,7 +6,7 @@ import { removeIdleSessions } from '../auth/sessions.js';
 import { removeExpired, storedSnapshots } from '../backup/folder.js';
 import { everySubject, takeSnapshot } from '../backup/take.js';
 import { manyRows } from '../db/queries.js';
-import { evaluateProject } from '../projects/catchUp.js';
+import { evaluateProject } from '../projects/settle.js';
 import { DAY, later, SECOND } from '../time.js';
 import { addRun, findRun, provenTimes, removeFutureRuns, updateRun } from './runs.js';
 

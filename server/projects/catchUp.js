@@ -1,18 +1,11 @@
 // Figures move at midnight, and the nightly run comes at six. Whoever reads in between has the alerts evaluated first.
 import { found } from '../errors.js';
-import { findProject, lockProject, notEvaluatedOn } from './queries.js';
-import { settleProject } from './settle.js';
+import { findProject, notEvaluatedOn } from './queries.js';
+import { evaluateProject } from './settle.js';
 
 const PROJECTS_PER_COMMIT = 5;
 
 const isOutdated = ({ status, ledger }, today) => status !== 'archived' && ledger.evaluatedOn !== today;
-
-export async function evaluateProject(context, id, isDue = () => true) {
-    await lockProject(context.db, { id });
-    const project = await findProject(context.db, id);
-    if (project && isDue(project, context.today))
-        await settleProject({ ...context, team: { id: project.teamId }, project });
-}
 
 async function catchUp({ write, log }, due) {
     const evaluate = ({ id }) =>
