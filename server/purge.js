@@ -1,10 +1,13 @@
 // A deleted team or project is marked, which hides it at once. Its rows then go a few at a time, between other writes.
+import { setTimeout as pause } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { removeProject } from './projects/queries.js';
 import { removeTeam } from './teams/queries.js';
 import { atMost, MINUTE, SECOND } from './time.js';
 
-const ROWS_PER_STEP = 150;
+const ROWS_PER_STEP = 60;
+// Without it, the log fills so fast that each copying of it into the database is a long wait for everyone.
+const REST_MS = 10;
 const RETRY_AFTER = MINUTE;
 // Long enough that an ordinary deletion is over when it is answered.
 const ANSWER_WITHIN = SECOND;
@@ -71,7 +74,7 @@ export function createPurger({ db, write, log }) {
     // One step at a time among all purges, so that many of them weigh on a commit no more than one.
     function inTurn(work) {
         const step = lastStep.then(() => isClosing || write(work));
-        lastStep = step.catch(() => {});
+        lastStep = step.catch(() => {}).then(() => pause(REST_MS));
         return step;
     }
 

@@ -5,7 +5,7 @@ import { ACCOUNTS, newSnapshotFile } from './folder.js';
 import { writeSnapshot } from './format.js';
 import { TABLES_OF_PROJECT, TABLES_OF_TEAM } from './tables.js';
 
-const ACCESS_TABLES = ['memberships', 'grants', 'invites'];
+const ACCESS_TABLES = ['memberships', 'invites'];
 // With what has been deleted, so that a server restored from nothing does not let it come back.
 const ACCOUNT_TABLES = ['users', 'erasedAccounts', 'retiredIds'];
 
@@ -56,12 +56,19 @@ const accountsOf = manyRows((db, { teamId }) => {
     return db.selectFrom('users').selectAll().where('id', 'in', members.union(everJoinedOrLeft));
 });
 
+const grantPages = everyPage(['userId', 'projectId'], (db, { teamId }) =>
+    db.selectFrom('grants').selectAll().where('teamId', '=', teamId),
+);
+
 /** Every name and address is in the head, so that erasing an account need not decrypt the rest. */
 async function headOf(db, team, takenAt) {
     const head = { takenAt, team, users: await accountsOf(db, { teamId: team.id }) };
     for (const table of ACCESS_TABLES) {
         head[table] = await db.selectFrom(table).selectAll().where('teamId', '=', team.id).execute();
     }
+    // A large team has 100,000 of these.
+    head.grants = [];
+    for await (const rows of grantPages(db, { teamId: team.id })) head.grants.push(...rows);
     return head;
 }
 

@@ -11,7 +11,7 @@ import { sqliteDialect } from './sqliteDialect.js';
 
 const databaseFile = (dataDir) => join(dataDir, 'database.sqlite');
 
-const CHECKPOINT_AFTER_MS = 200;
+const CHECKPOINT_AFTER_MS = 50;
 const LOG_PAGES_AT_MOST = 10_000;
 
 const OPENING_FAULTS = {

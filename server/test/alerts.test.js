@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { DAY, SECOND } from '../time.js';
 import { startServer } from './support/harness.js';
 import { assertRefused, cost, entry, openFirm } from './support/people.js';
+import { assertEqualsRecount } from './support/recount.js';
 
 const env = { TRIAL_DAYS: '365' };
 const unresolved = (person) => person.list('/alerts?status=unresolved');
@@ -99,4 +100,36 @@ test('one failing project does not stop the night, and requests are answered mea
         server.logged.map((line) => JSON.parse(line).projectId),
         [project.id],
     );
+});
+
+test('costs that are committed together raise their alert once, with the figure after them all', async (t) => {
+    const server = await startServer(t);
+    const { owner, entriesUrl, projectUrl, project } = await openFirm(server);
+    const raised = [];
+    server.app.services.bus.subscribe((events) =>
+        raised.push(...events.flatMap(({ message }) => message?.raised ?? [])),
+    );
+    const saves = [...Array.from({ length: 19 }, () => cost(50_000)), cost(-1)].map((body) =>
+        owner.send('POST', entriesUrl, body),
+    );
+    assert.deepEqual(
+        (await Promise.all(saves)).map(({ status }) => status),
+        [...Array(19).fill(201), 400],
+    );
+
+    const { alerts, project: after } = await owner.get(`${projectUrl}/dashboard`);
+    assert.match(alerts[0].message, /^Budget usato al 95%: restano € 500,00/);
+    assert.deepEqual([after.health, raised.map(({ id }) => id)], ['at_risk', alerts.map(({ id }) => id)]);
+    await assertEqualsRecount(server, project.id);
+});
+
+test('an alert that only changed severity can be left out of the resolved ones', async (t) => {
+    const { owner, entriesUrl } = await openFirm(await startServer(t));
+    const resolutions = async (filter = '') =>
+        (await owner.list(`/alerts?status=resolved${filter}`)).map(({ resolution }) => resolution);
+    const first = await owner.post(entriesUrl, cost(950_000));
+    await owner.post(entriesUrl, cost(50_000));
+    assert.deepEqual([await resolutions(), await resolutions('&superseded=false')], [['worsened'], []]);
+    await owner.delete(`${entriesUrl}/${first.id}`);
+    assert.deepEqual(await resolutions('&superseded=false'), ['cleared']);
 });

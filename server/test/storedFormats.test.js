@@ -70,8 +70,8 @@ async function assertWritable(server, owner, projectId) {
 for (const [file, contents] of [
     ['schema-004.sqlite', 'contents.json'],
     ['format-1.snapshot', 'contents.json'],
-
-    ['format-2.snapshot', 'contents-005.json'],
+    ['schema-010.sqlite', 'contents-010.json'],
+    ['format-2.snapshot', 'contents-010.json'],
 ]) {
     test(`${file} opens whole, and takes edits and deletions`, async (t) => {
         const { owner: account, team, view } = await readFixture(contents);
@@ -129,7 +129,9 @@ test('today’s snapshots have the columns of the newest format', async (t) => {
     const server = await startKeyed(t);
     const columnsIn = async (file) => {
         const { takenAt, ...tables } = await contentsOf(file);
-        return Object.entries(tables).map(([table, rows]) => [table, Object.keys([rows].flat()[0]).sort()]);
+        return Object.fromEntries(
+            Object.entries(tables).map(([table, rows]) => [table, Object.keys([rows].flat()[0]).sort()]),
+        );
     };
     const todays = await snapshotOf(server, (await busyFirm(server)).team);
     assert.deepEqual(await columnsIn(todays), await columnsIn(fixture('format-2.snapshot')));
