@@ -17,7 +17,7 @@ const FINAL_FROM_PCT = 90;
 const DEPOSIT_FROM_PCT = 10;
 
 /** The orders among the lines, newest first, each with its `purchase`. */
-export const ordersIn = (known) => {
+const ordersIn = (known) => {
     const purchases = purchasesIn(known);
     return known
         .filter(isOrder)

@@ -55,6 +55,40 @@ test('a queue of format 1 is sent whole, and its entries can be corrected', asyn
     expect((await listEntries(projectId)).items.reverse()).toMatchObject(entries);
 });
 
+test('a queue of format 2 corrects and removes what had already reached the server', async () => {
+    const { accountId, teamId, projectId } = await openFirm();
+    const [corrected, removed] = [costOf(100), costOf(200)];
+    const place = {
+        accountId,
+        teamId,
+        teamName: 'Cantiere Nord',
+        projectId,
+        projectName: 'Villa Bianchi',
+        rejection: null,
+    };
+    const disk = createDisk();
+    for (const entry of [corrected, removed]) await sendEntry({ ...place, entry });
+    for (const item of [
+        {
+            ...place,
+            position: 1,
+            entry: { ...corrected, actualCents: 150 },
+            isRemoval: false,
+            earlier: [{ projectId, entry: corrected }],
+        },
+        { ...place, position: 2, entry: removed, isRemoval: true },
+    ]) {
+        await disk.setItem(`queue.${item.entry.id}`, JSON.stringify({ version: 2, item }));
+    }
+    const { store, rehydrated } = createStore(disk);
+    await rehydrated;
+
+    const sender = startQueueSender({ store, accountId, send: sendEntry, onSent: () => {} });
+    await waitFor(() => expect(selectQueue(store.getState(), accountId)).toEqual([]), { timeout: 30_000 });
+    sender.stop();
+    expect((await listEntries(projectId)).items).toMatchObject([{ id: corrected.id, actualCents: 150 }]);
+});
+
 test('a cache of format 1 keeps its dashboards, ready to show and to preview, and a later one is left to be discarded', () => {
     const released = Object.values(view).find((answer) => answer.kpis?.economic.actualCents > 0);
     const queryOf = (queryKey, data) => ({ queryKey, state: { data, dataUpdatedAt: 5 } });

@@ -15,7 +15,7 @@ import {
 } from './identity.js';
 import { createLookup } from './lookup.js';
 
-export const referenceTo = (parent) =>
+const referenceTo = (parent) =>
     parent?.key ? { parentId: null, parentKey: parent.key } : { parentId: parent?.id ?? null, parentKey: null };
 
 const link = (row, parent, parentFrom, final = false) =>

@@ -53,15 +53,6 @@ export const insertInto = (table) => command((db, row) => db.insertInto(table).v
 export const updateById = (table) =>
     command((db, { id, ...changes }) => db.updateTable(table).set(changes).where('id', '=', id));
 
-export const upsertInto = (table, keyColumns) =>
-    command((db, row) =>
-        db
-            .insertInto(table)
-            .values(row)
-            .onConflict((clash) => clash.columns(keyColumns).doUpdateSet(row)),
-    );
-
-/** Deletes the rows whose `columns` equal the values given. */
 export const deleteBy = (table, ...columns) =>
     command((db, slots) => columns.reduce((query, name) => query.where(name, '=', slots[name]), db.deleteFrom(table)));
 

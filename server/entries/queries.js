@@ -4,7 +4,7 @@ import { LISTED_AMOUNTS } from '../../domain/purchases.js';
 import { entryWithoutAmounts } from '../../domain/withoutAmounts.js';
 import { nameOf } from '../account/queries.js';
 import { everyPage, keyset } from '../db/paging.js';
-import { command, countAs, deleteBy, insertInto, manyRows, oneRow, updateById } from '../db/queries.js';
+import { command, countAs, deleteBy, manyRows, oneRow, updateById } from '../db/queries.js';
 import { isSearch, matchesSearch } from '../db/search.js';
 import { ENTRY_SOURCE_COLUMNS, entryFrom } from './rows.js';
 
@@ -12,7 +12,6 @@ const OVERRUNS_SHOWN = 5;
 const RECENT_LINES = 100;
 const OPEN_ORDERS_OFFERED = 200;
 
-export const insertEntry = insertInto('entries');
 export const updateEntry = updateById('entries');
 export const removeEntry = deleteBy('entries', 'id');
 

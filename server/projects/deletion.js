@@ -8,7 +8,7 @@ import { updateProjectRow } from './queries.js';
 const removeGrantsOn = deleteBy('grants', 'projectId');
 const removeAlertsOf = deleteBy('alerts', 'projectId', 'resolved');
 
-export async function deleteProject(context) {
+export async function hideProject(context) {
     const { db, team, project, daysCache, now } = context;
     const projectId = project.id;
     for (const { userId } of await grantsOf(db, { projectId })) announceAccess(context, userId, team.id);

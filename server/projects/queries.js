@@ -53,7 +53,7 @@ export function projectFrom(row) {
 export const presentProject = (project) => pick(project, PUBLIC_FIELDS);
 
 /** A deleted project keeps its row until its entries have been purged. */
-export const liveProjects = (db) => db.selectFrom('projects').where('projects.deletedAt', 'is', null);
+const liveProjects = (db) => db.selectFrom('projects').where('projects.deletedAt', 'is', null);
 
 const findProjectRow = oneRow((db, { id }) => liveProjects(db).selectAll().where('id', '=', id));
 

@@ -7,7 +7,7 @@ import { largestOverruns } from '../entries/queries.js';
 import { presentEntry } from '../entries/rows.js';
 import { upToDate } from './catchUp.js';
 import { figuresOf } from './days.js';
-import { deleteProject, purgeProject } from './deletion.js';
+import { hideProject, purgeProject } from './deletion.js';
 import { createProject, editProject, STATUS_STEPS, replayProject } from './writes.js';
 import { listCards, showSummary } from './list.js';
 import { proposeProject } from './proposal.js';
@@ -48,7 +48,7 @@ export function projectRoutes(app) {
     app.delete(
         '/projects/:projectId',
         needs('project', 'project.manage', {}, { afterCommit: purgeProject }),
-        deleteProject,
+        hideProject,
     );
     for (const [name, handler] of Object.entries(STATUS_STEPS))
         app.post(`/projects/:projectId/${name}`, managing(), handler);

@@ -42,7 +42,7 @@ export const typedCostOf = (cost) => ({
 export const parentIdIn = ({ line, parentId }) =>
     line === 'expected' || parentId === NO_PARENT ? null : parentId || null;
 
-export const purchaseAmong = (known, id) => purchaseOf(known.filter((line) => purchaseIdOf(line) === id));
+const purchaseAmong = (known, id) => purchaseOf(known.filter((line) => purchaseIdOf(line) === id));
 
 /** What the form takes on when the line is linked to `parent`. */
 export const typedUnder = (parent, typed) => ({
