@@ -38,6 +38,13 @@ export const showPercent = (value, limit = 100) => {
     return `${showNumber(limit + Math.sign(value - limit) * distance, 2)}%`;
 };
 
+/** A percentage with the article that its spoken number takes: `al 90%`, `all’82%`, `allo 0%`. */
+export const showAtPercent = (value, limit) => {
+    const shown = showPercent(value, limit);
+    if (shown.startsWith('0')) return `allo ${shown}`;
+    return /^(8|11?[,%])/.test(shown) ? `all’${shown}` : `al ${shown}`;
+};
+
 /** Hours as they can be typed back: `7,5`, or `7:20` where decimals would not be exact. */
 export const showHours = (hours) => {
     if (Number(hours.toFixed(2)) === hours) return showNumber(hours, 2);

@@ -1,5 +1,5 @@
 // One function per alert kind: null while all is well, else the alert's severity and its Italian message.
-import { showCount, showDate, showEuro, showPercent } from '../display.js';
+import { showAtPercent, showCount, showDate, showEuro, showPercent } from '../display.js';
 import { budgetSeverityOf, isBelowMinimumMargin, isForecastOverBudget } from '../kpis/economic.js';
 import { isCompletedBy } from '../kpis/time.js';
 import { withForecastCause, withSpendingCause } from './causes.js';
@@ -15,7 +15,7 @@ const budgetMessageOf = ({ budgetLeftCents, budgetUsedPct }) => {
     const used = budgetUsedPct === null ? '' : ` (${showPercent(budgetUsedPct)})`;
     if (budgetLeftCents < 0) return `Budget superato di ${showEuro(-budgetLeftCents)}${used}`;
     if (budgetLeftCents === 0) return `Budget raggiunto${used}`;
-    return `Budget usato al ${showPercent(budgetUsedPct)}: restano ${showEuro(budgetLeftCents)}`;
+    return `Budget usato ${showAtPercent(budgetUsedPct)}: restano ${showEuro(budgetLeftCents)}`;
 };
 
 const budget = (project, { economic }) => {
@@ -63,16 +63,14 @@ const deadline = (project, { time, productivity }, today) => {
     const progress =
         time.progressPct === null
             ? 'avanzamento non noto'
-            : `avanzamento al ${showPercent(time.progressPct, DEADLINE_PROGRESS_PCT)}`;
+            : `avanzamento ${showAtPercent(time.progressPct, DEADLINE_PROGRESS_PCT)}`;
     return warning(`${dueTextOf(project, time.daysLeft, today)}: ${progress}`);
 };
 
 const delay = (project, { time }, today) => {
     const isLate = time.delayDays !== null && time.delayDays > project.thresholds.delayDays;
     if (isCompletedBy(project, today) || !isLate) return null;
-    return warning(
-        `Posa in ritardo di ${workingDays(time.delayDays)}: avanzamento al ${showPercent(time.progressPct)}`,
-    );
+    return warning(`Posa in ritardo di ${workingDays(time.delayDays)}: avanzamento ${showAtPercent(time.progressPct)}`);
 };
 
 const safety = ({ thresholds: { safetyMin } }, { safety: { index } }) =>

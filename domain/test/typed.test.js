@@ -2,7 +2,16 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { addDays } from '../dates.js';
-import { showAmount, showDate, showEuro, showEuroBriefly, showHours, showInstant, showPercent } from '../display.js';
+import {
+    showAmount,
+    showAtPercent,
+    showDate,
+    showEuro,
+    showEuroBriefly,
+    showHours,
+    showInstant,
+    showPercent,
+} from '../display.js';
 import { LIMITS } from '../limits.js';
 import { readAmount, readCostAmount, readDate, readHours, readWholeNumber, TypingError } from '../typed.js';
 import { SEEDED } from './support.js';
@@ -123,5 +132,12 @@ test('whatever a field shows reads back as the same value', () => {
             assert.equal(readDate(showDate(date)), date);
         }),
         SEEDED,
+    );
+});
+
+test('a percentage takes the article of its spoken number', () => {
+    assert.deepEqual(
+        [0.5, 1, 11.5, 18, 82.6, 110].map((value) => showAtPercent(value)),
+        ['allo 0,5%', 'all’1%', 'all’11,5%', 'al 18%', 'all’82,6%', 'al 110%'],
     );
 });

@@ -5,8 +5,8 @@ import { nextTurn } from '../time.js';
 // A cell that is not given stays empty. Text cells are marked as such, so that editing "=1+1" does not make it a formula.
 const CELLS = {
     // XML cannot hold these two.
-    text: { numFmt: '@', width: 18, valueOf: (text) => text.replace(/[\uFFFE\uFFFF]/g, '') || null },
-    date: { numFmt: 'dd/mm/yyyy', width: 12, valueOf: (date) => new Date(date) },
+    text: { align: 'left', numFmt: '@', width: 18, valueOf: (text) => text.replace(/[\uFFFE\uFFFF]/g, '') || null },
+    date: { align: 'center', numFmt: 'dd/mm/yyyy', width: 12, valueOf: (date) => new Date(date) },
     euro: { numFmt: '"€" #,##0.00;[Red]-"€" #,##0.00', width: 17, valueOf: (cents) => cents / 100 },
     hours: { numFmt: '#,##0.00', width: 12, valueOf: (seconds) => seconds / 3600 },
     count: { numFmt: '#,##0', width: 11, valueOf: (count) => count },
@@ -15,7 +15,7 @@ const CELLS = {
 const HEADER_LOOK = {
     font: { name: 'Calibri', size: 11, bold: true, color: { argb: 'FFFFFFFF' } },
     fill: { type: 'pattern', pattern: 'solid', fgColor: { argb: 'FF0E509E' } },
-    alignment: { vertical: 'top', wrapText: true },
+
     height: 32,
 };
 const TOTAL_LOOK = { font: { name: 'Calibri', size: 11, bold: true }, border: { top: { style: 'thin' } } };
@@ -28,9 +28,11 @@ function addSheet(workbook, { name, columns }) {
     sheet.columns = columns.map(({ header, type, width = CELLS[type].width }) => ({
         header,
         width,
-        style: { numFmt: CELLS[type].numFmt },
+        style: { numFmt: CELLS[type].numFmt, alignment: { horizontal: CELLS[type].align ?? 'right' } },
     }));
-    Object.assign(sheet.getRow(1), HEADER_LOOK).commit();
+    const header = Object.assign(sheet.getRow(1), HEADER_LOOK);
+    header.eachCell((cell) => (cell.alignment = { ...cell.alignment, vertical: 'top', wrapText: true }));
+    header.commit();
     const styles = sheet.columns.map(({ style }) => style);
 
     return (record) => {

@@ -30,7 +30,7 @@ import { useTypedForm } from './useTypedForm';
 const freshIds = () => ({ id: newId(), spareId: newId() });
 
 const OUTCOME_TEXTS = {
-    sent: ({ kind }) => kindText(kind, 'saved'),
+    sent: (entry) => (isOrder(entry) ? t('entryForm.savedOrder') : kindText(entry.kind, 'saved')),
     pending: () => `${t('queue.savedOnDevice')} ${t(`queue.delays.${currentQueueDelay()}`)}`,
     unchanged: () => t('form.unchanged'),
 };

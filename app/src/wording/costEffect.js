@@ -1,4 +1,4 @@
-import { showEuro, showPercent, withSign } from '../../../domain/display';
+import { showAtPercent, showEuro, withSign } from '../../../domain/display';
 import { budgetSeverityOf } from '../../../domain/kpis/economic';
 import { economicAfter } from '../../../domain/preview';
 import { linesAfter, purchaseIdOf } from '../../../domain/purchases';
@@ -16,7 +16,7 @@ const budgetLineOf = (before, after, subject) => {
     if (availableCents < 0) return t('effect.overWithOrders', { subject, amount: showEuro(-availableCents) });
     const left = showEuro(availableCents);
     if (after.actualCents === before.actualCents) return t('effect.free', { subject, left });
-    return t('effect.within', { subject, used: showPercent(budgetUsedPct), left });
+    return t('effect.within', { subject, used: showAtPercent(budgetUsedPct), left });
 };
 
 export const forecastEffectText = (before, after) => {

@@ -29,16 +29,21 @@ const Statistic = ({ figure, icon, summary, selected, onPress }) => {
     const styles = useStyles();
     const cents = summary?.[figure] ?? null;
     const value = figure === 'gapCents' ? withSign(cents, showEuro) : showEuro(cents);
+    const isLong = value.length > LONG_VALUE;
     const tone = cents < 0 ? 'bad' : 'primary';
     return (
-        <Touchable aria-pressed={selected} onPress={onPress} style={[styles.statistic, selected && styles.selected]}>
+        <Touchable
+            aria-pressed={selected}
+            onPress={onPress}
+            style={[styles.statistic, !isLong && styles.half, selected && styles.selected]}
+        >
             <Row spread gap="xs">
                 <AppText variant="caption" tone="muted">
                     {t(`summary.captions.${figure}`, { share: showPercent(summary?.forecastMarginPct ?? null) })}
                 </AppText>
                 <Icon name={icon} size={15} tone={tone} />
             </Row>
-            <AppText variant={value.length > LONG_VALUE ? 'strong' : 'heading'} tone={tone} maxFontSizeMultiplier={1.5}>
+            <AppText variant={isLong ? 'strong' : 'heading'} tone={tone} maxFontSizeMultiplier={1.5}>
                 {value}
             </AppText>
         </Touchable>
@@ -118,6 +123,7 @@ const useStyles = themedStyles((colors) => ({
         borderColor: colors.sunken,
         backgroundColor: colors.sunken,
     },
+    half: { flexBasis: '48%' },
     selected: { borderColor: colors.primaryFill },
 }));
 

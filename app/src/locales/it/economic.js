@@ -168,7 +168,7 @@ export default {
         over: '%{subject} superi il budget di %{amount}',
         stillOver: '%{subject} resti oltre il budget di %{amount}',
         overWithOrders: '%{subject}, contando gli ordini, superi il budget di %{amount}',
-        within: '%{subject} sei al %{used} del budget: disponibili %{left}',
+        within: '%{subject} sei %{used} del budget: disponibili %{left}',
         free: '%{subject} restano da impegnare %{left}',
         forecast: 'Margine a finire: %{amount}',
         forecastMoves: 'Margine a finire: %{amount} (%{change})',

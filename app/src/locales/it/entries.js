@@ -27,6 +27,7 @@ export default {
         add: 'Aggiungi registrazione',
         newTitle: 'Nuova registrazione',
         editOrder: 'Modifica ordine',
+        savedOrder: 'Ordine salvato',
         kind: 'Tipo di registrazione',
         saveAndAdd: 'Salva e aggiungi altro',
         date: 'Data',
