@@ -1,5 +1,5 @@
 // The server runs this for a preview, and the app again after each of the user's choices.
-import { pick } from '../records.js';
+import { extended, pick } from '../records.js';
 import { dateRangeProblem } from '../schemas/entry.js';
 import { repeatsAmong } from './duplicates.js';
 import { identityOf, isSameSupplier, supplierLookupsOf, withIdentityOf } from './identity.js';
@@ -18,6 +18,7 @@ const SUMMARY_FIELDS = [
     'rowNumber',
 ];
 
+const ROWS_PER_STEP = 200;
 const UNLINKED = { parentId: null, parentKey: null, parentFrom: null, final: false };
 
 const summaryOf = (cost) => (cost && !cost.isUnseen ? pick(cost, SUMMARY_FIELDS) : null);
@@ -58,9 +59,10 @@ export function* stepsOfReview(rows, { stored, projects }) {
     const repeats = repeatsAmong(rows, stored);
     yield;
     const lastCostFrom = lastCostFinder(stored);
-    const reviewed = rows.map((given, index) => {
+    const reviewed = [];
+    for (const [index, given] of rows.entries()) {
         const { same, alike } = repeats[index];
-        const row = withIdentityOf(given, { ...given, parent: null });
+        const row = withIdentityOf(given, extended(given, { parent: null }));
         Object.assign(row, {
             duplicate: Boolean(same),
             possibleDuplicate: Boolean(alike),
@@ -72,8 +74,9 @@ export function* stepsOfReview(rows, { stored, projects }) {
             const last = lastCostFrom(identityOf(row));
             Object.assign(row, { category: last?.category ?? 'other', categoryFrom: last ? 'supplier' : null });
         }
-        return row;
-    });
+        reviewed.push(row);
+        if (index % ROWS_PER_STEP === 0) yield;
+    }
     yield;
     proposeLinks(
         reviewed.filter((row) => !row.fault && !isLeftOut(row)),

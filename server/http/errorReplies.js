@@ -15,7 +15,8 @@ function refusalFor(error) {
 
 export function replyWithError(error, request, reply) {
     const refusal = error instanceof Refusal ? error : refusalFor(error);
-    if (refusal !== error && refusal.statusCode >= 500)
+    const hasHungUp = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+    if (refusal !== error && refusal.statusCode >= 500 && !hasHungUp)
         request.log.error({ err: error, req: request }, 'Request failed');
     if (refusal.retryAfterSeconds) reply.header('retry-after', refusal.retryAfterSeconds);
     const { statusCode, code, message, fields, reason } = refusal;

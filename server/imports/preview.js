@@ -5,7 +5,7 @@ import { stepsOfReview } from '../../domain/imports/review.js';
 import { BLANK_ROW } from '../../domain/imports/rows.js';
 import { previewOptionsSchema } from '../../domain/imports/schemas.js';
 import { lookupsSoughtBy } from '../../domain/imports/sought.js';
-import { pick } from '../../domain/records.js';
+import { extended, pick } from '../../domain/records.js';
 import { check } from '../../domain/schemas/check.js';
 import { destinationOf } from '../entries/move.js';
 import { found } from '../errors.js';
@@ -21,7 +21,7 @@ async function withoutIgnored({ giveWay }, { rows: read, skipped }, ignoredSuppl
     const ignored = ignoredSuppliers.map(supplierKeysOf);
     const rows = [];
     for (const fields of read) {
-        const row = Object.assign({ ...BLANK_ROW }, fields);
+        const row = extended(BLANK_ROW, fields);
         const identity = identityOf(row);
         if (ignored.some((supplier) => isSameSupplier(identity, supplier)))
             skipped.push({ ...pick(row, SKIPPED_FIELDS), reason: IGNORED });

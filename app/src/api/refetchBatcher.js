@@ -21,14 +21,18 @@ export const createRefetchBatcher = (invalidate) => {
     };
 
     return {
-        /** With `isAwaited` it skips the first pause, which on a busy device lasts until the next screen is drawn. */
-        add: (queryKeys, isAwaited) => {
+        add: (queryKeys) => {
             for (const queryKey of queryKeys) stale.set(queryKey.join('/'), queryKey);
+            if (timer === null) flushAfter(0);
+        },
+        /** For what the user is waiting to see. It goes ahead of the rest, and of the drawing of the next screen. */
+        hurry: (queryKey) => {
             if (isInBurst) return;
-            if (isAwaited) {
-                clearTimeout(timer);
-                flush(0);
-            } else if (timer === null) flushAfter(0);
+            isInBurst = true;
+            clearTimeout(timer);
+            stale.delete(queryKey.join('/'));
+            invalidate([queryKey]);
+            flushAfter(1);
         },
         stop: () => clearTimeout(timer),
     };

@@ -4,7 +4,7 @@ import { may } from '../../../domain/permissions';
 import { isSame, pick } from '../../../domain/records';
 import { sendEntry } from '../api/entries';
 import { forgetProjects, forgetUnseen, refetchUnder } from '../api/queryCache';
-import { keysStaleAfter } from '../api/queryKeys';
+import { keys, keysStaleAfter } from '../api/queryKeys';
 import { createRefetchBatcher } from '../api/refetchBatcher';
 import { keepSocketOpen, serverEvents } from '../api/socket';
 import { discardPrivateFiles } from '../device/privateFiles';
@@ -19,7 +19,8 @@ const useSocket = (accountId) => {
         const unsubscribe = serverEvents.subscribe((event) => {
             if (event.type === 'socket.opened') queryClient.invalidateQueries();
             else if (event.type === 'access.changed') forgetUnseen(queryClient);
-            else batcher.add(keysStaleAfter(event), event.isOwn);
+            else batcher.add(keysStaleAfter(event));
+            if (event.isOwn) batcher.hurry(keys.project(event.projectId));
         });
         const closeSocket = keepSocketOpen(accountId);
         return () => {
