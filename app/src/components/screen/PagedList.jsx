@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { useScrollProps } from '../../hooks/useScrollProps';
@@ -12,6 +12,15 @@ const Gap = () => <View style={styles.gap} />;
 
 const keyOf = (item) => item.id;
 
+// Drawn with the last row. `onEndReached` is missed when that row comes after the last scroll, or during a refetch.
+const NextPage = ({ query: { hasNextPage, fetchStatus, isError, fetchNextPage } }) => {
+    const isDue = hasNextPage && fetchStatus === 'idle' && !isError;
+    useEffect(() => {
+        if (isDue) fetchNextPage();
+    }, [isDue, fetchNextPage]);
+    return null;
+};
+
 /** A Screen's body for a `usePagedQuery` list. Only the rows near the viewport are drawn. */
 const PagedList = ({ list, renderRow, header, footer, empty, hasAddButton, ...listProps }) => {
     const { query, name, items, isKnown, isPartial } = list;
@@ -21,15 +30,6 @@ const PagedList = ({ list, renderRow, header, footer, empty, hasAddButton, ...li
     useEffect(() => {
         scroller.current.scrollToOffset({ offset: 0, animated: false });
     }, [name]);
-
-    // A list reports its end once. If it is being refetched just then, the next page must wait for that.
-    const [endReached, setEndReached] = useState(null);
-    const end = `${name} ${query.data?.pages.length}`;
-    const { fetchNextPage } = query;
-    const wantsMore = endReached === end && query.hasNextPage && query.fetchStatus === 'idle' && !query.isError;
-    useEffect(() => {
-        if (wantsMore) fetchNextPage();
-    }, [wantsMore, end, fetchNextPage]);
 
     const isStuck = query.isError || query.isPaused;
     const next = isStuck ? (
@@ -47,7 +47,12 @@ const PagedList = ({ list, renderRow, header, footer, empty, hasAddButton, ...li
             ref={scroller}
             data={items}
             keyExtractor={keyOf}
-            renderItem={({ item }) => renderRow(item)}
+            renderItem={({ item, index }) => (
+                <>
+                    {renderRow(item)}
+                    {index === items.length - 1 && <NextPage query={query} />}
+                </>
+            )}
             ItemSeparatorComponent={Gap}
             ListHeaderComponent={
                 header || caveat ? (
@@ -59,8 +64,7 @@ const PagedList = ({ list, renderRow, header, footer, empty, hasAddButton, ...li
             }
             ListEmptyComponent={isKnown ? empty : <NoDataYet query={query} />}
             ListFooterComponent={more ? <View style={styles.footer}>{more}</View> : null}
-            onEndReached={() => setEndReached(end)}
-            onEndReachedThreshold={2}
+
             windowSize={7}
             {...useScrollProps({ onRefresh: query.refetch, hasAddButton })}
             {...listProps}
