@@ -62,9 +62,10 @@ const PagedList = ({ list, renderRow, header, footer, empty, hasAddButton, ...li
                     </Column>
                 ) : null
             }
-            ListEmptyComponent={isKnown ? empty : <NoDataYet query={query} />}
+            ListEmptyComponent={
+                query.hasNextPage ? <NextPage query={query} /> : isKnown ? empty : <NoDataYet query={query} />
+            }
             ListFooterComponent={more ? <View style={styles.footer}>{more}</View> : null}
-
             windowSize={7}
             {...useScrollProps({ onRefresh: query.refetch, hasAddButton })}
             {...listProps}
