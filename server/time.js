@@ -6,6 +6,9 @@ export const DAY = 24 * HOUR;
 /** Instants are ISO strings in UTC everywhere, so they compare and sort as text. */
 export const later = (instant, milliseconds) => new Date(Date.parse(instant) + milliseconds).toISOString();
 
+/** Whether two instants are at most `span` apart, in either order: the clock may have been set back. */
+export const areWithin = (span, first, second) => Math.abs(Date.parse(first) - Date.parse(second)) <= span;
+
 /** Settles as `work` does, or with nothing once the time is up. The work goes on. */
 export function atMost(milliseconds, work) {
     let timer;

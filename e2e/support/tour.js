@@ -140,6 +140,7 @@ export const stopsOf = ({ owner, team, member, project, extreme, split, complete
         ['name-form', 'account/nome'],
         ['password-form', 'account/password'],
         ['mailbox', 'account/conferma-email'],
+        ['address-form', 'account/email'],
         ['members', `team/${team.id}/membri`],
         ['team-name', `team/${team.id}/nome`],
         ['member-form', `team/${team.id}/membri/${member.id}`],

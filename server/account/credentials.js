@@ -2,12 +2,11 @@ import { addressSchema, passwordSchema } from '../../domain/schemas/account.js';
 import { callerOf } from '../auth/caller.js';
 import { knownDevice } from '../auth/devices.js';
 import { hashPassword, tryPassword } from '../auth/passwords.js';
-import { areWithin } from '../auth/refresh.js';
 import { endSessionsOf, updateSession } from '../auth/sessions.js';
 import { invalidFields, Refusal } from '../errors.js';
 import { checkedBody } from '../http/input.js';
 import { announceName } from '../teams/members.js';
-import { MINUTE } from '../time.js';
+import { areWithin, MINUTE } from '../time.js';
 import { findUser, lockUser, presentUser, updateUser } from './queries.js';
 
 const CODE_REPLACES_PASSWORD_FOR = 15 * MINUTE;

@@ -7,7 +7,7 @@ import { announce } from '../realtime/events.js';
 import { alertsToEvaluate, insertAlert, updateAlert } from './queries.js';
 
 /** `changed` are the alerts concerned, and `raised` those of which people are notified. */
-function announceAlerts(context, changed, raised = []) {
+function announceAlerts(context, changed, raised) {
     const { id, name: projectName } = context.project;
     const event = announce(context, 'alert.changed', id, { projectName, raised });
     if (changed.some(alertWithoutAmounts))

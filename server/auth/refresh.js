@@ -1,14 +1,11 @@
 import { lockById } from '../db/queries.js';
-import { SECOND } from '../time.js';
+import { areWithin, SECOND } from '../time.js';
 import { endSessionsOf, findSession, updateSession } from './sessions.js';
 
 // Two browser tabs may refresh at once, and a request that timed out may arrive after its own retry.
 const RACE_WINDOW = 60 * SECOND;
 
 const lockSession = lockById('sessions');
-
-/** Whether two instants are at most `span` apart, in either order: the clock may have been set back. */
-export const areWithin = (span, first, second) => Math.abs(Date.parse(first) - Date.parse(second)) <= span;
 
 function isRetry({ now, tokens }, session, claim) {
     const { id: sessionId, generation, usedGeneration, rotatedAt } = session;

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { tidiedAccess } from '../../../domain/permissions';
 import { pick } from '../../../domain/records';
-import { InvalidInput } from '../../../domain/schemas/check';
 import { inviteSchema, membershipSchema } from '../../../domain/schemas/team';
 import { keys } from '../api/queryKeys';
 import { actOnInvite, listMembers, reviseMember, sendInvite } from '../api/teams';
 import { recordField, setField } from '../forms/conflicts';
+import { underField } from '../forms/refusals';
 import { t } from '../locales';
 import { useCreation } from './useCreation';
 import { useFeedback } from './useFeedback';
@@ -17,10 +17,6 @@ import { useRevision } from './useRevision';
 import { useSchemaForm } from './useSchemaForm';
 
 const NEW_ACCESS = { role: 'editor', seesAmounts: true, allProjects: false, projectIds: [] };
-
-const underEmailField = (error) => {
-    throw error.code === 'already_member' ? new InvalidInput({ email: error.message }) : error;
-};
 
 export const useInviteForm = (teamId) => {
     const navigation = useNavigation();
@@ -33,7 +29,7 @@ export const useInviteForm = (teamId) => {
         const { mailFailed } = await create(
             { email: invite.email, ...tidiedAccess(invite) },
             {
-                send: (body) => sendInvite(teamId, body).catch(underEmailField),
+                send: (body) => sendInvite(teamId, body).catch(underField({ already_member: 'email' })),
                 undo: ({ id, status }) => status === 'pending' && actOnInvite(id, 'revoke'),
             },
         );

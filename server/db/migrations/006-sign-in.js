@@ -1,10 +1,7 @@
-import { createTable, ID, indexOn, TEXT } from './columns.js';
+import { createTable, ID, indexOn, startingAt, TEXT } from './columns.js';
 
 const addColumn = (db, table, name, type, value) =>
-    db.schema
-        .alterTable(table)
-        .addColumn(name, type, (column) => column.notNull().defaultTo(value))
-        .execute();
+    db.schema.alterTable(table).addColumn(name, type, startingAt(value)).execute();
 
 const copyColumn = (db, table, from, to) =>
     db

@@ -1,10 +1,9 @@
-import ProgressBar from 'react-native-progress/Bar';
-import { useColors } from '../../hooks/useTheme';
 import { t } from '../../locales';
 import AppText from '../primitives/AppText';
 import Button from '../primitives/Button';
 import Card from '../primitives/Card';
 import Notice from '../primitives/Notice';
+import ProgressLine from '../primitives/ProgressLine';
 import RoundButton from '../primitives/RoundButton';
 import Screen from '../screen/Screen';
 import ScrollBody from '../screen/ScrollBody';
@@ -34,7 +33,6 @@ const QUESTIONS = {
 
 /** Takes a screen's place while its files are read. */
 const Reading = ({ teamId, name, place, count, sentShare, question, cancel }) => {
-    const colors = useColors();
     const left = <RoundButton glass icon="x" label={t('imports.reading.cancel')} onPress={cancel} />;
     const Question = QUESTIONS[question?.kind];
     if (Question) return <Question teamId={teamId} question={question} left={left} />;
@@ -47,17 +45,12 @@ const Reading = ({ teamId, name, place, count, sentShare, question, cancel }) =>
                     <AppText tone="muted" numberOfLines={1}>
                         {name}
                     </AppText>
-                    <ProgressBar
+                    <ProgressLine
                         role="progressbar"
                         aria-label={title}
                         aria-valuenow={Math.round(100 * progress)}
-                        animated={false}
                         progress={progress}
-                        width={null}
                         height={8}
-                        borderWidth={0}
-                        color={colors.primaryFill}
-                        unfilledColor={colors.border}
                     />
                     {question && (
                         <>

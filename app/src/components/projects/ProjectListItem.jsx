@@ -1,8 +1,6 @@
 import { memo } from 'react';
-import ProgressBar from 'react-native-progress/Bar';
 import { showEuro, showPercent } from '../../../../domain/display';
 import { useOpenProject } from '../../hooks/useOpenProject';
-import { useColors } from '../../hooks/useTheme';
 import { t } from '../../locales';
 import { joinDetails } from '../../utils/details';
 import { forecastToneOf, signedText } from '../../wording/money';
@@ -12,6 +10,7 @@ import Card from '../primitives/Card';
 import Column from '../primitives/Column';
 import FactRow from '../primitives/FactRow';
 import Figure from '../primitives/Figure';
+import ProgressLine from '../primitives/ProgressLine';
 import Row from '../primitives/Row';
 
 const SUMMED_FIGURES = ['revenueCents', 'forecastMarginCents', 'balanceCents'];
@@ -21,7 +20,6 @@ const signToneOf = (value) => (value < 0 ? 'bad' : 'primary');
 /** `figure` names the figure of the summary that the user has tapped, of which the card then gives its share. */
 const ProjectListItem = ({ project, figure, selected }) => {
     const { name, client, status, timePct, marginPct, forecastMarginPct, gapCents, alertCount } = project;
-    const colors = useColors();
     const openProject = useOpenProject();
     const share = (key, pct) =>
         pct !== undefined && <Figure label={t(key)} value={showPercent(pct)} tone={signToneOf(pct)} />;
@@ -57,16 +55,7 @@ const ProjectListItem = ({ project, figure, selected }) => {
                     {signedText('economic.againstTarget', gapCents)}
                 </AppText>
             )}
-            <ProgressBar
-                aria-hidden
-                animated={false}
-                progress={timePct / 100}
-                width={null}
-                height={5}
-                borderWidth={0}
-                color={colors.primaryFill}
-                unfilledColor={colors.border}
-            />
+            <ProgressLine aria-hidden progress={timePct / 100} height={5} />
             <Row wrap>
                 {share('kpi.names.time', timePct)}
                 {share('projects.margin', marginPct)}

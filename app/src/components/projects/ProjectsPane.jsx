@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAccess } from '../../hooks/useAccess';
-import { useUnconfirmedAddress } from '../../hooks/useMe';
 import { useDashboardsAhead } from '../../hooks/useProjects';
 import { useSteadyOrder } from '../../hooks/useSteadyOrder';
 import { useHasTwoPanes } from '../../hooks/useWidth';
@@ -40,7 +39,6 @@ const ProjectsPane = ({ team, view, selectedId, onChangeTab }) => {
     const hasTwoPanes = useHasTwoPanes();
     const { can, paid, offlineReason } = useAccess(team.id);
     const { items, onScroll, touchProps } = useSteadyOrder(list);
-    const isUnconfirmed = Boolean(useUnconfirmedAddress());
     useDashboardsAhead(list.items, list.query.dataUpdatedAt, can('amounts.read'));
 
     const canCreate = !archived && can('project.create');
@@ -132,7 +130,7 @@ const ProjectsPane = ({ team, view, selectedId, onChangeTab }) => {
                             {hasOverview && overview}
                         </>
                     }
-                    footer={q ? toArchive : isUnconfirmed && <AddressReminder />}
+                    footer={q ? toArchive : <AddressReminder />}
                     empty={toArchive ? null : empty}
                     hasAddButton={hasAddButton}
                     initialNumToRender={hasTwoPanes ? 5 : 3}
