@@ -48,6 +48,11 @@ export default defineConfig([
             'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: IMPORT_ZONES }],
             'import/no-named-as-default': 'off',
             'import/no-named-as-default-member': 'off',
+            // Text outside a Text is an error on a phone and passes in a browser. Prettier makes this of a stray space.
+            'no-restricted-syntax': [
+                'error',
+                { selector: 'JSXElement > JSXExpressionContainer > Literal[value=" "]', message: 'Remove the space.' },
+            ],
             'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
             'prefer-const': 'error',
         },

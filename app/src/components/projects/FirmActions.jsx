@@ -21,7 +21,7 @@ const FirmActions = ({ teamId, exportOnly }) => {
                 {...look}
                 label={t('spreadsheet.title')}
                 onPress={() => navigation.navigate('Spreadsheet', { teamId })}
-            />{' '}
+            />
         </Row>
     );
 };
