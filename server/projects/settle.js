@@ -6,10 +6,10 @@ import { historyOf, shiftDays } from './days.js';
 import { findProject, lockProject, updateProjectRow } from './queries.js';
 
 /** Brings the alerts up to date, and gives the columns and the outline that follow from them. */
-async function evaluated(context, days, suspended) {
+async function evaluated(context, { days, entryCount, suspended }) {
     const { project, today } = context;
     const { health, alertCount, openAlerts, kpis } = await evaluateAlerts(context, days, suspended);
-    const outline = Object.assign(outlineOf(project, kpis), { openAlerts, entryCount: entryCountOf(days) });
+    const outline = Object.assign(outlineOf(project, kpis), { openAlerts, entryCount });
     // Setting it to the same day would still rewrite its index.
     const evaluatedOn = project.ledger.evaluatedOn === today ? undefined : today;
     Object.assign(project, { health, alertCount, openAlerts });
@@ -30,11 +30,12 @@ export async function settleProject(
     const { db, daysCache, project, atEnd } = context;
     const changes = newChanges ?? (await historyOf(context)).changes;
     const days = dayPlan ? await shiftDays(context, dayPlan) : (await historyOf(context)).days;
-    if (added.length > removed.length)
-        context.quotas.require('entries', project.ledger.entryCount + added.length - removed.length);
+    // Not from the outline, which lags behind the writes that share an evaluation.
+    const entryCount = entryCountOf(days);
+    if (added.length > removed.length) context.quotas.require('entries', entryCount);
     const waits = sharesEvaluation && atEnd;
     if (waits) atEnd(project.id, (last) => evaluateProject(last, project.id));
-    const figures = waits ? {} : await evaluated(context, days, suspended);
+    const figures = waits ? {} : await evaluated(context, { days, entryCount, suspended });
     const stamp = randomUUID();
     await updateProjectRow(db, { id: project.id, stamp, lastSeq: project.ledger.lastSeq, ...columns, ...figures });
     daysCache.set(project.id, { stamp, days, changes });

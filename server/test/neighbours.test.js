@@ -183,3 +183,11 @@ test('/health and every route say that the database is down', ONLY_ON_POSTGRES, 
     await administer(`alter database ${name} allow_connections true`);
     assert.deepEqual(await owner.get('/health'), { status: 'ok' });
 });
+
+test('entries that are committed together cannot pass their quota', async (t) => {
+    const server = await startServer(t, { env: { RATE_LIMIT: 'on' } });
+    const { owner, entriesUrl } = await openFirm(server);
+    server.app.services.quotas.most.entries = 5;
+    await Promise.all(Array.from({ length: 20 }, () => owner.send('POST', entriesUrl, cost(1))));
+    assert.equal((await owner.list(entriesUrl)).length, 5);
+});
