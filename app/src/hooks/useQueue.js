@@ -17,8 +17,17 @@ const WAIT_FOR_SERVER_MS = 1500;
 /** This account's entries and removals that the server has not confirmed, in the order they are sent. */
 export const useQueue = () => {
     const accountId = useAccountId();
-    // Online, an entry leaves the queue within a moment: drawing it meanwhile would only hold up the sending.
-    return useDeferredValue(useSelector((state) => selectQueue(state, accountId)));
+    return useSelector((state) => selectQueue(state, accountId));
+};
+
+/**
+ * The queue to draw beside saved entries. Online, a new item leaves within a moment, and drawing it would only hold up
+ * the sending, so it appears late. One that has left goes at once.
+ */
+export const useDrawnQueue = () => {
+    const queue = useQueue();
+    const earlier = useDeferredValue(queue);
+    return earlier.length < queue.length ? earlier : queue;
 };
 
 export const queuedItem = (id) => store.getState().queue.items[id];

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQueue, useQueueDelay } from '../../hooks/useQueue';
+import { useDrawnQueue, useQueueDelay } from '../../hooks/useQueue';
 import { t } from '../../locales';
 import Card from '../primitives/Card';
 import MenuRow from '../primitives/MenuRow';
@@ -7,7 +7,7 @@ import MenuRow from '../primitives/MenuRow';
 /** The way to unsent entries whose project may no longer be listed. */
 const QueueReminder = () => {
     const navigation = useNavigation();
-    const queue = useQueue();
+    const queue = useDrawnQueue();
     const delay = useQueueDelay();
     const entries = queue.filter((item) => !item.isRemoval).length;
     const rejected = queue.filter((item) => item.rejection).length;

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQueue } from '../../hooks/useQueue';
+import { useDrawnQueue } from '../../hooks/useQueue';
 import { t } from '../../locales';
 import AppText from '../primitives/AppText';
 import Button from '../primitives/Button';
@@ -13,7 +13,7 @@ const QueuedEntries = ({ projectId, kind, parentId }) => {
     const navigation = useNavigation();
     const matches = (entry) => (!kind || entry.kind === kind) && (!parentId || entry.parentId === parentId);
     const isDiscarded = (item) => item.isRemoval && !item.rejection;
-    const items = useQueue().filter(
+    const items = useDrawnQueue().filter(
         (item) => item.projectId === projectId && matches(item.entry) && !isDiscarded(item),
     );
     if (items.length === 0) return null;
